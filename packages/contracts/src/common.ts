@@ -1,0 +1,27 @@
+import { z } from 'zod'
+
+export const MAX_PAGE_SIZE = 100
+const DEFAULT_PAGE_SIZE = 50
+
+export const idSchema = z.uuid()
+export const idParamsSchema = z.object({ id: idSchema })
+export const timestampSchema = z.iso.datetime({ offset: true })
+export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email())
+export const searchSchema = z.string().trim().max(100)
+
+export const pageQuerySchema = z.object({
+  cursor: z.string().max(1000).optional(),
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+})
+export type PageQuery = z.infer<typeof pageQuerySchema>
+
+export interface Page<Item> {
+  items: Item[]
+  nextCursor: string | null
+}
+
+export function createPageSchema<ItemSchema extends z.ZodType>(
+  itemSchema: ItemSchema,
+): z.ZodObject<{ items: z.ZodArray<ItemSchema>, nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() })
+}

@@ -1,0 +1,33 @@
+import { z } from 'zod'
+
+import { AUTH_ERROR_STATUSES } from './auth.ts'
+import { BUSINESS_ERROR_STATUSES } from './businesses.ts'
+import { CHANNEL_ERROR_STATUSES } from './channels.ts'
+import { MESSAGE_ERROR_STATUSES } from './messages.ts'
+
+/** HTTP status of every error code. The app has a translated text for each code. */
+export const ERROR_STATUSES = {
+  invalid_request: 400,
+  unauthorized: 401,
+  forbidden: 403,
+  not_found: 404,
+  body_too_large: 413,
+  file_too_large: 413,
+  unsupported_file_type: 415,
+  rate_limited: 429,
+  internal_error: 500,
+  provider_unavailable: 503,
+  ...AUTH_ERROR_STATUSES,
+  ...BUSINESS_ERROR_STATUSES,
+  ...CHANNEL_ERROR_STATUSES,
+  ...MESSAGE_ERROR_STATUSES,
+} as const
+export type ErrorCode = keyof typeof ERROR_STATUSES
+
+/** `code` is an open string, so that an installed app accepts the codes of a newer server. */
+export const errorResponseSchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  details: z.record(z.string(), z.unknown()).optional(),
+})
+export type ErrorResponse = z.infer<typeof errorResponseSchema>

@@ -1,0 +1,78 @@
+import { z } from 'zod'
+
+import { createPageSchema, idSchema, timestampSchema } from './common.ts'
+import { sourceSchema } from './sources.ts'
+
+export const MESSAGE_ERROR_STATUSES = {
+  window_closed: 409,
+  message_not_failed: 409,
+  text_too_long: 422,
+} as const
+
+export const MAX_MESSAGE_TEXT_LENGTH = 4096
+
+export const MESSAGE_DIRECTIONS = ['in', 'out'] as const
+
+export const MESSAGE_AUTHORS = ['customer', 'assistant', 'agent', 'system'] as const
+export type MessageAuthor = typeof MESSAGE_AUTHORS[number]
+
+export const MESSAGE_TYPES = ['text', 'unsupported'] as const
+export type MessageType = typeof MESSAGE_TYPES[number]
+
+export const MESSAGE_STATUSES = ['pending', 'sent', 'delivered', 'read', 'failed'] as const
+export type MessageStatus = typeof MESSAGE_STATUSES[number]
+
+/** Why a message was not delivered. `unconfirmed` means that the outcome of the send is unknown. */
+export const DELIVERY_ERROR_CODES = [
+  'window_closed',
+  'undeliverable',
+  'recipient_not_allowed',
+  'channel_unauthorized',
+  'channel_not_connected',
+  'account_restricted',
+  'billing_error',
+  'messaging_limit',
+  'marketing_limit',
+  'opted_out',
+  'media_rejected',
+  'template_rejected',
+  'template_paused',
+  'rate_limited',
+  'provider_unavailable',
+  'unconfirmed',
+  'rejected',
+] as const
+export type DeliveryErrorCode = typeof DELIVERY_ERROR_CODES[number]
+
+export const messageSchema = z.object({
+  id: idSchema,
+  conversationId: idSchema,
+  direction: z.enum(MESSAGE_DIRECTIONS),
+  author: z.enum(MESSAGE_AUTHORS),
+  /** Name of the member or assistant at the time of writing. */
+  authorName: z.string().nullable(),
+  memberId: idSchema.nullable(),
+  type: z.enum(MESSAGE_TYPES),
+  text: z.string().nullable(),
+  sources: z.array(sourceSchema),
+  externalId: z.string().nullable(),
+  clientMessageId: z.string().nullable(),
+  status: z.enum(MESSAGE_STATUSES),
+  errorCode: z.enum(DELIVERY_ERROR_CODES).nullable(),
+  createdAt: timestampSchema,
+  /** Insertion order; it orders messages with equal `createdAt`. */
+  sequence: z.int(),
+  rowVersion: z.int(),
+})
+export type Message = z.infer<typeof messageSchema>
+
+export const messagePageSchema = createPageSchema(messageSchema)
+
+export const messageParamsSchema = z.object({ id: idSchema, messageId: idSchema })
+
+export const messageInputSchema = z.object({
+  /** Idempotency key: a repeated value returns the existing message. */
+  clientMessageId: z.string().min(1).max(64).optional(),
+  text: z.string().trim().min(1).max(MAX_MESSAGE_TEXT_LENGTH),
+})
+export type MessageInput = z.infer<typeof messageInputSchema>

@@ -1,0 +1,236 @@
+CREATE TABLE "assistant_profiles" (
+	"business_id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"tone" text NOT NULL,
+	"guidelines" text NOT NULL,
+	"handoff_keywords" text[] NOT NULL,
+	"collect_fields" text[] NOT NULL,
+	"categories" text[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "auth_accounts" (
+	"id" text PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"user_id" text NOT NULL,
+	"account_id" text NOT NULL,
+	"provider_id" text NOT NULL,
+	"access_token" text,
+	"refresh_token" text,
+	"id_token" text,
+	"access_token_expires_at" timestamp (3) with time zone,
+	"refresh_token_expires_at" timestamp (3) with time zone,
+	"scope" text,
+	"password" text
+);
+--> statement-breakpoint
+CREATE TABLE "auth_sessions" (
+	"id" text PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"user_id" text NOT NULL,
+	"token" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"ip_address" text,
+	"user_agent" text,
+	CONSTRAINT "auth_sessions_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "auth_users" (
+	"id" text PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"name" text NOT NULL,
+	"email" text NOT NULL,
+	"email_verified" boolean DEFAULT false NOT NULL,
+	"image" text,
+	CONSTRAINT "auth_users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "auth_verifications" (
+	"id" text PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"identifier" text NOT NULL,
+	"value" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "businesses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"timezone" text NOT NULL,
+	"currency" text NOT NULL,
+	"country" text NOT NULL,
+	"locale" text NOT NULL,
+	"plan" text DEFAULT 'free' NOT NULL,
+	"ai_replies_used" integer DEFAULT 0 NOT NULL,
+	"period_start" date NOT NULL,
+	"is_currency_locked" boolean DEFAULT false NOT NULL,
+	"deletion_requested_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "members" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"auth_subject" text NOT NULL,
+	"email" text NOT NULL,
+	"name" text NOT NULL,
+	"role" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "members_auth_subject" UNIQUE("auth_subject")
+);
+--> statement-breakpoint
+CREATE TABLE "channels" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"external_account_id" text NOT NULL,
+	"business_account_id" text,
+	"display_name" text NOT NULL,
+	"handle" text,
+	"status" text NOT NULL,
+	"token_ref" text,
+	"app_id" text NOT NULL,
+	"app_secret_ref" text,
+	"verify_token" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"channel_id" uuid NOT NULL,
+	"recipient_id" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"mode" text DEFAULT 'ai' NOT NULL,
+	"category" text,
+	"unread_count" integer DEFAULT 0 NOT NULL,
+	"last_message" jsonb,
+	"last_message_at" timestamp (3) with time zone NOT NULL,
+	"last_inbound_at" timestamp (3) with time zone,
+	"unanswered_since" timestamp (3) with time zone,
+	"last_inbound_sequence" bigint DEFAULT 0 NOT NULL,
+	"answered_sequence" bigint DEFAULT 0 NOT NULL,
+	"handoff_reason" text,
+	"flag_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"row_version" integer DEFAULT 1 NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "deleted_conversations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"deleted_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "customer_identities" (
+	"business_id" uuid NOT NULL,
+	"channel_kind" text NOT NULL,
+	"external_id" text NOT NULL,
+	"customer_id" uuid NOT NULL,
+	CONSTRAINT "customer_identities_key" PRIMARY KEY("business_id","channel_kind","external_id")
+);
+--> statement-breakpoint
+CREATE TABLE "customers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"display_name" text NOT NULL,
+	"phone" text,
+	"phone_key" text,
+	"email" text,
+	"tags" text[] DEFAULT '{}' NOT NULL,
+	"data" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"total_paid" numeric(18, 2) DEFAULT '0' NOT NULL,
+	"last_contact_at" timestamp (3) with time zone,
+	"search_text" text GENERATED ALWAYS AS (normalize_search_text(display_name) || ' ' || coalesce(phone, '') || ' ' || coalesce(phone_key, '')) STORED,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"row_version" integer DEFAULT 1 NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "messages_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"business_id" uuid NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"direction" text NOT NULL,
+	"author" text NOT NULL,
+	"author_name" text,
+	"member_id" uuid,
+	"type" text NOT NULL,
+	"text" text,
+	"sources" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"external_id" text,
+	"client_message_id" text,
+	"status" text NOT NULL,
+	"error_code" text,
+	"send_attempted_at" timestamp (3) with time zone,
+	"send_attempt_count" integer DEFAULT 0 NOT NULL,
+	"is_billable" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"row_version" integer DEFAULT 1 NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "unmatched_statuses" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "unmatched_statuses_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"business_id" uuid NOT NULL,
+	"external_id" text NOT NULL,
+	"status" text NOT NULL,
+	"error_code" text,
+	"is_billable" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now(),
+	"payload" "bytea"
+);
+--> statement-breakpoint
+ALTER TABLE "assistant_profiles" ADD CONSTRAINT "assistant_profiles_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "auth_accounts" ADD CONSTRAINT "auth_accounts_user_id_auth_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."auth_users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_user_id_auth_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."auth_users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_auth_subject_auth_users_id_fk" FOREIGN KEY ("auth_subject") REFERENCES "public"."auth_users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "channels" ADD CONSTRAINT "channels_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deleted_conversations" ADD CONSTRAINT "deleted_conversations_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "customer_identities" ADD CONSTRAINT "customer_identities_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "customer_identities" ADD CONSTRAINT "customer_identities_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "customers" ADD CONSTRAINT "customers_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unmatched_statuses" ADD CONSTRAINT "unmatched_statuses_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "auth_accounts_user" ON "auth_accounts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "auth_sessions_user" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "auth_verifications_identifier" ON "auth_verifications" USING btree ("identifier");--> statement-breakpoint
+CREATE INDEX "members_business" ON "members" USING btree ("business_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "channels_business_account" ON "channels" USING btree ("business_id","kind","external_account_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "channels_active_account" ON "channels" USING btree ("kind","external_account_id") WHERE "channels"."status" <> 'disconnected';--> statement-breakpoint
+CREATE UNIQUE INDEX "conversations_customer_channel" ON "conversations" USING btree ("customer_id","channel_id");--> statement-breakpoint
+CREATE INDEX "conversations_inbox" ON "conversations" USING btree ("business_id","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "conversations_unread" ON "conversations" USING btree ("business_id","last_message_at","id") WHERE "conversations"."unread_count" > 0;--> statement-breakpoint
+CREATE INDEX "conversations_updated" ON "conversations" USING btree ("business_id","updated_at");--> statement-breakpoint
+CREATE INDEX "deleted_conversations_business" ON "deleted_conversations" USING btree ("business_id","deleted_at");--> statement-breakpoint
+CREATE INDEX "customer_identities_customer" ON "customer_identities" USING btree ("customer_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "customers_phone_key" ON "customers" USING btree ("business_id","phone_key");--> statement-breakpoint
+CREATE INDEX "customers_search" ON "customers" USING gin ("business_id","search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_external_id" ON "messages" USING btree ("external_id","conversation_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_client_message_id" ON "messages" USING btree ("conversation_id","client_message_id") WHERE "messages"."client_message_id" is not null;--> statement-breakpoint
+CREATE INDEX "messages_history" ON "messages" USING btree ("conversation_id","created_at","sequence");--> statement-breakpoint
+CREATE INDEX "messages_business" ON "messages" USING btree ("business_id","created_at");--> statement-breakpoint
+CREATE INDEX "messages_pending" ON "messages" USING btree ("conversation_id","sequence") WHERE "messages"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "unmatched_statuses_external_id" ON "unmatched_statuses" USING btree ("business_id","external_id");

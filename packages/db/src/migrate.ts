@@ -1,0 +1,20 @@
+import path from 'node:path'
+
+import { drizzle } from 'drizzle-orm/node-postgres'
+import { migrate } from 'drizzle-orm/node-postgres/migrator'
+import pg from 'pg'
+
+const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, '../migrations')
+
+/** Applies pending migrations. The advisory lock serializes processes that start at the same time. */
+export async function migrateDatabase(databaseUrl: string): Promise<void> {
+  const client = new pg.Client({ connectionString: databaseUrl })
+  await client.connect()
+  try {
+    await client.query(`select pg_advisory_lock(hashtext('recado.migrations'))`)
+    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY })
+  }
+  finally {
+    await client.end()
+  }
+}
