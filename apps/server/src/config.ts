@@ -1,0 +1,48 @@
+import { z } from 'zod'
+
+const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/$/, ''))
+
+/** `.env.example` documents every variable. */
+const configSchema = z.object({
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PUBLIC_URL: httpUrlSchema,
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+
+  AUTH_SECRET: z.string().min(32),
+  ENCRYPTION_KEY: z.hex().length(64),
+
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string(),
+
+  META_APP_ID: z.string(),
+  META_APP_SECRET: z.string(),
+  META_VERIFY_TOKEN: z.string(),
+  META_GRAPH_URL: httpUrlSchema.default('https://graph.facebook.com/v27.0'),
+
+  AI_BASE_URL: httpUrlSchema,
+  AI_API_KEY: z.string().optional(),
+  AI_CHAT_MODEL: z.string(),
+})
+export type Config = z.infer<typeof configSchema>
+
+export type Environment = Record<string, string | undefined>
+
+/** A problem that the operator must fix. Entry points print its message without a stack trace. */
+export class StartupError extends Error {}
+
+/** An empty variable counts as unset. */
+export function parseConfig(environment: Environment = process.env): Config {
+  const definedVariables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value))
+  const result = configSchema.safeParse(definedVariables, {
+    error: issue => issue.input === undefined ? 'is required' : undefined,
+  })
+  if (!result.success) {
+    const problems = result.error.issues.map(issue => `  ${issue.path.join('.')}: ${issue.message}`)
+    throw new StartupError(`Invalid configuration. Set these variables as .env.example describes:\n${problems.join('\n')}`)
+  }
+  return result.data
+}

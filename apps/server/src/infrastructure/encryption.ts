@@ -1,0 +1,29 @@
+import { createCipheriv, createDecipheriv, hash, randomBytes, timingSafeEqual } from 'node:crypto'
+
+const ALGORITHM = 'aes-256-gcm'
+const IV_BYTES = 12
+const AUTH_TAG_BYTES = 16
+
+/** Returns base64 of IV, ciphertext and authentication tag. `hexKey` has 32 bytes. */
+export function encryptSecret(hexKey: string, plaintext: string): string {
+  const iv = randomBytes(IV_BYTES)
+  const cipher = createCipheriv(ALGORITHM, Buffer.from(hexKey, 'hex'), iv)
+  return Buffer.concat([iv, cipher.update(plaintext, 'utf8'), cipher.final(), cipher.getAuthTag()]).toString('base64')
+}
+
+export function decryptSecret(hexKey: string, encryptedSecret: string): string {
+  const bytes = Buffer.from(encryptedSecret, 'base64')
+  const decipher = createDecipheriv(ALGORITHM, Buffer.from(hexKey, 'hex'), bytes.subarray(0, IV_BYTES))
+  decipher.setAuthTag(bytes.subarray(-AUTH_TAG_BYTES))
+  return Buffer.concat([decipher.update(bytes.subarray(IV_BYTES, -AUTH_TAG_BYTES)), decipher.final()]).toString('utf8')
+}
+
+/** An unguessable, URL-safe string of 144 bits. */
+export function generateToken(): string {
+  return randomBytes(18).toString('base64url')
+}
+
+/** Constant-time comparison. Hashing gives both values the equal length that `timingSafeEqual` requires. */
+export function isSameSecret(actual: string, expected: string): boolean {
+  return timingSafeEqual(hash('sha256', actual, 'buffer'), hash('sha256', expected, 'buffer'))
+}

@@ -1,0 +1,49 @@
+import type { JobWithMetadata } from 'pg-boss'
+import { PgBoss } from 'pg-boss'
+import type { Logger } from 'pino'
+
+import type { ServerContext } from './context.ts'
+import type { JobWorker } from './jobs.ts'
+
+// With these intervals and a 10 s heartbeat, the job of a killed process restarts within about 12 s.
+const SUPERVISION_OPTIONS = { superviseIntervalSeconds: 2, monitorIntervalSeconds: 2 }
+const DEFAULT_QUEUE_OPTIONS = { notify: true, heartbeatSeconds: 10, retryLimit: 5, retryDelay: 1, retryBackoff: true, deleteAfterSeconds: 24 * 60 * 60 }
+
+export async function startJobQueue(databaseUrl: string, workers: JobWorker[], logger: Logger): Promise<PgBoss> {
+  const jobQueue = new PgBoss({ connectionString: databaseUrl, max: 4, useListenNotify: true, ...SUPERVISION_OPTIONS })
+  jobQueue.on('error', error => logger.error({ error }, 'Job queue failed'))
+  await jobQueue.start()
+  for (const worker of workers) {
+    const options = { ...DEFAULT_QUEUE_OPTIONS, ...worker.options }
+    await jobQueue.createQueue(worker.queueName, { ...options, policy: worker.isSingleton ? 'singleton' : 'standard' })
+    // createQueue leaves an existing queue unchanged.
+    await jobQueue.updateQueue(worker.queueName, options)
+  }
+  return jobQueue
+}
+
+async function runJob(context: ServerContext, worker: JobWorker, job: JobWithMetadata<unknown>): Promise<void> {
+  try {
+    await worker.handleJob(context, job.data, { isLastAttempt: job.retryCount >= job.retryLimit })
+  }
+  catch (error) {
+    context.logger.error({ error, queueName: worker.queueName, jobId: job.id, retryCount: job.retryCount }, 'Job failed')
+    // pg-boss stores the thrown error in the job row, and the original can contain a user's text.
+    throw new Error(`Job ${job.id} failed; the server log has the cause`)
+  }
+}
+
+export async function startJobWorkers(context: ServerContext, workers: JobWorker[]): Promise<void> {
+  for (const worker of workers) {
+    await context.jobQueue.work(
+      worker.queueName,
+      { localConcurrency: worker.concurrency, includeMetadata: true, burstWhenBatchFull: true, notifyPollingIntervalSeconds: 5 },
+      async (jobs) => {
+        await Promise.all(jobs.map(job => runJob(context, worker, job)))
+      },
+    )
+    if (worker.cronExpression) {
+      await context.jobQueue.schedule(worker.queueName, worker.cronExpression)
+    }
+  }
+}

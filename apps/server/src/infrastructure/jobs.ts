@@ -1,0 +1,79 @@
+import { sql } from 'drizzle-orm'
+import type { QueueOptions } from 'pg-boss'
+import { fromDrizzle } from 'pg-boss'
+import type { z } from 'zod'
+
+import type { ServerContext } from './context.ts'
+
+/** A payload holds ids only, never a user's text. */
+interface JobPayload {
+  businessId: string
+}
+
+export interface QueueDefinition<Payload extends JobPayload> {
+  name: string
+  payloadSchema: z.ZodType<Payload>
+  /** Jobs with one key never run concurrently, and enqueueing replaces the waiting job of that key. */
+  getSingletonKey?: (payload: Payload) => string
+  /** Jobs that one process runs at once. */
+  concurrency?: number
+  options?: QueueOptions
+}
+
+export interface JobAttempt {
+  /** True when the queue will not retry the job after an error. */
+  isLastAttempt: boolean
+}
+
+export interface JobWorker {
+  queueName: string
+  isSingleton: boolean
+  concurrency: number
+  options?: QueueOptions
+  cronExpression?: string
+  handleJob: (context: ServerContext, payload: unknown, attempt: JobAttempt) => Promise<void>
+}
+
+/** Declare a queue in the lowest module that enqueues on it. */
+export function defineQueue<Payload extends JobPayload>(definition: QueueDefinition<Payload>): QueueDefinition<Payload> {
+  return definition
+}
+
+/** A job runs at least once, so `handleJob` must be idempotent. */
+export function defineWorker<Payload extends JobPayload>(
+  queue: QueueDefinition<Payload>,
+  handleJob: (context: ServerContext, payload: Payload, attempt: JobAttempt) => Promise<void>,
+): JobWorker {
+  return {
+    queueName: queue.name,
+    isSingleton: queue.getSingletonKey !== undefined,
+    concurrency: queue.concurrency ?? 2,
+    options: queue.options,
+    handleJob: (context, payload, attempt) => handleJob(context, queue.payloadSchema.parse(payload), attempt),
+  }
+}
+
+/** `handleJob` selects the rows that are due by `context.clock`, so it catches up after downtime. */
+export function defineRecurringWorker(
+  queueName: string,
+  cronExpression: string,
+  handleJob: (context: ServerContext) => Promise<void>,
+): JobWorker {
+  return { queueName, isSingleton: true, concurrency: 1, cronExpression, handleJob }
+}
+
+/** Inside `runInTransaction` the job is committed or discarded with the transaction. */
+export async function enqueueJob<Payload extends JobPayload>(
+  context: ServerContext,
+  queue: QueueDefinition<Payload>,
+  payload: Payload,
+  { delayMs = 0 }: { delayMs?: number } = {},
+): Promise<void> {
+  const options = { db: fromDrizzle(context.database, sql), startAfter: delayMs / 1000, group: { id: payload.businessId } }
+  if (queue.getSingletonKey) {
+    await context.jobQueue.upsert(queue.name, payload, { ...options, singletonKey: queue.getSingletonKey(payload) })
+  }
+  else {
+    await context.jobQueue.send(queue.name, payload, options)
+  }
+}

@@ -1,0 +1,42 @@
+import { createRoute } from '@hono/zod-openapi'
+import { assistantProfileSchema, categoryPageSchema } from '@recado/contracts/assistant-profile'
+
+import { requirePermission } from '../../http/authorization.ts'
+import type { Router } from '../../http/router.ts'
+import { createRouter, describeJsonBody, describeJsonResponse } from '../../http/router.ts'
+import type { ServerContext } from '../../infrastructure/context.ts'
+import { getAssistantProfile, saveAssistantProfile } from './profile.ts'
+
+export function createAssistantRoutes(context: ServerContext): Router {
+  const router = createRouter()
+
+  router.openapi(createRoute({
+    method: 'get',
+    path: '/api/assistant-profile',
+    summary: 'Get the assistant profile',
+    ...requirePermission('assistant.manage'),
+    responses: { 200: describeJsonResponse(assistantProfileSchema) },
+  }), async c => c.json(await getAssistantProfile(context, c.var.member.businessId), 200))
+
+  router.openapi(createRoute({
+    method: 'put',
+    path: '/api/assistant-profile',
+    summary: 'Replace the assistant profile',
+    ...requirePermission('assistant.manage'),
+    request: { body: describeJsonBody(assistantProfileSchema) },
+    responses: { 200: describeJsonResponse(assistantProfileSchema) },
+  }), async c => c.json(await saveAssistantProfile(context, c.var.member.businessId, c.req.valid('json')), 200))
+
+  router.openapi(createRoute({
+    method: 'get',
+    path: '/api/categories',
+    summary: 'List the conversation categories',
+    ...requirePermission('conversations.manage'),
+    responses: { 200: describeJsonResponse(categoryPageSchema) },
+  }), async (c) => {
+    const { categories } = await getAssistantProfile(context, c.var.member.businessId)
+    return c.json({ items: categories, nextCursor: null }, 200)
+  })
+
+  return router
+}

@@ -1,0 +1,84 @@
+import type { DeliveryErrorCode } from '@recado/contracts/messages'
+import type { MessageRow } from '@recado/db/schema'
+import { messages, unmatchedStatuses } from '@recado/db/schema'
+import { subDays } from 'date-fns/subDays'
+import type { SQL } from 'drizzle-orm'
+import { and, eq, lt, or } from 'drizzle-orm'
+
+import type { ServerContext } from '../../infrastructure/context.ts'
+import { acquireAdvisoryLock, runInTransaction } from '../../infrastructure/transactions.ts'
+import type { StatusEvent } from '../../integrations/meta/channel-events.ts'
+import { parseCorrelationId } from './correlation-id.ts'
+import { saveMessageChanges } from './messages.ts'
+import { canAdvanceStatus } from './status-transitions.ts'
+
+type StatusNotice = Pick<StatusEvent, 'externalId' | 'status' | 'errorCode' | 'isBillable'>
+
+async function lockOutboundMessage(transactionContext: ServerContext, businessId: string, condition: SQL | undefined): Promise<MessageRow | undefined> {
+  const [message] = await transactionContext.database
+    .select()
+    .from(messages)
+    .where(and(eq(messages.businessId, businessId), eq(messages.direction, 'out'), condition))
+    .for('no key update')
+  return message
+}
+
+async function applyNotice(transactionContext: ServerContext, message: MessageRow, notice: StatusNotice): Promise<MessageRow> {
+  const { externalId, status, errorCode } = notice
+  const isBillable = message.isBillable || notice.isBillable
+  if (canAdvanceStatus(message, status)) {
+    return saveMessageChanges(transactionContext, message.id, { externalId, status, errorCode, isBillable })
+  }
+  return isBillable === message.isBillable ? message : saveMessageChanges(transactionContext, message.id, { isBillable })
+}
+
+/** Applies a status webhook, or keeps it until the send response names its message. */
+export async function recordStatusEvent(context: ServerContext, businessId: string, event: StatusEvent): Promise<void> {
+  const { externalId, status, errorCode, isBillable } = event
+  const attempt = parseCorrelationId(event.correlationId)
+  const attemptCondition = attempt ? and(eq(messages.id, attempt.messageId), eq(messages.sendAttemptedAt, attempt.attemptedAt)) : undefined
+
+  await runInTransaction(context, async (transactionContext) => {
+    // Without the lock, this transaction and recordAcceptedSend could each miss the other's row.
+    await acquireAdvisoryLock(transactionContext, `message-status:${externalId}`)
+    const message = await lockOutboundMessage(transactionContext, businessId, or(eq(messages.externalId, externalId), attemptCondition))
+    if (message) {
+      await applyNotice(transactionContext, message, event)
+      return
+    }
+    await transactionContext.database.insert(unmatchedStatuses).values({ businessId, externalId, status, errorCode, isBillable, createdAt: context.clock.now() })
+  })
+}
+
+export async function recordAcceptedSend(context: ServerContext, { id, businessId }: MessageRow, externalId: string): Promise<void> {
+  await runInTransaction(context, async (transactionContext) => {
+    await acquireAdvisoryLock(transactionContext, `message-status:${externalId}`)
+    let message = await lockOutboundMessage(transactionContext, businessId, eq(messages.id, id))
+    if (!message) {
+      return
+    }
+    const earlyNotices = await transactionContext.database
+      .delete(unmatchedStatuses)
+      .where(and(eq(unmatchedStatuses.businessId, businessId), eq(unmatchedStatuses.externalId, externalId)))
+      .returning()
+    const sentNotice: StatusNotice = { externalId, status: 'sent', errorCode: null, isBillable: false }
+    for (const notice of [sentNotice, ...earlyNotices]) {
+      message = await applyNotice(transactionContext, message, notice)
+    }
+  })
+}
+
+/** Does nothing when a status webhook has already resolved the message. */
+export async function failPendingMessage(context: ServerContext, { id, businessId }: MessageRow, errorCode: DeliveryErrorCode): Promise<void> {
+  await runInTransaction(context, async (transactionContext) => {
+    const message = await lockOutboundMessage(transactionContext, businessId, eq(messages.id, id))
+    if (message?.status === 'pending') {
+      await saveMessageChanges(transactionContext, id, { status: 'failed', errorCode })
+    }
+  })
+}
+
+/** Statuses of messages that another app sent on the same number never match. */
+export async function deleteStaleStatuses(context: ServerContext): Promise<void> {
+  await context.database.delete(unmatchedStatuses).where(lt(unmatchedStatuses.createdAt, subDays(context.clock.now(), 1)))
+}

@@ -1,0 +1,67 @@
+import type { Page, PageQuery } from '@recado/contracts/common'
+import type { MessagePreview } from '@recado/contracts/conversations'
+import type { Message } from '@recado/contracts/messages'
+import type { MessageRow } from '@recado/db/schema'
+import { messages } from '@recado/db/schema'
+import { and, eq } from 'drizzle-orm'
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core'
+
+import type { Keyset } from '../../http/pagination.ts'
+import { buildCursorCondition, buildPage, buildSortOrder } from '../../http/pagination.ts'
+import type { ServerContext } from '../../infrastructure/context.ts'
+import { requireRow } from '../../infrastructure/queries.ts'
+import { emitEvent, getBusinessRoom } from '../../infrastructure/realtime.ts'
+import { getConversationDetails } from './conversations.ts'
+
+const PREVIEW_TEXT_LENGTH = 160
+
+const HISTORY_KEYSET: Keyset<MessageRow> = {
+  columns: [messages.createdAt, messages.sequence],
+  direction: 'desc',
+  getValues: message => [message.createdAt, message.sequence],
+}
+
+export function serializeMessage(row: MessageRow): Message {
+  return {
+    id: row.id,
+    conversationId: row.conversationId,
+    direction: row.direction,
+    author: row.author,
+    authorName: row.authorName,
+    memberId: row.memberId,
+    type: row.type,
+    text: row.text,
+    sources: row.sources,
+    externalId: row.externalId,
+    clientMessageId: row.clientMessageId,
+    status: row.status,
+    errorCode: row.errorCode,
+    createdAt: row.createdAt.toISOString(),
+    sequence: row.sequence,
+    rowVersion: row.rowVersion,
+  }
+}
+
+export function buildMessagePreview({ id, author, authorName, memberId, type, text }: MessageRow): MessagePreview {
+  // Slicing can split a surrogate pair, which jsonb refuses.
+  return { id, author, authorName, memberId, type, text: text?.slice(0, PREVIEW_TEXT_LENGTH).toWellFormed() ?? null }
+}
+
+/** Newest first. */
+export async function listMessages(context: ServerContext, businessId: string, conversationId: string, query: PageQuery): Promise<Page<Message>> {
+  const { conversation } = await getConversationDetails(context, businessId, conversationId)
+  const rows = await context.database
+    .select()
+    .from(messages)
+    .where(and(eq(messages.conversationId, conversation.id), buildCursorCondition(HISTORY_KEYSET, query.cursor)))
+    .orderBy(...buildSortOrder(HISTORY_KEYSET))
+    .limit(query.limit + 1)
+  return buildPage(HISTORY_KEYSET, rows, query.limit, serializeMessage)
+}
+
+export async function saveMessageChanges(context: ServerContext, messageId: string, changes: PgUpdateSetSource<typeof messages>): Promise<MessageRow> {
+  const rows = await context.database.update(messages).set(changes).where(eq(messages.id, messageId)).returning()
+  const message = requireRow(rows, 'Message', messageId)
+  emitEvent(context, getBusinessRoom(message.businessId), 'message.status', serializeMessage(message))
+  return message
+}

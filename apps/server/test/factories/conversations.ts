@@ -1,0 +1,47 @@
+import type { Conversation } from '@recado/contracts/conversations'
+import type { Message } from '@recado/contracts/messages'
+
+import type { ApiClient } from '../api-client.ts'
+import { requireSuccess } from '../api-client.ts'
+import { postWebhook } from '../fakes/meta/webhook-delivery.ts'
+import type { MessageOptions } from '../fakes/meta/whatsapp-webhooks.ts'
+import { buildTextWebhook } from '../fakes/meta/whatsapp-webhooks.ts'
+import type { TestServer } from '../test-server.ts'
+import type { BusinessOptions } from './businesses.ts'
+import type { ConnectedBusiness } from './channels.ts'
+import { createConnectedBusiness } from './channels.ts'
+
+/** Delivers a customer's text message, sent at the time of the server's clock. */
+export async function receiveText(server: TestServer, options: MessageOptions & { text: string }): Promise<void> {
+  const response = await postWebhook(server, buildTextWebhook({ sentAt: server.clock.now(), ...options }))
+  if (!response.ok) {
+    throw new Error(`The webhook failed with HTTP status ${response.status}`)
+  }
+}
+
+export async function listConversations(member: ApiClient, queryString = ''): Promise<Conversation[]> {
+  const { items } = await requireSuccess(member.get(`/api/conversations?${queryString}`))
+  return items
+}
+
+export async function getConversation(member: ApiClient, conversation: { id: string }): Promise<Conversation> {
+  return requireSuccess(member.get(`/api/conversations/${conversation.id}`))
+}
+
+/** Oldest first. */
+export async function listMessages(member: ApiClient, conversation: { id: string }): Promise<Message[]> {
+  const { items } = await requireSuccess(member.get(`/api/conversations/${conversation.id}/messages?limit=100`))
+  return items.toReversed()
+}
+
+export async function sendText(member: ApiClient, conversation: { id: string }, text: string): Promise<Message> {
+  return requireSuccess(member.post(`/api/conversations/${conversation.id}/messages`, { text }))
+}
+
+/** A connected business with one conversation in AI mode, whose message "Hola" has a queued reply job. */
+export async function createConversation(server: TestServer, options?: BusinessOptions): Promise<ConnectedBusiness & { conversation: Conversation }> {
+  const connectedBusiness = await createConnectedBusiness(server, options)
+  await receiveText(server, { channel: connectedBusiness.channel, text: 'Hola' })
+  const { items: [conversation] } = await requireSuccess(connectedBusiness.owner.get('/api/conversations'))
+  return { ...connectedBusiness, conversation }
+}

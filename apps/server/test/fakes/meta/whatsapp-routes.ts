@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto'
+
+import { Hono } from 'hono'
+
+import type { JsonBody } from '../../api-client.ts'
+import type { GraphEnvironment, GraphState } from './graph-state.ts'
+import { authenticateGraphRequests, buildGraphError, recordSentMessage } from './graph-state.ts'
+
+const MAX_TEXT_LENGTH = 4096
+
+export function createWhatsAppRoutes(state: GraphState): Hono<GraphEnvironment> {
+  const routes = new Hono<GraphEnvironment>()
+  const requireToken = authenticateGraphRequests(state)
+
+  routes.get('/app', requireToken, c => c.json({ id: c.var.account.appId }))
+
+  routes.get('/:businessAccountId/phone_numbers', requireToken, (c) => {
+    const { businessAccountId, externalAccountId, displayName } = c.var.account
+    if (c.req.param('businessAccountId') !== businessAccountId) {
+      return c.json(buildGraphError(100, 33), 400)
+    }
+    return c.json({ data: [{ id: externalAccountId, display_phone_number: '+52 55 5555 0100', verified_name: displayName }] })
+  })
+
+  routes.post('/:businessAccountId/subscribed_apps', requireToken, c => c.json({ success: true }))
+
+  routes.post('/:phoneNumberId/messages', requireToken, async (c) => {
+    const { account } = c.var
+    const body = await c.req.json<JsonBody>()
+    const text = body.text?.body ?? null
+    if (c.req.param('phoneNumberId') !== account.externalAccountId || text?.length > MAX_TEXT_LENGTH) {
+      return c.json(buildGraphError(100), 400)
+    }
+    const id = `wamid.${randomUUID()}`
+    const recipientId = body.to?.replace('+', '') ?? body.recipient
+    recordSentMessage(state, { id, account, recipientId, text, body })
+    const contact = body.to ? { input: body.to, wa_id: recipientId } : { input: recipientId, user_id: recipientId }
+    return c.json({ messaging_product: 'whatsapp', contacts: [contact], messages: [{ id }] })
+  })
+
+  return routes
+}
