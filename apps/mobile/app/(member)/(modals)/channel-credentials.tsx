@@ -1,0 +1,1 @@
+export { ChannelCredentialsContainer as default } from '@/features/channels/ChannelCredentialsContainer'

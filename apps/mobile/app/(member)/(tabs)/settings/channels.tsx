@@ -1,0 +1,1 @@
+export { ChannelsContainer as default } from '@/features/channels/ChannelsContainer'

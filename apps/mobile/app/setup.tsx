@@ -1,0 +1,1 @@
+export { BusinessSetupContainer as default } from '@/features/business/BusinessSetupContainer'

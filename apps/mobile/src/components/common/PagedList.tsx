@@ -1,0 +1,56 @@
+import type { FlashListProps } from '@shopify/flash-list'
+import { FlashList } from '@shopify/flash-list'
+import type { ReactElement, ReactNode } from 'react'
+import { useState } from 'react'
+
+import { Spinner } from '@/components/ui/Spinner'
+import { useIsOffline } from '@/lib/connectivity'
+import type { PagedData } from '@/lib/paged-data'
+import { listPagedItems } from '@/lib/paged-data'
+
+import type { QueryState } from './QueryContent'
+import { QueryContent } from './QueryContent'
+
+export interface PagedQueryState<Item> extends QueryState<PagedData<Item>> {
+  hasNextPage: boolean
+  isFetchingNextPage: boolean
+  fetchNextPage: () => Promise<unknown>
+}
+
+interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
+  query: PagedQueryState<Item>
+  emptyState: ReactElement
+}
+
+/** A virtualized list over an infinite query, with paging, pull to refresh and every loading state. */
+export function PagedList<Item extends { id: string }>({ query, emptyState, ...listProps }: PagedListProps<Item>): ReactNode {
+  const isOffline = useIsOffline()
+  const [isRefreshing, setIsRefreshing] = useState(false)
+
+  async function refreshList(): Promise<void> {
+    setIsRefreshing(true)
+    await query.refetch()
+    setIsRefreshing(false)
+  }
+
+  return (
+    <QueryContent query={query}>
+      {data => (
+        <FlashList
+          data={listPagedItems(data)}
+          keyExtractor={item => item.id}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          // A new first row must come into view instead of being inserted above the viewport.
+          maintainVisibleContentPosition={{ disabled: true }}
+          refreshing={isRefreshing && !isOffline}
+          ListEmptyComponent={emptyState}
+          ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
+          onRefresh={refreshList}
+          onEndReached={query.hasNextPage && !query.isFetchingNextPage ? () => query.fetchNextPage() : undefined}
+          {...listProps}
+        />
+      )}
+    </QueryContent>
+  )
+}

@@ -1,0 +1,101 @@
+import type { BottomSheetBackdropProps } from '@gorhom/bottom-sheet'
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import X from 'lucide-react-native/icons/x'
+import type { PropsWithChildren, ReactNode } from 'react'
+import { useEffect, useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { BackHandler, Keyboard, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { createThemedStyles } from '@/theme/theme'
+import { RADIUS, SPACING } from '@/theme/tokens'
+
+import { IconButton } from './IconButton'
+import { IsInsideSheetContext } from './sheet-context'
+import { Text } from './Text'
+
+const FULL_HEIGHT_SNAP_POINTS = ['92%']
+
+const useStyles = createThemedStyles(colors => ({
+  background: { borderRadius: RADIUS.xl, backgroundColor: colors.surface },
+  handle: { backgroundColor: colors.controlBackground },
+  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
+  fill: { flex: 1 },
+}))
+
+export interface SheetProps {
+  title: string
+  isOpen: boolean
+  onClose: () => void
+  /** The content fills the sheet and scrolls itself. By default the sheet fits and scrolls its content. */
+  isFullHeight?: boolean
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+}
+
+/** A component of its own, so that it reads the insets of the window and not those of the tab that opened it. */
+function SheetContent({ title, isFullHeight, onClose, children }: PropsWithChildren<Omit<SheetProps, 'isOpen'>>): ReactNode {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const { bottom } = useSafeAreaInsets()
+  const content = (
+    <IsInsideSheetContext value>
+      <View style={styles.header}>
+        <Text role="heading" font="semibold" style={styles.fill}>{title}</Text>
+        <IconButton icon={X} label={t('close')} onPress={onClose} />
+      </View>
+      {children}
+    </IsInsideSheetContext>
+  )
+  if (isFullHeight) {
+    return <View style={[styles.fill, { paddingBottom: bottom }]}>{content}</View>
+  }
+  return (
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingBottom: bottom + SPACING.lg }}>
+      {content}
+    </BottomSheetScrollView>
+  )
+}
+
+export function Sheet({ isOpen, ...contentProps }: PropsWithChildren<SheetProps>): ReactNode {
+  const styles = useStyles()
+  const { top } = useSafeAreaInsets()
+  const modalRef = useRef<BottomSheetModal>(null)
+
+  useEffect(() => {
+    if (!isOpen) {
+      return
+    }
+    const modal = modalRef.current
+    Keyboard.dismiss()
+    modal?.present()
+    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      modal?.close()
+      return true
+    })
+    return () => {
+      backSubscription.remove()
+      modal?.close()
+    }
+  }, [isOpen])
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      topInset={top}
+      enableDynamicSizing={!contentProps.isFullHeight}
+      snapPoints={contentProps.isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      keyboardBehavior={contentProps.isFullHeight ? 'extend' : 'interactive'}
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      onDismiss={isOpen ? contentProps.onClose : undefined}
+    >
+      <SheetContent {...contentProps} />
+    </BottomSheetModal>
+  )
+}

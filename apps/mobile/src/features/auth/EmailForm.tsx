@@ -1,0 +1,33 @@
+import type { SignInCodeRequest } from '@recado/contracts/auth'
+import { signInCodeRequestSchema } from '@recado/contracts/auth'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { FormTextField } from '@/components/form/FormTextField'
+import { SubmitButton } from '@/components/form/SubmitButton'
+import { useSchemaForm } from '@/components/form/use-schema-form'
+
+interface EmailFormProps {
+  defaultEmail: string
+  onSubmit: (request: SignInCodeRequest) => Promise<unknown>
+}
+
+export function EmailForm({ defaultEmail, onSubmit }: EmailFormProps): ReactNode {
+  const { t } = useTranslation('auth')
+  const form = useSchemaForm(signInCodeRequestSchema, { email: defaultEmail })
+  return (
+    <>
+      <FormTextField
+        control={form.control}
+        name="email"
+        label={t('email')}
+        hint={t('emailHint')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <SubmitButton form={form} label={t('continueWithEmail')} onSubmit={onSubmit} />
+    </>
+  )
+}

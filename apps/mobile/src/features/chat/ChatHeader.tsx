@@ -1,0 +1,47 @@
+import type { Conversation, ConversationMode } from '@recado/contracts/conversations'
+import { getWindowRemainingMs } from '@recado/contracts/messaging-window'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { Avatar } from '@/components/common/Avatar'
+import { StackHeader } from '@/components/common/ScreenHeader'
+import { Button } from '@/components/ui/Button'
+import { Text } from '@/components/ui/Text'
+import { getCustomerName } from '@/lib/customer-name'
+import { useDurationFormatter } from '@/lib/durations'
+import { useNow } from '@/lib/use-now'
+import { createThemedStyles } from '@/theme/theme'
+import { SPACING } from '@/theme/tokens'
+
+const useStyles = createThemedStyles(colors => ({
+  header: { paddingBottom: SPACING.xs, borderBottomWidth: 1, borderBottomColor: colors.separator },
+  labels: { flex: 1, marginLeft: SPACING.sm },
+}))
+
+interface ChatHeaderProps {
+  conversation: Conversation
+  isUpdating: boolean
+  onChangeMode: (mode: ConversationMode) => void
+}
+
+export function ChatHeader({ conversation, isUpdating, onChangeMode }: ChatHeaderProps): ReactNode {
+  const { t } = useTranslation('chat')
+  const styles = useStyles()
+  const formatDuration = useDurationFormatter()
+  const remainingMs = getWindowRemainingMs(conversation.lastInboundAt, useNow())
+  const windowLabel = remainingMs > 0 ? t('timeLeft', { duration: formatDuration(remainingMs) }) : t('windowClosed')
+  const nextMode = conversation.mode === 'ai' ? 'human' : 'ai'
+
+  return (
+    <View style={styles.header}>
+      <StackHeader actions={<Button label={t(`switchTo.${nextMode}`)} variant="secondary" isCompact isDisabled={isUpdating} onPress={() => onChangeMode(nextMode)} />}>
+        <Avatar name={conversation.customer.displayName} channelKind={conversation.channel.kind} />
+        <View style={styles.labels}>
+          <Text role="heading" font="semibold" numberOfLines={1}>{getCustomerName(conversation.customer)}</Text>
+          <Text size="secondary" color="textSecondary" numberOfLines={2}>{[conversation.category, windowLabel].filter(Boolean).join(' · ')}</Text>
+        </View>
+      </StackHeader>
+    </View>
+  )
+}

@@ -1,0 +1,62 @@
+import type { Message } from '@recado/contracts/messages'
+import { FlashList } from '@shopify/flash-list'
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+
+import type { PagedQueryState } from '@/components/common/PagedList'
+import { QueryContent } from '@/components/common/QueryContent'
+import { Spinner } from '@/components/ui/Spinner'
+import type { OutboxEntry } from '@/features/outbox/outbox-store'
+import { useAccount } from '@/lib/account-context'
+import { listPagedItems } from '@/lib/paged-data'
+import { SPACING } from '@/theme/tokens'
+
+import type { ChatRow } from './chat-rows'
+import { buildChatRows } from './chat-rows'
+import { DaySeparator } from './DaySeparator'
+import { MessageBubble } from './MessageBubble'
+import { OutboxBubble } from './OutboxBubble'
+
+// The list starts at the newest message, and follows new ones while the member is near the end.
+const SCROLL_POSITION_OPTIONS = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 }
+
+const styles = StyleSheet.create({ content: { paddingHorizontal: SPACING.lg } })
+
+interface MessageListProps {
+  query: PagedQueryState<Message>
+  outboxEntries: OutboxEntry[]
+  onRetryMessage: (message: Message) => void
+}
+
+export function MessageList({ query, outboxEntries, onRetryMessage }: MessageListProps): ReactNode {
+  const { business } = useAccount()
+  const rows = buildChatRows(listPagedItems(query.data), outboxEntries, business.timezone)
+
+  function renderRow({ item }: { item: ChatRow }): ReactElement {
+    switch (item.type) {
+      case 'day':
+        return <DaySeparator time={item.time} />
+      case 'message':
+        return <MessageBubble message={item.message} onRetry={onRetryMessage} />
+      case 'outbox':
+        return <OutboxBubble entry={item.entry} />
+    }
+  }
+
+  const list = (
+    <FlashList
+      data={rows}
+      keyExtractor={row => row.key}
+      getItemType={row => row.type}
+      renderItem={renderRow}
+      contentContainerStyle={styles.content}
+      maintainVisibleContentPosition={SCROLL_POSITION_OPTIONS}
+      keyboardDismissMode="interactive"
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={query.isFetchingNextPage ? <Spinner /> : null}
+      onStartReached={query.hasNextPage && !query.isFetchingNextPage ? () => query.fetchNextPage() : undefined}
+    />
+  )
+  // Queued messages stay visible when the history cannot be loaded.
+  return rows.length > 0 ? list : <QueryContent query={query}>{() => list}</QueryContent>
+}

@@ -1,0 +1,34 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet'
+import { Stack } from 'expo-router'
+import type { ReactNode } from 'react'
+
+import { useAccountQuery } from '@/features/auth/account-queries'
+import { useOutboxSender } from '@/features/outbox/use-outbox-sender'
+import { AccountContext } from '@/lib/account-context'
+
+import { useLiveUpdates } from './use-live-updates'
+
+// Editors slide up inside the stack. A natively presented modal would cover the sheets and toasts.
+const MODAL_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const
+
+function MemberStack(): ReactNode {
+  useLiveUpdates()
+  useOutboxSender()
+  return <Stack screenOptions={({ route }) => ({ headerShown: false, freezeOnBlur: true, ...route.name.startsWith('(modals)') && MODAL_OPTIONS })} />
+}
+
+/** The root of every screen that needs a member and a business. */
+export function MemberLayout(): ReactNode {
+  const { data } = useAccountQuery()
+  if (!data?.member || !data.business) {
+    return null
+  }
+  return (
+    <AccountContext value={{ member: data.member, business: data.business }}>
+      {/* Sheets render at their provider, so this one gives them the account. */}
+      <BottomSheetModalProvider>
+        <MemberStack />
+      </BottomSheetModalProvider>
+    </AccountContext>
+  )
+}

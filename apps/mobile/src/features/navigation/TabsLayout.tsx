@@ -1,0 +1,21 @@
+import Inbox from 'lucide-react-native/icons/inbox'
+import Settings from 'lucide-react-native/icons/settings'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { TabDefinition } from '@/device/device-services'
+import { useDeviceServices } from '@/device/device-services'
+import { useInboxSummaryQuery } from '@/features/inbox/inbox-queries'
+import { formatUnreadCount } from '@/features/inbox/unread-count'
+
+export function TabsLayout(): ReactNode {
+  const { t } = useTranslation()
+  const services = useDeviceServices()
+  const unreadCount = useInboxSummaryQuery().data?.unreadConversationCount
+  const unreadBadge = unreadCount ? formatUnreadCount(unreadCount) : undefined
+  const tabs: TabDefinition[] = [
+    { routeName: '(inbox)', label: t('tabs.inbox'), icon: Inbox, nativeIcon: { sf: 'tray', md: 'inbox' }, badge: unreadBadge },
+    { routeName: 'settings', label: t('tabs.settings'), icon: Settings, nativeIcon: { sf: 'gearshape', md: 'settings' } },
+  ]
+  return <services.TabNavigator tabs={tabs} />
+}

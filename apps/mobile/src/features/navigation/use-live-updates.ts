@@ -1,0 +1,40 @@
+import { focusManager } from '@tanstack/react-query'
+import { useEffect } from 'react'
+
+import { applyMessage } from '@/features/chat/message-cache'
+import { applyConversation, isConversationListKey } from '@/features/inbox/conversation-cache'
+import { synchronizeInbox } from '@/features/inbox/synchronize-inbox'
+import { queryClient } from '@/lib/query-client'
+import type { RealtimeHandlers } from '@/lib/realtime-client'
+import { connectRealtime } from '@/lib/realtime-client'
+import { useSessionStore } from '@/lib/session-store'
+
+const REALTIME_HANDLERS: RealtimeHandlers = {
+  'message.new': applyMessage,
+  'message.status': applyMessage,
+  'conversation.updated': applyConversation,
+  'resource.invalidated': ({ resource }) => queryClient.invalidateQueries({ queryKey: [resource] }),
+}
+
+/** Fetches what changed while no events could arrive. */
+function synchronizeCache(): void {
+  void synchronizeInbox()
+  void queryClient.invalidateQueries({ predicate: query => !isConversationListKey(query.queryKey) })
+}
+
+/** Keeps the query cache current through realtime events, reconnects and returns to the foreground. */
+export function useLiveUpdates(): void {
+  const token = useSessionStore(state => state.token)
+
+  useEffect(() => {
+    if (token) {
+      return connectRealtime({ token, handlers: REALTIME_HANDLERS, onConnect: synchronizeCache })
+    }
+  }, [token])
+
+  useEffect(() => focusManager.subscribe((isForeground) => {
+    if (isForeground) {
+      synchronizeCache()
+    }
+  }), [])
+}

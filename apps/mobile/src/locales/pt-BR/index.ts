@@ -1,0 +1,7 @@
+export { default as auth } from './auth.json'
+export { default as business } from './business.json'
+export { default as channels } from './channels.json'
+export { default as chat } from './chat.json'
+export { default as common } from './common.json'
+export { default as inbox } from './inbox.json'
+export { default as settings } from './settings.json'

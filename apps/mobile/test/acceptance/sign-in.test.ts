@@ -1,0 +1,57 @@
+import { screen } from '@testing-library/react-native'
+
+import { setUpRealServer } from '../real-server'
+import { renderApp } from '../render-app'
+import { fillField, pressButton } from '../user-actions'
+
+const server = setUpRealServer()
+
+describe('signing in', () => {
+  it('leads a new user from the emailed code to business set-up', async () => {
+    await renderApp(server)
+    await fillField('Email', 'nueva@example.test')
+    await pressButton('Continue with email')
+    await screen.findByText('Check your email')
+    const [email] = await server.callMethod('smtp.listEmails', 'nueva@example.test')
+
+    await fillField('Code', email.text.match(/\d{6}/)[0])
+    await pressButton('Sign in')
+
+    expect(await screen.findByText('Your business')).toBeOnTheScreen()
+  })
+
+  it('creates a business with the currency and time zone of its country', async () => {
+    const user = await server.runFactory('createUser')
+    await renderApp(server, { user })
+
+    await fillField('Your name', 'Lara Quiroga')
+    await fillField('Business name', 'Clínica Sur')
+    await pressButton('Country')
+    await fillField('Search', 'argent')
+    await pressButton('Argentina')
+    await pressButton('Create business')
+    await screen.findByRole('heading', { name: 'Inbox' })
+
+    expect((await user.get('/api/me')).body.business).toMatchObject({ name: 'Clínica Sur', currency: 'ARS', timezone: 'America/Argentina/Buenos_Aires' })
+  })
+
+  it('returns to Sign in when the session is revoked', async () => {
+    const { owner } = await server.runFactory('createBusiness')
+    await renderApp(server, { user: owner })
+    await screen.findByRole('heading', { name: 'Inbox' })
+
+    await owner.delete('/api/auth/sessions/current')
+
+    expect(await screen.findByText('Welcome to Recado')).toBeOnTheScreen()
+  })
+
+  it('erases the stored token on Sign out', async () => {
+    const { owner } = await server.runFactory('createBusiness')
+    const { services } = await renderApp(server, { user: owner, location: '/settings' })
+
+    await pressButton('Sign out')
+    await screen.findByText('Welcome to Recado')
+
+    expect(await services.tokenStore.readToken()).toBeNull()
+  })
+})

@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { onlineManager } from '@tanstack/react-query'
+import { cleanup, render } from '@testing-library/react-native'
+import { getMockContext } from 'expo-router/testing-library'
+
+import { createAppRoot } from '@/app-root'
+import { clearOutbox } from '@/features/outbox/outbox-store'
+import { queryClient } from '@/lib/query-client'
+import { useSessionStore } from '@/lib/session-store'
+
+import { createTestServices } from './test-services'
+
+afterEach(async () => {
+  await cleanup()
+  queryClient.clear()
+  clearOutbox()
+  useSessionStore.setState(useSessionStore.getInitialState())
+  onlineManager.setOnline(true)
+  await AsyncStorage.clear()
+})
+
+/** Renders the whole app at `location`, signed in as `user` when one is given. */
+export async function renderApp(server, { user, location = '/' } = {}) {
+  const services = createTestServices(user?.token)
+  const AppRoot = createAppRoot({ apiUrl: server.url, services, routeContext: getMockContext('./app') })
+  await render(<AppRoot location={location} />)
+  return { services }
+}

@@ -1,0 +1,4 @@
+export const SCENES = [
+  { name: 'channels', location: '/settings/channels' },
+  { name: 'channels-credentials', location: '/channel-credentials' },
+]
