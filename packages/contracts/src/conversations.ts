@@ -3,7 +3,7 @@ import { z } from 'zod'
 import { CHANNEL_KINDS, channelSummarySchema } from './channels.ts'
 import { createPageSchema, idSchema, pageQuerySchema, searchSchema, timestampSchema } from './common.ts'
 import { customerSchema } from './customers.ts'
-import { messageSchema } from './messages.ts'
+import { messagePreviewSchema } from './messages.ts'
 
 export const CONVERSATION_STATUSES = ['open', 'pending', 'closed'] as const
 export type ConversationStatus = typeof CONVERSATION_STATUSES[number]
@@ -21,9 +21,6 @@ export type FlagReason = typeof FLAG_REASONS[number]
 export const MAX_UNREAD_BADGE_COUNT = 100
 
 export const categoryNameSchema = z.string().trim().min(1).max(40)
-
-const messagePreviewSchema = messageSchema.pick({ id: true, author: true, authorName: true, memberId: true, type: true, text: true })
-export type MessagePreview = z.infer<typeof messagePreviewSchema>
 
 export const conversationSchema = z.object({
   id: idSchema,

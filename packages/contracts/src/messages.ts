@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
 import { createPageSchema, idSchema, timestampSchema } from './common.ts'
+import { messageCardSchema, messageDetailsSchema, PROCESSING_STATUSES } from './message-content.ts'
 import { sourceSchema } from './sources.ts'
 
 export const MESSAGE_ERROR_STATUSES = {
@@ -16,7 +17,7 @@ export const MESSAGE_DIRECTIONS = ['in', 'out'] as const
 export const MESSAGE_AUTHORS = ['customer', 'assistant', 'agent', 'system'] as const
 export type MessageAuthor = typeof MESSAGE_AUTHORS[number]
 
-export const MESSAGE_TYPES = ['text', 'unsupported'] as const
+export const MESSAGE_TYPES = ['text', 'image', 'audio', 'video', 'document', 'sticker', 'location', 'contact', 'cart', 'reaction', 'deleted', 'unsupported'] as const
 export type MessageType = typeof MESSAGE_TYPES[number]
 
 export const MESSAGE_STATUSES = ['pending', 'sent', 'delivered', 'read', 'failed'] as const
@@ -44,16 +45,37 @@ export const DELIVERY_ERROR_CODES = [
 ] as const
 export type DeliveryErrorCode = typeof DELIVERY_ERROR_CODES[number]
 
-export const messageSchema = z.object({
+const messageSummarySchema = z.object({
   id: idSchema,
-  conversationId: idSchema,
-  direction: z.enum(MESSAGE_DIRECTIONS),
   author: z.enum(MESSAGE_AUTHORS),
   /** Name of the member or assistant at the time of writing. */
   authorName: z.string().nullable(),
   memberId: idSchema.nullable(),
   type: z.enum(MESSAGE_TYPES),
   text: z.string().nullable(),
+})
+
+/** A shortened copy of a message, for an Inbox row or a quotation. */
+export const messagePreviewSchema = messageSummarySchema.extend({ durationMs: z.number().optional() })
+export type MessagePreview = z.infer<typeof messagePreviewSchema>
+
+export const messageSchema = messageSummarySchema.extend({
+  conversationId: idSchema,
+  direction: z.enum(MESSAGE_DIRECTIONS),
+  /** Id of the stored file. Null until `mediaStatus` is ready. */
+  mediaKey: idSchema.nullable(),
+  mediaStatus: z.enum(PROCESSING_STATUSES).nullable(),
+  /** The words of a customer's audio, or the description of their image. */
+  transcript: z.string().nullable(),
+  transcriptStatus: z.enum(PROCESSING_STATUSES).nullable(),
+  /** Id or payload of the button or list row that the customer chose; `text` has its title. */
+  replyPayload: z.string().nullable(),
+  details: messageDetailsSchema,
+  quotedMessage: messagePreviewSchema.nullable(),
+  /** The emoji with which the customer reacted to this message. */
+  reaction: z.string().nullable(),
+  editedAt: timestampSchema.nullable(),
+  cards: z.array(messageCardSchema),
   sources: z.array(sourceSchema),
   externalId: z.string().nullable(),
   clientMessageId: z.string().nullable(),
@@ -73,6 +95,8 @@ export const messageParamsSchema = z.object({ id: idSchema, messageId: idSchema 
 export const messageInputSchema = z.object({
   /** Idempotency key: a repeated value returns the existing message. */
   clientMessageId: z.string().min(1).max(64).optional(),
-  text: z.string().trim().min(1).max(MAX_MESSAGE_TEXT_LENGTH),
-})
+  text: z.string().trim().max(MAX_MESSAGE_TEXT_LENGTH).optional(),
+  /** Id of a file from `POST /api/media`; `text` is then its caption. */
+  mediaKey: idSchema.optional(),
+}).refine(input => Boolean(input.text || input.mediaKey), 'text or mediaKey is required')
 export type MessageInput = z.infer<typeof messageInputSchema>

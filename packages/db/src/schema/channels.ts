@@ -27,3 +27,12 @@ export const channels = pgTable('channels', {
   uniqueIndex('channels_active_account').on(table.kind, table.externalAccountId).where(sql`${table.status} <> 'disconnected'`),
 ])
 export type ChannelRow = typeof channels.$inferSelect
+
+/** The accounts that one login at Meta granted, kept until the owner has chosen one. */
+export const channelLogins = pgTable('channel_logins', {
+  id: createIdColumn(),
+  businessId: createBusinessIdColumn(),
+  /** Ciphertext of the accounts with their access tokens. */
+  accountsRef: text().notNull(),
+  expiresAt: createTimestampColumn().notNull(),
+})

@@ -1,3 +1,6 @@
+import type { MessageCard, MessageDetails } from '@recado/contracts/message-content'
+import { PROCESSING_STATUSES } from '@recado/contracts/message-content'
+import type { MessagePreview } from '@recado/contracts/messages'
 import { DELIVERY_ERROR_CODES, MESSAGE_AUTHORS, MESSAGE_DIRECTIONS, MESSAGE_STATUSES, MESSAGE_TYPES } from '@recado/contracts/messages'
 import type { Source } from '@recado/contracts/sources'
 import { sql } from 'drizzle-orm'
@@ -19,6 +22,19 @@ export const messages = pgTable('messages', {
   memberId: uuid(),
   type: text({ enum: MESSAGE_TYPES }).notNull(),
   text: text(),
+  mediaKey: uuid(),
+  mediaStatus: text({ enum: PROCESSING_STATUSES }),
+  /** The provider's id or URL of a file that has not been downloaded. */
+  mediaSource: jsonb().$type<{ reference: string, fileName: string | null }>(),
+  transcript: text(),
+  transcriptStatus: text({ enum: PROCESSING_STATUSES }),
+  replyPayload: text(),
+  details: jsonb().$type<MessageDetails>().notNull().default({}),
+  quotedMessage: jsonb().$type<MessagePreview>(),
+  reaction: text(),
+  reactedAt: createTimestampColumn(),
+  editedAt: createTimestampColumn(),
+  cards: jsonb().$type<MessageCard[]>().notNull().default([]),
   sources: jsonb().$type<Source[]>().notNull().default([]),
   externalId: text(),
   clientMessageId: text(),
@@ -27,6 +43,8 @@ export const messages = pgTable('messages', {
   /** Committed before the provider request. On a pending message it means that the outcome is unknown. */
   sendAttemptedAt: createTimestampColumn(),
   sendAttemptCount: integer().notNull().default(0),
+  /** Whether the provider's echo of this outbound message has arrived. */
+  isEchoed: boolean().notNull().default(false),
   isBillable: boolean().notNull().default(false),
   createdAt: createTimestampColumn().notNull(),
   ...createVersionColumns('messages'),

@@ -1,4 +1,4 @@
-import type { MessagePreview } from '@recado/contracts/conversations'
+import type { MessagePreview } from '@recado/contracts/messages'
 import { useTranslation } from 'react-i18next'
 
 import { useAccount } from '@/lib/account-context'

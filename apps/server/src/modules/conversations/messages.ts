@@ -1,8 +1,8 @@
 import type { Page, PageQuery } from '@recado/contracts/common'
-import type { MessagePreview } from '@recado/contracts/conversations'
-import type { Message } from '@recado/contracts/messages'
+import type { Message, MessagePreview } from '@recado/contracts/messages'
 import type { MessageRow } from '@recado/db/schema'
 import { messages } from '@recado/db/schema'
+import type { SQL } from 'drizzle-orm'
 import { and, eq } from 'drizzle-orm'
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core'
 
@@ -12,6 +12,8 @@ import type { ServerContext } from '../../infrastructure/context.ts'
 import { requireRow } from '../../infrastructure/queries.ts'
 import { emitEvent, getBusinessRoom } from '../../infrastructure/realtime.ts'
 import { getConversationDetails } from './conversations.ts'
+
+export type MessageChanges = PgUpdateSetSource<typeof messages>
 
 const PREVIEW_TEXT_LENGTH = 160
 
@@ -31,6 +33,16 @@ export function serializeMessage(row: MessageRow): Message {
     memberId: row.memberId,
     type: row.type,
     text: row.text,
+    mediaKey: row.mediaKey,
+    mediaStatus: row.mediaStatus,
+    transcript: row.transcript,
+    transcriptStatus: row.transcriptStatus,
+    replyPayload: row.replyPayload,
+    details: row.details,
+    quotedMessage: row.quotedMessage,
+    reaction: row.reaction,
+    editedAt: row.editedAt?.toISOString() ?? null,
+    cards: row.cards,
     sources: row.sources,
     externalId: row.externalId,
     clientMessageId: row.clientMessageId,
@@ -59,9 +71,20 @@ export async function listMessages(context: ServerContext, businessId: string, c
   return buildPage(HISTORY_KEYSET, rows, query.limit, serializeMessage)
 }
 
-export async function saveMessageChanges(context: ServerContext, messageId: string, changes: PgUpdateSetSource<typeof messages>): Promise<MessageRow> {
-  const rows = await context.database.update(messages).set(changes).where(eq(messages.id, messageId)).returning()
-  const message = requireRow(rows, 'Message', messageId)
-  emitEvent(context, getBusinessRoom(message.businessId), 'message.status', serializeMessage(message))
+export async function findMessageByExternalId(context: ServerContext, businessId: string, externalId: string): Promise<MessageRow | undefined> {
+  const [message] = await context.database.select().from(messages).where(and(eq(messages.externalId, externalId), eq(messages.businessId, businessId)))
   return message
+}
+
+/** Updates the matching messages and emits each new state. */
+export async function updateMessages(context: ServerContext, condition: SQL | undefined, changes: MessageChanges): Promise<MessageRow[]> {
+  const rows = await context.database.update(messages).set(changes).where(condition).returning()
+  for (const message of rows) {
+    emitEvent(context, getBusinessRoom(message.businessId), 'message.status', serializeMessage(message))
+  }
+  return rows
+}
+
+export async function saveMessageChanges(context: ServerContext, messageId: string, changes: MessageChanges): Promise<MessageRow> {
+  return requireRow(await updateMessages(context, eq(messages.id, messageId), changes), 'Message', messageId)
 }

@@ -1,3 +1,4 @@
+import type { MessageCard } from '@recado/contracts/message-content'
 import type { MessageAuthor } from '@recado/contracts/messages'
 import { isWindowOpen } from '@recado/contracts/messaging-window'
 import type { Source } from '@recado/contracts/sources'
@@ -22,14 +23,18 @@ export interface NewOutboundMessage {
   author: Exclude<MessageAuthor, 'customer'>
   authorName?: string
   memberId?: string
-  text: string
+  text?: string
+  mediaKey?: string
+  cards?: MessageCard[]
   sources?: Source[]
   /** Idempotency key within the conversation. */
   clientMessageId?: string
 }
 
+export type SendRestriction = 'channel_not_connected' | 'window_closed'
+
 /** Why a free-form message cannot be sent now, or null when it can. */
-export function getSendRestriction({ conversation, channel }: ConversationDetails, now: Date): 'channel_not_connected' | 'window_closed' | null {
+export function getSendRestriction({ conversation, channel }: ConversationDetails, now: Date): SendRestriction | null {
   if (channel.status !== 'connected') {
     return 'channel_not_connected'
   }

@@ -1,0 +1,28 @@
+import { z } from 'zod'
+
+import { idSchema } from './common.ts'
+
+/** The state of background work on a message: its download, or its transcript. */
+export const PROCESSING_STATUSES = ['pending', 'ready', 'failed'] as const
+
+/** A reference to a row whose live status Chat shows inside the message. */
+export const messageCardSchema = z.object({ kind: z.enum(['paymentLink', 'order', 'event']), id: idSchema })
+export type MessageCard = z.infer<typeof messageCardSchema>
+
+const locationSchema = z.object({ latitude: z.number(), longitude: z.number() })
+
+const contactCardSchema = z.object({ name: z.string(), phones: z.array(z.string()), emails: z.array(z.string()) })
+
+const cartLineSchema = z.object({ productId: z.string(), quantity: z.number(), unitPrice: z.string(), currency: z.string() })
+
+/** Structured content. For a location, contact cards and a cart, the message's `text` describes it in plain text. */
+export const messageDetailsSchema = z.object({
+  location: locationSchema.optional(),
+  contacts: z.array(contactCardSchema).optional(),
+  cartLines: z.array(cartLineSchema).optional(),
+  /** What the message came from, when the customer did not simply write it. */
+  origin: z.enum(['forwarded', 'story_reply', 'story_mention', 'ad']).optional(),
+  /** Address of the story or ad. Meta forbids storing a story's media. */
+  originUrl: z.string().optional(),
+})
+export type MessageDetails = z.infer<typeof messageDetailsSchema>
