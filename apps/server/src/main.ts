@@ -5,12 +5,12 @@ import { runUntilSignal } from './infrastructure/process-lifecycle.ts'
 import { createIntegrations } from './integrations/integrations.ts'
 import { startServer } from './server.ts'
 
-await runUntilSignal(() => {
+await runUntilSignal(async () => {
   const config = parseConfig()
   return startServer({
     config,
     clock: systemClock,
     logger: createLogger(config.LOG_LEVEL),
-    integrations: createIntegrations(config),
+    integrations: await createIntegrations(config),
   })
 })

@@ -10,6 +10,7 @@ import type { ServerContext } from './infrastructure/context.ts'
 import { createDatabase, createPool, prepareDatabase } from './infrastructure/database.ts'
 import { startJobQueue, startJobWorkers } from './infrastructure/job-queue.ts'
 import { createSocketServer } from './infrastructure/socket-server.ts'
+import { createWorkerPool } from './infrastructure/worker-tasks.ts'
 import { JOB_WORKERS } from './job-workers.ts'
 import { authorizeSockets } from './modules/auth/socket-authorization.ts'
 
@@ -46,6 +47,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     jobQueue,
     realtime: socketServer.realtime,
     auth: createAuth(config, database, logger),
+    workerPool: createWorkerPool(),
   }
 
   const httpServer = createServer(getRequestListener(createRootRouter(context).fetch))
@@ -63,6 +65,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     socketServer.closeConnections()
     await httpServerClosed
     await jobQueue.stop({ graceful: true, timeout: SHUTDOWN_TIMEOUT_MS })
+    await context.workerPool.threads.destroy()
     await socketServer.stop()
     await pool.end()
     logger.info('Server stopped')

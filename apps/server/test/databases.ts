@@ -1,9 +1,18 @@
+import { rm } from 'node:fs/promises'
+import path from 'node:path'
+
 import pg from 'pg'
 
 import { connectClient } from '../src/infrastructure/database.ts'
 
 /** The development database. Tests create databases of their own on the same PostgreSQL server. */
 export const DEVELOPMENT_DATABASE_URL = process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/recado_dev'
+export const DEVELOPMENT_DATABASE_NAME = decodeURIComponent(new URL(DEVELOPMENT_DATABASE_URL).pathname.slice(1))
+
+/** Each development or test database has a directory of its own for the files that its rows refer to. */
+export function getStorageDirectory(databaseName: string): string {
+  return path.join(import.meta.dirname, '../../../.data/databases', databaseName)
+}
 
 export function getDatabaseUrl(databaseName: string): string {
   const url = new URL(DEVELOPMENT_DATABASE_URL)
@@ -36,4 +45,5 @@ export async function cloneDatabase(templateName: string, databaseName: string):
 
 export async function dropDatabase(databaseName: string): Promise<void> {
   await runMaintenanceQuery(`drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`)
+  await rm(getStorageDirectory(databaseName), { recursive: true, force: true })
 }

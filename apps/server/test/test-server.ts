@@ -6,7 +6,7 @@ import type { ServerContext } from '../src/infrastructure/context.ts'
 import { createLogger } from '../src/infrastructure/logger.ts'
 import { createIntegrations } from '../src/integrations/integrations.ts'
 import { startServer } from '../src/server.ts'
-import { cloneDatabase, createEmptyDatabase, dropDatabase, getDatabaseUrl } from './databases.ts'
+import { cloneDatabase, createEmptyDatabase, dropDatabase, getDatabaseUrl, getStorageDirectory } from './databases.ts'
 import type { FakeClock } from './fakes/clock.ts'
 import { createFakeClock } from './fakes/clock.ts'
 import type { FakeServices } from './fakes/fake-services.ts'
@@ -38,6 +38,7 @@ export async function startServerWithFakes(fakes: FakeServices, databaseName: st
     PORT: '0',
     PUBLIC_URL: 'https://recado.test',
     DATABASE_URL: getDatabaseUrl(databaseName),
+    STORAGE_DIRECTORY: getStorageDirectory(databaseName),
     DATABASE_POOL_SIZE: '8',
     LOG_LEVEL: 'error',
     ...options.environment,
@@ -46,7 +47,7 @@ export async function startServerWithFakes(fakes: FakeServices, databaseName: st
     config,
     clock,
     logger: createLogger(config.LOG_LEVEL),
-    integrations: { ...createIntegrations(config), ...!options.shouldUseModelServer && fakes.modelIntegrations },
+    integrations: { ...await createIntegrations(config), ...!options.shouldUseModelServer && fakes.modelIntegrations },
     shouldRunJobs: options.shouldRunJobs ?? false,
   })
 

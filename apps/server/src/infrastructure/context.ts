@@ -8,6 +8,7 @@ import type { Auth } from './auth.ts'
 import type { Clock } from './clock.ts'
 import type { Database } from './database.ts'
 import type { Realtime } from './socket-server.ts'
+import type { WorkerPool } from './worker-tasks.ts'
 
 /** Everything that a service function may use. It is always the first parameter. */
 export interface ServerContext {
@@ -21,4 +22,5 @@ export interface ServerContext {
   jobQueue: PgBoss
   realtime: Realtime
   auth: Auth
+  workerPool: WorkerPool
 }

@@ -17,11 +17,13 @@ export const customers = pgTable('customers', {
   data: jsonb().$type<Record<string, string>>().notNull().default({}),
   totalPaid: createMoneyColumn().notNull().default('0'),
   lastContactAt: createTimestampColumn(),
-  searchText: text().generatedAlwaysAs(sql`normalize_search_text(display_name) || ' ' || coalesce(phone, '') || ' ' || coalesce(phone_key, '')`),
+  searchText: text().notNull().generatedAlwaysAs(sql`normalize_search_text(display_name) || ' ' || coalesce(phone, '') || ' ' || coalesce(phone_key, '')`),
   createdAt: createTimestampColumn().notNull(),
   ...createVersionColumns('customers'),
 }, table => [
   uniqueIndex('customers_phone_key').on(table.businessId, table.phoneKey),
+  index('customers_name').on(table.businessId, table.searchText, table.id),
+  index('customers_tags').using('gin', table.businessId, table.tags),
   index('customers_search').using('gin', table.businessId, table.searchText.op('gin_trgm_ops')),
 ])
 export type CustomerRow = typeof customers.$inferSelect

@@ -1,12 +1,14 @@
 import type { ChannelKind } from '@recado/contracts/channels'
 import { getPhoneKey } from '@recado/contracts/phone-key'
 import { customerIdentities, customers } from '@recado/db/schema'
-import { and, eq, sql } from 'drizzle-orm'
+import { and, eq, isNull, notExists, sql } from 'drizzle-orm'
 
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { definePreparedQuery, getOnlyRow } from '../../infrastructure/queries.ts'
 import { acquireAdvisoryLock } from '../../infrastructure/transactions.ts'
 import type { ChannelContact } from '../../integrations/meta/channel-events.ts'
+import type { CustomerWithIdentities } from './customer-serialization.ts'
+import { CUSTOMER_COLUMNS } from './customer-serialization.ts'
 
 const getIdentitiesQuery = definePreparedQuery(database => database
   .select({ customerId: customerIdentities.customerId })
@@ -21,8 +23,12 @@ const getIdentitiesQuery = definePreparedQuery(database => database
 
 const getContactUpdateQuery = definePreparedQuery(database => database
   .update(customers)
-  .set({ lastContactAt: sql`greatest(${customers.lastContactAt}, ${sql.placeholder('contactedAt')})` })
+  .set({
+    lastContactAt: sql`greatest(${customers.lastContactAt}, ${sql.placeholder('contactedAt')})`,
+    displayName: sql`coalesce(nullif(${customers.displayName}, ''), ${sql.placeholder('displayName')}, '')`,
+  })
   .where(eq(customers.id, sql.placeholder('customerId')))
+  .returning(CUSTOMER_COLUMNS)
   .prepare('record_customer_contact'))
 
 /** Returns the existing customer when one has another written form of the contact's phone. */
@@ -36,7 +42,22 @@ async function upsertCustomer(context: ServerContext, businessId: string, { disp
   return getOnlyRow(rows).id
 }
 
-/** Finds or creates the customer behind a channel contact, and records any id that is new. */
+/** Does nothing when a customer of the business already has the phone in any written form. */
+export async function assignPhone(
+  context: ServerContext,
+  businessId: string,
+  customerId: string,
+  { phone, shouldReplace }: { phone: string, shouldReplace: boolean },
+): Promise<void> {
+  const phoneKey = getPhoneKey(phone)
+  const phoneOwners = context.database.select({ id: customers.id }).from(customers).where(and(eq(customers.businessId, businessId), eq(customers.phoneKey, phoneKey)))
+  await context.database
+    .update(customers)
+    .set({ phone, phoneKey })
+    .where(and(eq(customers.id, customerId), notExists(phoneOwners), shouldReplace ? undefined : isNull(customers.phone)))
+}
+
+/** Finds or creates the customer behind a channel contact, and records any id or phone that is new. Among several, the most stable id decides. */
 export async function resolveCustomerId(
   transactionContext: ServerContext,
   businessId: string,
@@ -59,9 +80,17 @@ export async function resolveCustomerId(
     .insert(customerIdentities)
     .values(contact.externalIds.map(externalId => ({ businessId, channelKind, externalId, customerId })))
     .onConflictDoNothing()
+  if (identity && contact.phone) {
+    await assignPhone(transactionContext, businessId, customerId, { phone: contact.phone, shouldReplace: false })
+  }
   return customerId
 }
 
-export async function recordCustomerContact(context: ServerContext, customerId: string, contactedAt: Date): Promise<void> {
-  await getContactUpdateQuery(context.database).execute({ customerId, contactedAt })
+/** The profile name fills an empty name only, so it never replaces one that a member has saved. */
+export async function recordCustomerContact(context: ServerContext, customerId: string, { displayName }: ChannelContact, contactedAt: Date): Promise<CustomerWithIdentities> {
+  return getOnlyRow(await getContactUpdateQuery(context.database).execute({ customerId, displayName, contactedAt }))
+}
+
+export async function fillCustomerName(context: ServerContext, customerId: string, displayName: string): Promise<void> {
+  await context.database.update(customers).set({ displayName }).where(and(eq(customers.id, customerId), eq(customers.displayName, '')))
 }

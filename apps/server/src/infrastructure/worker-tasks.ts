@@ -1,0 +1,42 @@
+import type { LimitFunction } from 'p-limit'
+import pLimit from 'p-limit'
+import { Piscina } from 'piscina'
+
+import type { ServerContext } from './context.ts'
+
+const MAX_THREAD_COUNT = 2
+const MAX_HEAP_MEGABYTES = 512
+const IDLE_TIMEOUT_MS = 10_000
+const DEFAULT_TASK_TIMEOUT_MS = 60_000
+
+export interface WorkerPool {
+  threads: Piscina
+  limitConcurrency: LimitFunction
+}
+
+export function createWorkerPool(): WorkerPool {
+  return {
+    threads: new Piscina({
+      minThreads: 0,
+      maxThreads: MAX_THREAD_COUNT,
+      idleTimeout: IDLE_TIMEOUT_MS,
+      resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES },
+    }),
+    limitConcurrency: pLimit(MAX_THREAD_COUNT),
+  }
+}
+
+/**
+ * Runs the default export of `taskUrl` in a worker thread, with bounded time and heap. A thrown error
+ * loses its class between threads, so a task returns its expected failures as values.
+ */
+export async function runWorkerTask<Input, Output>(context: ServerContext, taskUrl: URL, input: Input, timeoutMs = DEFAULT_TASK_TIMEOUT_MS): Promise<Output> {
+  const { threads, limitConcurrency } = context.workerPool
+  // Waiting outside Piscina's own queue keeps the wait from counting towards the timeout.
+  return limitConcurrency(() => threads.run(input, { filename: taskUrl.href, signal: AbortSignal.timeout(timeoutMs) }))
+}
+
+/** Whether `runWorkerTask` stopped the task at its time or heap limit. */
+export function isWorkerLimitError(error: unknown): boolean {
+  return error instanceof Error && (error.name === 'AbortError' || ('code' in error && error.code === 'ERR_WORKER_OUT_OF_MEMORY'))
+}

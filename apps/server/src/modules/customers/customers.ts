@@ -1,0 +1,44 @@
+import type { Page } from '@recado/contracts/common'
+import type { Customer, CustomerQuery } from '@recado/contracts/customers'
+import type { CustomerRow } from '@recado/db/schema'
+import { customers } from '@recado/db/schema'
+import type { SQL } from 'drizzle-orm'
+import { and, arrayContains, eq } from 'drizzle-orm'
+
+import type { Keyset } from '../../http/pagination.ts'
+import { buildCursorCondition, buildPage, buildSortOrder } from '../../http/pagination.ts'
+import type { ServerContext } from '../../infrastructure/context.ts'
+import { requireRow } from '../../infrastructure/queries.ts'
+import { buildCustomerSearchCondition } from './customer-search.ts'
+import { CUSTOMER_COLUMNS, serializeCustomer } from './customer-serialization.ts'
+
+// `searchText` starts with the normalized name, so this order ignores case and accents.
+const NAME_KEYSET: Keyset<CustomerRow> = {
+  columns: [customers.searchText, customers.id],
+  direction: 'asc',
+  getValues: customer => [customer.searchText, customer.id],
+}
+
+export function buildCustomerIdCondition(businessId: string, customerId: string): SQL | undefined {
+  return and(eq(customers.businessId, businessId), eq(customers.id, customerId))
+}
+
+export async function getCustomer(context: ServerContext, businessId: string, customerId: string): Promise<Customer> {
+  const rows = await context.database.select(CUSTOMER_COLUMNS).from(customers).where(buildCustomerIdCondition(businessId, customerId))
+  return serializeCustomer(requireRow(rows, 'Customer', customerId))
+}
+
+export async function listCustomers(context: ServerContext, businessId: string, query: CustomerQuery): Promise<Page<Customer>> {
+  const rows = await context.database
+    .select(CUSTOMER_COLUMNS)
+    .from(customers)
+    .where(and(
+      eq(customers.businessId, businessId),
+      query.search ? buildCustomerSearchCondition(businessId, query.search) : undefined,
+      query.tag ? arrayContains(customers.tags, [query.tag]) : undefined,
+      buildCursorCondition(NAME_KEYSET, query.cursor),
+    ))
+    .orderBy(...buildSortOrder(NAME_KEYSET))
+    .limit(query.limit + 1)
+  return buildPage(NAME_KEYSET, rows, query.limit, serializeCustomer)
+}

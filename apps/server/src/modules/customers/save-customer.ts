@@ -1,0 +1,68 @@
+import type { Customer, CustomerInput, CustomerUpdate } from '@recado/contracts/customers'
+import { getPhoneKey } from '@recado/contracts/phone-key'
+import type { CustomerRow } from '@recado/db/schema'
+import { customers } from '@recado/db/schema'
+import { sql } from 'drizzle-orm'
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core'
+
+import { ApiError } from '../../http/errors.ts'
+import type { ServerContext } from '../../infrastructure/context.ts'
+import { isConstraintViolation } from '../../infrastructure/database.ts'
+import { getOnlyRow } from '../../infrastructure/queries.ts'
+import { getBusinessRoom, invalidateResource } from '../../infrastructure/realtime.ts'
+import { getBusiness } from '../businesses/businesses.ts'
+import { serializeCustomer } from './customer-serialization.ts'
+import { buildCustomerIdCondition, getCustomer } from './customers.ts'
+import { parsePhone } from './parse-phone.ts'
+
+async function buildPhoneColumns(context: ServerContext, businessId: string, phoneText: string | null): Promise<Pick<CustomerRow, 'phone' | 'phoneKey'>> {
+  if (!phoneText) {
+    return { phone: null, phoneKey: null }
+  }
+  const { country } = await getBusiness(context, businessId)
+  const phone = parsePhone(phoneText, country)
+  if (!phone) {
+    throw new ApiError('invalid_phone', `phone is neither an international number nor a number in ${country}`)
+  }
+  return { phone, phoneKey: getPhoneKey(phone) }
+}
+
+function rethrowPhoneConflict(error: unknown): never {
+  throw isConstraintViolation(error, 'customers_phone_key') ? new ApiError('phone_in_use', 'phone belongs to another customer') : error
+}
+
+async function saveCustomerChanges(context: ServerContext, businessId: string, customerId: string, changes: PgUpdateSetSource<typeof customers>): Promise<Customer> {
+  // Drizzle refuses an empty set of changes, so `businessId` is always among them.
+  await context.database.update(customers).set({ ...changes, businessId }).where(buildCustomerIdCondition(businessId, customerId)).catch(rethrowPhoneConflict)
+  const customer = await getCustomer(context, businessId, customerId)
+  invalidateResource(context, getBusinessRoom(businessId), 'customers')
+  // Conversations embed their customer.
+  invalidateResource(context, getBusinessRoom(businessId), 'conversations')
+  return customer
+}
+
+export async function createCustomer(context: ServerContext, businessId: string, input: CustomerInput): Promise<Customer> {
+  const rows = await context.database
+    .insert(customers)
+    .values({ ...input, ...await buildPhoneColumns(context, businessId, input.phone ?? null), businessId, createdAt: context.clock.now() })
+    .returning()
+    .catch(rethrowPhoneConflict)
+  invalidateResource(context, getBusinessRoom(businessId), 'customers')
+  return serializeCustomer({ ...getOnlyRow(rows), externalIds: {} })
+}
+
+/** Replaces the given fields. Throws `invalid_phone` or `phone_in_use`; a phone never merges two customers. */
+export async function updateCustomer(context: ServerContext, businessId: string, customerId: string, update: CustomerUpdate): Promise<Customer> {
+  const phoneColumns = update.phone === undefined ? {} : await buildPhoneColumns(context, businessId, update.phone)
+  return saveCustomerChanges(context, businessId, customerId, { ...update, ...phoneColumns })
+}
+
+/** Sets some entries of `data` and keeps the others. */
+export async function mergeCustomerData(context: ServerContext, businessId: string, customerId: string, data: Record<string, string>): Promise<Customer> {
+  return saveCustomerChanges(context, businessId, customerId, { data: sql`${customers.data} || ${JSON.stringify(data)}::jsonb` })
+}
+
+/** `amount` is a decimal string, negative for a refund. */
+export async function addToTotalPaid(context: ServerContext, businessId: string, customerId: string, amount: string): Promise<Customer> {
+  return saveCustomerChanges(context, businessId, customerId, { totalPaid: sql`${customers.totalPaid} + ${amount}` })
+}

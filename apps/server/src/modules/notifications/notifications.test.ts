@@ -1,0 +1,53 @@
+import { describe, expect, it } from 'vitest'
+
+import { createAgent, createBusiness } from '../../../test/factories/businesses.ts'
+import { setUpServer } from '../../../test/server-fixture.ts'
+import { connectSocket } from '../../../test/socket-client.ts'
+import { emailOwners, notifyMembers } from './notifications.ts'
+
+const server = await setUpServer()
+const notification = { key: 'chat-1', topic: 'chat', title: 'Marta Ríos', body: 'Hola', path: '/chat/1' }
+
+async function sendPush(business) {
+  await notifyMembers(server.context, business.id, notification)
+  await server.runJobs()
+}
+
+describe('notifications', () => {
+  it('emits a push to a connected member', async () => {
+    const { owner, business } = await createBusiness(server)
+    const { listPayloads } = await connectSocket(server, owner)
+
+    await sendPush(business)
+
+    await expect.poll(() => listPayloads('notification.new')).toEqual([notification])
+  })
+
+  it('sends one email for two pushes to a member who is not connected', async () => {
+    const { owner, business } = await createBusiness(server)
+
+    await sendPush(business)
+    await sendPush(business)
+
+    expect(server.smtp.listEmails(owner.email)).toMatchObject([{ subject: 'Marta Ríos' }])
+  })
+
+  it('retries the email after an SMTP failure', async () => {
+    const { owner, business } = await createBusiness(server)
+    server.smtp.rejectNextEmail()
+
+    await sendPush(business)
+
+    expect(server.smtp.listEmails(owner.email)).toHaveLength(1)
+  })
+
+  it('sends an owner email to owners only', async () => {
+    const { owner, business } = await createBusiness(server)
+    const agent = await createAgent(server, business)
+
+    await emailOwners(server.context, business.id, { subject: 'Plan', heading: 'Plan', paragraphs: [] })
+    await server.runJobs()
+
+    expect([owner, agent].map(({ email }) => server.smtp.listEmails(email).length)).toEqual([1, 0])
+  })
+})

@@ -1,0 +1,9 @@
+import { z } from 'zod'
+
+import { defineQueue } from '../../infrastructure/jobs.ts'
+
+const notificationJobSchema = z.object({ businessId: z.string(), notificationId: z.string() })
+export type NotificationJob = z.infer<typeof notificationJobSchema>
+
+// The retries outlast an SMTP outage of several hours.
+export const NOTIFICATION_QUEUE = defineQueue({ name: 'send-notification', payloadSchema: notificationJobSchema, concurrency: 4, options: { retryLimit: 14 } })
