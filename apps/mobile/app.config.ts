@@ -1,6 +1,11 @@
+import path from 'node:path'
+
 import type { ExpoConfig } from 'expo/config'
 
 const APP_ID = 'app.recado.mobile'
+
+// notifee ships its Android library as a Maven repository inside its package.
+const NOTIFEE_REPOSITORY = path.join(path.dirname(require.resolve('@notifee/react-native/package.json')), 'android/libs')
 
 /** API_URL and the optional SENTRY_DSN are read when the app is built. */
 const config: ExpoConfig = {
@@ -20,6 +25,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-font',
+    ['expo-build-properties', { android: { extraMavenRepos: [NOTIFEE_REPOSITORY] } }],
+    ['expo-image-picker', { photosPermission: 'Recado uses the photos that you choose for chats, your catalog and your assistant’s knowledge.', cameraPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'es', 'pt-BR'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', {

@@ -11,6 +11,8 @@ import { useSessionStore } from '@/lib/session-store'
 import { createTestServices } from './test-services'
 
 afterEach(async () => {
+  // Clearing before the unmount replaces the snapshot of a throttled cache write that is still pending.
+  queryClient.clear()
   await cleanup()
   queryClient.clear()
   clearOutbox()

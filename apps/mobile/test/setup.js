@@ -14,6 +14,8 @@ jest.mock('@react-native-community/netinfo', () => require('@react-native-commun
 jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest/async-storage-mock'))
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }))
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }))
+// The preset's mock of expo-image's native module lacks this method.
+jest.spyOn(require('expo-image').Image, 'clearDiskCache').mockResolvedValue(true)
 
 Object.assign(globalThis, globalThis.nodeNetworkGlobals)
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 })

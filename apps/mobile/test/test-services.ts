@@ -1,6 +1,10 @@
 import { TextInput } from 'react-native'
 
+import { NativeDatePicker } from '@/device/NativeDatePicker'
+import { NativeImageViewer } from '@/device/NativeImageViewer'
 import { NativeTabNavigator } from '@/device/NativeTabNavigator'
+
+import { previewFiles } from '../dev/stand-ins/preview-files'
 
 function createMemoryTokenStore(initialToken) {
   let storedToken = initialToken
@@ -19,7 +23,17 @@ function createMemoryTokenStore(initialToken) {
 export function createTestServices(token = null) {
   return {
     tokenStore: createMemoryTokenStore(token),
+    // A test's files have data: URIs.
+    files: { ...previewFiles, shareFile: jest.fn(async () => {}) },
+    notifications: {
+      requestPermission: jest.fn(async () => true),
+      showNotification: jest.fn(async () => {}),
+      cancelAllNotifications: jest.fn(async () => {}),
+      subscribeToTaps: jest.fn(() => () => {}),
+    },
     requestConfirmation: jest.fn(async () => true),
+    DatePicker: NativeDatePicker,
+    ImageViewer: NativeImageViewer,
     SheetTextInput: TextInput,
     TabNavigator: NativeTabNavigator,
   }

@@ -2,6 +2,10 @@ import { TextInput } from 'react-native'
 
 import type { DeviceServices } from '@/device/device-services'
 
+import { previewFiles } from './preview-files'
+import { previewNotifications } from './preview-notifications'
+import { PreviewDatePicker } from './PreviewDatePicker'
+import { PreviewImageViewer } from './PreviewImageViewer'
 import { PreviewTabNavigator } from './PreviewTabNavigator'
 
 const TOKEN_KEY = 'session-token'
@@ -12,7 +16,11 @@ export const previewServices: DeviceServices = {
     saveToken: async token => localStorage.setItem(TOKEN_KEY, token),
     deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
   },
+  files: previewFiles,
+  notifications: previewNotifications,
   requestConfirmation: async ({ title, message }) => window.confirm(`${title}\n\n${message}`),
+  DatePicker: PreviewDatePicker,
+  ImageViewer: PreviewImageViewer,
   SheetTextInput: TextInput,
   TabNavigator: PreviewTabNavigator,
 }

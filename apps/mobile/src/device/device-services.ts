@@ -1,3 +1,4 @@
+import type { Notification } from '@recado/contracts/notifications'
 import type { MaterialIcon, SFSymbolIcon } from 'expo-router/native-tabs'
 import type { LucideIcon } from 'lucide-react-native'
 import type { ComponentType } from 'react'
@@ -32,10 +33,67 @@ export interface Confirmation {
   isDestructive?: boolean
 }
 
+/** A file on the phone. */
+export interface LocalFile {
+  uri: string
+  name: string
+  mimeType?: string
+  sizeBytes?: number
+}
+
+export interface RemoteFile {
+  uri: string
+  headers: Record<string, string>
+}
+
+export interface FileUpload {
+  url: string
+  file: LocalFile
+  headers: Record<string, string>
+  /** Further fields of the multipart form, beside `file`. */
+  fields: Record<string, string>
+  signal: AbortSignal
+  onProgress: (fraction: number) => void
+}
+
+export interface FileServices {
+  /** Resolves for every HTTP status, and rejects when no response arrives. */
+  uploadFile: (upload: FileUpload) => Promise<{ status: number, body: string }>
+  /** Downloads a file and offers it to other apps. */
+  shareFile: (source: RemoteFile, fileName: string) => Promise<void>
+}
+
+export interface LocalNotifications {
+  requestPermission: () => Promise<boolean>
+  showNotification: (notification: Notification) => Promise<void>
+  cancelAllNotifications: () => Promise<void>
+  /** Reports the `path` of each tapped notification, including the one that started the app. */
+  subscribeToTaps: (listener: (path: string) => void) => () => void
+}
+
+export interface ImageViewerProps {
+  source: RemoteFile
+  onClose: () => void
+}
+
+export interface DatePickerProps {
+  title: string
+  mode: 'date' | 'time'
+  value: Date
+  timeZone: string
+  isOpen: boolean
+  onChange: (value: Date) => void
+  onClose: () => void
+}
+
 /** The capabilities that exist only on a phone. Each entry point supplies its own. */
 export interface DeviceServices {
   tokenStore: TokenStore
+  files: FileServices
+  notifications: LocalNotifications
   requestConfirmation: (confirmation: Confirmation) => Promise<boolean>
+  DatePicker: ComponentType<DatePickerProps>
+  ImageViewer: ComponentType<ImageViewerProps>
   SheetTextInput: ComponentType<TextInputProps>
   TabNavigator: ComponentType<TabNavigatorProps>
 }

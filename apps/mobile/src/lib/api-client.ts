@@ -24,8 +24,12 @@ export function getApiUrl(): string {
   return apiUrl
 }
 
+export function buildRequestHeaders(token: string | null): Record<string, string> {
+  return { 'Accept-Language': i18next.language, ...token && { Authorization: `Bearer ${token}` } }
+}
+
 /** A 401 ends the session that made the request, and a 403 hides the actions of its permission. */
-function handleRefusal(status: number, body: unknown, requestToken: string | null): ApiError {
+export function handleRefusal(status: number, body: unknown, requestToken: string | null): ApiError {
   const error = new ApiError(status, errorResponseSchema.safeParse(body).data ?? { code: 'internal_error', message: `HTTP status ${status}` })
   if (status === 401 && requestToken === useSessionStore.getState().token) {
     setSessionToken(null)
@@ -43,7 +47,7 @@ export async function requestApi<Result>(path: string, { schema, signal, ...opti
   const response = await ofetch.raw<unknown>(path, {
     ...options,
     baseURL: apiUrl,
-    headers: { 'Accept-Language': i18next.language, ...token && { Authorization: `Bearer ${token}` } },
+    headers: buildRequestHeaders(token),
     signal: signal ? AbortSignal.any([signal, timeoutSignal]) : timeoutSignal,
     retry: false,
     ignoreResponseError: true,

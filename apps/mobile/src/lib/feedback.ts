@@ -24,3 +24,7 @@ export function showSuccess(message: string): void {
   void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success)
   Toast.show({ type: 'success', text1: message, visibilityTime: 2500 })
 }
+
+export function showTip(message: string): void {
+  Toast.show({ type: 'error', text1: message, visibilityTime: 6000 })
+}

@@ -5,17 +5,20 @@ import { AppState } from 'react-native'
 import { isTransientError } from './api-error'
 import { showError } from './feedback'
 
+export const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000
+
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
       staleTime: 30_000,
+      gcTime: CACHE_LIFETIME_MS,
       retry: (failureCount, error) => failureCount < 1 && isTransientError(error),
       // useLiveUpdates refetches in both cases, and does so incrementally for the Inbox.
       refetchOnWindowFocus: false,
       refetchOnReconnect: false,
     },
     // A mutation fails at once when offline, instead of running unexpectedly on reconnect.
-    mutations: { networkMode: 'always' },
+    mutations: { networkMode: 'always', gcTime: 0 },
   },
   mutationCache: new MutationCache({
     // Every failed action is shown, unless its mutation handles the error itself.

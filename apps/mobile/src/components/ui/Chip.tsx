@@ -29,6 +29,8 @@ const useStyles = createThemedStyles(colors => ({
 
 interface ChipProps {
   label: string
+  /** Read by screen readers instead of `label`. */
+  accessibleLabel?: string
   onPress: () => void
   icon?: LucideIcon
   isSelected?: boolean
@@ -36,11 +38,11 @@ interface ChipProps {
   hasMenu?: boolean
 }
 
-export function Chip({ label, onPress, icon, isSelected, isDisabled, hasMenu }: ChipProps): ReactNode {
+export function Chip({ label, accessibleLabel = label, onPress, icon, isSelected, isDisabled, hasMenu }: ChipProps): ReactNode {
   const styles = useStyles()
   const color = isSelected ? 'surface' : 'textPrimary'
   return (
-    <Touchable aria-label={label} aria-selected={isSelected} disabled={isDisabled} style={styles.target} onPress={() => onPress()}>
+    <Touchable aria-label={accessibleLabel} aria-selected={isSelected} disabled={isDisabled} style={styles.target} onPress={() => onPress()}>
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
         {icon && <Icon icon={icon} size={14} color={color} />}
         <Text size="secondary" color={color}>{label}</Text>

@@ -29,6 +29,8 @@ export interface SheetProps {
   onClose: () => void
   /** The content fills the sheet and scrolls itself. By default the sheet fits and scrolls its content. */
   isFullHeight?: boolean
+  /** Dragging the content does not move the sheet, as a wheel picker or a plain scroll view requires. */
+  hasOwnGestures?: boolean
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
@@ -59,7 +61,7 @@ function SheetContent({ title, isFullHeight, onClose, children }: PropsWithChild
   )
 }
 
-export function Sheet({ isOpen, ...contentProps }: PropsWithChildren<SheetProps>): ReactNode {
+export function Sheet({ isOpen, hasOwnGestures, ...contentProps }: PropsWithChildren<SheetProps>): ReactNode {
   const styles = useStyles()
   const { top } = useSafeAreaInsets()
   const modalRef = useRef<BottomSheetModal>(null)
@@ -85,7 +87,9 @@ export function Sheet({ isOpen, ...contentProps }: PropsWithChildren<SheetProps>
     <BottomSheetModal
       ref={modalRef}
       accessible={false}
+      stackBehavior="push"
       topInset={top}
+      enableContentPanningGesture={!hasOwnGestures}
       enableDynamicSizing={!contentProps.isFullHeight}
       snapPoints={contentProps.isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       keyboardBehavior={contentProps.isFullHeight ? 'extend' : 'interactive'}

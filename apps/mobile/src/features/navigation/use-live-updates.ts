@@ -1,15 +1,16 @@
 import { focusManager } from '@tanstack/react-query'
-import { useEffect } from 'react'
+import { useEffect, useEffectEvent } from 'react'
 
 import { applyMessage } from '@/features/chat/message-cache'
 import { applyConversation, isConversationListKey } from '@/features/inbox/conversation-cache'
 import { synchronizeInbox } from '@/features/inbox/synchronize-inbox'
+import { useNotifications } from '@/features/notifications/use-notifications'
 import { queryClient } from '@/lib/query-client'
 import type { RealtimeHandlers } from '@/lib/realtime-client'
 import { connectRealtime } from '@/lib/realtime-client'
 import { useSessionStore } from '@/lib/session-store'
 
-const REALTIME_HANDLERS: RealtimeHandlers = {
+const CACHE_HANDLERS: Omit<RealtimeHandlers, 'notification.new'> = {
   'message.new': applyMessage,
   'message.status': applyMessage,
   'conversation.updated': applyConversation,
@@ -25,10 +26,11 @@ function synchronizeCache(): void {
 /** Keeps the query cache current through realtime events, reconnects and returns to the foreground. */
 export function useLiveUpdates(): void {
   const token = useSessionStore(state => state.token)
+  const showNotification = useEffectEvent(useNotifications())
 
   useEffect(() => {
     if (token) {
-      return connectRealtime({ token, handlers: REALTIME_HANDLERS, onConnect: synchronizeCache })
+      return connectRealtime({ token, handlers: { ...CACHE_HANDLERS, 'notification.new': showNotification }, onConnect: synchronizeCache })
     }
   }, [token])
 

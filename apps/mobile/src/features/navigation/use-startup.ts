@@ -13,7 +13,7 @@ void SplashScreen.preventAutoHideAsync()
 
 /** Loads what the first screen needs, behind the splash screen. */
 export function useStartup(): { isReady: boolean } {
-  const { tokenStore } = useDeviceServices()
+  const services = useDeviceServices()
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS)
   const isSessionRestored = useSessionStore(state => state.isRestored)
   const isReady = isSessionRestored && (areFontsLoaded || fontError !== null)
@@ -21,9 +21,9 @@ export function useStartup(): { isReady: boolean } {
   useEffect(() => subscribeToDeviceState(), [])
 
   useEffect(() => {
-    void restoreLanguage().finally(() => restoreSession(tokenStore))
-    return persistSession(tokenStore)
-  }, [tokenStore])
+    void restoreLanguage().finally(() => restoreSession(services))
+    return persistSession(services)
+  }, [services])
 
   useEffect(() => {
     if (isReady) {

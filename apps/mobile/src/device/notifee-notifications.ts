@@ -1,0 +1,59 @@
+import type { Event, Notification as NotifeeNotification } from '@notifee/react-native'
+import notifee, { AndroidImportance, AuthorizationStatus, EventType } from '@notifee/react-native'
+import type { Notification } from '@recado/contracts/notifications'
+import i18next from 'i18next'
+
+import type { LocalNotifications } from './device-services'
+
+let tapListener: ((path: string) => void) | undefined
+
+function reportTap(notification: NotifeeNotification | undefined): void {
+  const path = notification?.data?.path
+  if (typeof path === 'string') {
+    tapListener?.(path)
+  }
+}
+
+async function handleEvent({ type, detail }: Event): Promise<void> {
+  if (type === EventType.PRESS) {
+    reportTap(detail.notification)
+  }
+}
+
+// notifee requires the background handler to be registered while the bundle loads.
+notifee.onBackgroundEvent(handleEvent)
+notifee.onForegroundEvent(handleEvent)
+
+/** Also creates or renames the Android channel of the notification's topic. */
+async function prepareNotification({ key, topic, title, body, path }: Notification): Promise<NotifeeNotification> {
+  const channelId = await notifee.createChannel({ id: topic, name: i18next.t(`notifications:topics.${topic}`), importance: AndroidImportance.HIGH })
+  return {
+    id: key,
+    title,
+    body,
+    data: { path },
+    android: { channelId, pressAction: { id: 'default' } },
+    ios: { sound: 'default' },
+  }
+}
+
+export const notifeeNotifications: LocalNotifications = {
+  async requestPermission() {
+    const { authorizationStatus } = await notifee.requestPermission()
+    return authorizationStatus >= AuthorizationStatus.AUTHORIZED
+  },
+
+  async showNotification(notification) {
+    await notifee.displayNotification(await prepareNotification(notification))
+  },
+
+  cancelAllNotifications: () => notifee.cancelAllNotifications(),
+
+  subscribeToTaps(listener) {
+    tapListener = listener
+    void notifee.getInitialNotification().then(initialTap => reportTap(initialTap?.notification))
+    return () => {
+      tapListener = undefined
+    }
+  },
+}

@@ -1,0 +1,29 @@
+import type { Customer, CustomerInput, CustomerUpdate } from '@recado/contracts/customers'
+import { customerDataSchema, customerInputSchema } from '@recado/contracts/customers'
+import { z } from 'zod'
+
+/** `data` is edited as a list, because a label can contain the dots that separate a form path. */
+export const customerFormSchema = customerInputSchema.extend({
+  data: z
+    .array(z.object({ label: customerDataSchema.keyType, value: customerDataSchema.valueType }))
+    .transform(entries => Object.fromEntries(entries.filter(entry => entry.value).map(entry => [entry.label, entry.value]))),
+})
+export type CustomerFormValues = z.input<typeof customerFormSchema>
+export type CustomerFormOutput = z.output<typeof customerFormSchema>
+
+export function buildCustomerFormValues(customer: Partial<Customer> = {}): CustomerFormValues {
+  return {
+    displayName: customer.displayName ?? '',
+    phone: customer.phone ?? null,
+    email: customer.email ?? null,
+    tags: customer.tags ?? [],
+    data: Object.entries(customer.data ?? {}).map(([label, value]) => ({ label, value })),
+  }
+}
+
+/** Only the edited fields are sent, so that an opt-out or a detail saved in the meantime is not overwritten. */
+export function getCustomerChanges(customer: Customer, input: CustomerInput): CustomerUpdate {
+  const fieldNames = customerInputSchema.keyof().options
+  const changedNames = fieldNames.filter(name => JSON.stringify(input[name]) !== JSON.stringify(customer[name]))
+  return Object.fromEntries(changedNames.map(name => [name, input[name]]))
+}
