@@ -27,6 +27,7 @@ const ROLES_BY_PERMISSION = {
   'plan.manage': OWNER_ONLY,
   'team.manage': OWNER_ONLY,
   'templates.manage': OWNER_ONLY,
+  'transactions.manage': OWNER_ONLY,
 }
 export type Permission = keyof typeof ROLES_BY_PERMISSION
 

@@ -2,6 +2,8 @@ import { z } from 'zod'
 
 import { conversationSchema } from './conversations.ts'
 import { messageSchema } from './messages.ts'
+import { notificationSchema } from './notifications.ts'
+import { paymentLinkSchema } from './payments.ts'
 
 /** The first element of the app's query keys; `resource.invalidated` refetches the queries under it. */
 export type ResourceName
@@ -29,6 +31,8 @@ export const REALTIME_EVENT_SCHEMAS = {
   'message.new': messageSchema,
   'message.status': messageSchema,
   'conversation.updated': conversationSchema,
+  'notification.new': notificationSchema,
+  'payment.updated': paymentLinkSchema,
   'resource.invalidated': z.object({ resource: z.string() }),
 }
 export type RealtimeEventName = keyof typeof REALTIME_EVENT_SCHEMAS
