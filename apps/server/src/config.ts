@@ -15,6 +15,13 @@ const configSchema = z.object({
   AUTH_SECRET: z.string().min(32),
   ENCRYPTION_KEY: z.hex().length(64),
 
+  STORAGE_DIRECTORY: z.string().default('.data/files'),
+  S3_BUCKET: z.string().optional(),
+  S3_ENDPOINT: httpUrlSchema.optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
 
@@ -22,10 +29,20 @@ const configSchema = z.object({
   META_APP_SECRET: z.string(),
   META_VERIFY_TOKEN: z.string(),
   META_GRAPH_URL: httpUrlSchema.default('https://graph.facebook.com/v27.0'),
+  META_LOGIN_URL: httpUrlSchema.default('https://www.facebook.com/v27.0/dialog/oauth'),
+  META_SDK_URL: httpUrlSchema.default('https://connect.facebook.net/en_US/sdk.js'),
+  META_WHATSAPP_CONFIG_ID: z.string().optional(),
+  META_INSTAGRAM_CONFIG_ID: z.string().optional(),
+
+  MERCADOPAGO_API_URL: httpUrlSchema.default('https://api.mercadopago.com'),
+  PAYPAL_API_URL: httpUrlSchema.default('https://api-m.paypal.com'),
+  PAYPAL_SANDBOX_API_URL: httpUrlSchema.default('https://api-m.sandbox.paypal.com'),
 
   AI_BASE_URL: httpUrlSchema,
   AI_API_KEY: z.string().optional(),
   AI_CHAT_MODEL: z.string(),
+  AI_VISION_MODEL: z.string().optional(),
+  AI_TRANSCRIPTION_MODEL: z.string(),
 })
 export type Config = z.infer<typeof configSchema>
 

@@ -1,23 +1,32 @@
+import type { Disk } from 'flydrive'
+
 import type { Config } from '../config.ts'
-import { createModelResponder } from './ai/model-responder.ts'
-import type { Responder } from './ai/responder.ts'
+import type { ModelAdapters } from './ai/model-adapters.ts'
+import { createModelAdapters } from './ai/model-adapters.ts'
 import type { Mailer } from './mail/mailer.ts'
 import { createSmtpMailer } from './mail/smtp-mailer.ts'
-import type { ChannelAdapter } from './meta/channel-adapter.ts'
-import { createGraphClient } from './meta/graph-client.ts'
-import { createWhatsAppAdapter } from './meta/whatsapp-adapter.ts'
+import type { MetaIntegrations } from './meta/meta-integrations.ts'
+import { createMetaIntegrations } from './meta/meta-integrations.ts'
+import type { PushSender } from './push/push-sender.ts'
+import { socketPushSender } from './push/socket-push-sender.ts'
+import { createStorage } from './storage/storage.ts'
+import type { PaymentProviderFactory } from './payments/payment-provider-factory.ts'
+import { createPaymentProviderFactory } from './payments/payment-provider-factory.ts'
 
-export interface Integrations {
-  channelAdapter: ChannelAdapter
+export interface Integrations extends MetaIntegrations, ModelAdapters {
+  createPaymentProvider: PaymentProviderFactory
   mailer: Mailer
-  responder: Responder
+  pushSender: PushSender
+  storage: Disk
 }
 
-export function createIntegrations(config: Config): Integrations {
-  const graphClient = createGraphClient(config.META_GRAPH_URL)
+export async function createIntegrations(config: Config): Promise<Integrations> {
   return {
-    channelAdapter: createWhatsAppAdapter(graphClient),
+    ...createMetaIntegrations(config),
+    createPaymentProvider: createPaymentProviderFactory(config),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
-    responder: createModelResponder({ baseUrl: config.AI_BASE_URL, apiKey: config.AI_API_KEY, modelId: config.AI_CHAT_MODEL }),
+    pushSender: socketPushSender,
+    storage: await createStorage(config),
+    ...createModelAdapters(config),
   }
 }
