@@ -10,9 +10,20 @@ import { createAssistantRoutes } from './modules/assistant/routes.ts'
 import { authenticateRequests } from './modules/auth/authentication.ts'
 import { createAuthRoutes } from './modules/auth/routes.ts'
 import { createBusinessRoutes } from './modules/businesses/routes.ts'
+import { createCatalogRoutes } from './modules/catalog/routes.ts'
+import { createChannelLoginPages } from './modules/channels/login-pages.ts'
 import { createChannelRoutes } from './modules/channels/routes.ts'
+import { createPublicCheckoutRoutes } from './modules/checkout/public-routes.ts'
+import { createCheckoutRoutes } from './modules/checkout/routes.ts'
 import { createConversationRoutes } from './modules/conversations/routes.ts'
+import { createCustomerRoutes } from './modules/customers/routes.ts'
+import { createMediaRoutes } from './modules/media/routes.ts'
+import { createOnboardingRoutes } from './modules/onboarding/routes.ts'
 import { createIngestionRoutes } from './modules/ingestion/routes.ts'
+import { createKnowledgeRoutes } from './modules/knowledge/routes.ts'
+import { createOrderRoutes } from './modules/orders/routes.ts'
+import { createPaymentRoutes } from './modules/payments/routes.ts'
+import { createTeamRoutes } from './modules/team/routes.ts'
 
 export function createApp(context: ServerContext): Router {
   const app = createRouter()
@@ -31,12 +42,23 @@ export function createApp(context: ServerContext): Router {
 
   // Routes that take no session token.
   app.route('/', createAuthRoutes(context))
+  app.route('/', createChannelLoginPages(context))
   app.route('/', createIngestionRoutes(context))
+  app.route('/', createPublicCheckoutRoutes(context))
 
   app.use('/api/*', authenticateRequests(context))
   app.route('/', createAssistantRoutes(context))
   app.route('/', createBusinessRoutes(context))
+  app.route('/', createCatalogRoutes(context))
   app.route('/', createChannelRoutes(context))
+  app.route('/', createCheckoutRoutes(context))
   app.route('/', createConversationRoutes(context))
+  app.route('/', createCustomerRoutes(context))
+  app.route('/', createKnowledgeRoutes(context))
+  app.route('/', createMediaRoutes(context))
+  app.route('/', createOnboardingRoutes(context))
+  app.route('/', createOrderRoutes(context))
+  app.route('/', createPaymentRoutes(context))
+  app.route('/', createTeamRoutes(context))
   return app
 }

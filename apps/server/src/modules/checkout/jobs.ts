@@ -1,0 +1,9 @@
+import type { JobWorker } from '../../infrastructure/jobs.ts'
+import { defineRecurringWorker, defineWorker } from '../../infrastructure/jobs.ts'
+import { CAPTURE_QUEUE, capturePayment } from './capture-payment.ts'
+import { expireLinks } from './link-outcomes.ts'
+
+export const CHECKOUT_JOB_WORKERS: JobWorker[] = [
+  defineWorker(CAPTURE_QUEUE, capturePayment),
+  defineRecurringWorker('expire-payment-links', '* * * * *', expireLinks),
+]
