@@ -7,10 +7,12 @@ import { createLogger } from '../src/infrastructure/logger.ts'
 import { runUntilSignal } from '../src/infrastructure/process-lifecycle.ts'
 import { createIntegrations } from '../src/integrations/integrations.ts'
 import { startServer } from '../src/server.ts'
-import { DEVELOPMENT_DATABASE_URL } from '../test/databases.ts'
+import { DEVELOPMENT_DATABASE_NAME, DEVELOPMENT_DATABASE_URL, getStorageDirectory } from '../test/databases.ts'
 import { startFakeServices } from '../test/fakes/fake-services.ts'
+import { consolePushSender } from './console-push-sender.ts'
 import { createDevRouter } from './dev-router.ts'
 import { META_ACCOUNTS, TEST_LOGINS } from './fixtures.ts'
+import { addPaymentAccounts, connectPaymentFakes } from './payment-fakes.ts'
 import { seedDatabaseOnce } from './seed/seed-database.ts'
 
 const port = process.env.PORT || '3000'
@@ -22,6 +24,7 @@ const hasModelEndpoint = Boolean(modelEnvironment.AI_BASE_URL)
 await runUntilSignal(async () => {
   const fakes = await startFakeServices()
   fakes.meta.state.accounts.push(...META_ACCOUNTS)
+  addPaymentAccounts(fakes)
   const serverEnvironment: Environment = { PUBLIC_URL: `http://localhost:${port}` }
   await seedDatabaseOnce(fakes, serverEnvironment)
   fakes.smtp.addEmailListener(email => console.log(`Mail to ${email.to}: ${email.subject}`))
@@ -32,15 +35,17 @@ await runUntilSignal(async () => {
     ...hasModelEndpoint && modelEnvironment,
     PORT: port,
     DATABASE_URL: DEVELOPMENT_DATABASE_URL,
+    STORAGE_DIRECTORY: getStorageDirectory(DEVELOPMENT_DATABASE_NAME),
     LOG_LEVEL: process.env.LOG_LEVEL || 'warn',
   })
   const server = await startServer({
     config,
     clock: systemClock,
     logger: createLogger(config.LOG_LEVEL, pinoPretty()),
-    integrations: { ...createIntegrations(config), ...!hasModelEndpoint && fakes.modelIntegrations },
+    integrations: { ...await createIntegrations(config), pushSender: consolePushSender, ...!hasModelEndpoint && fakes.modelIntegrations },
     createRootRouter: context => createDevRouter(context, fakes),
   })
+  await connectPaymentFakes(server.context, fakes)
 
   console.log(`API          http://localhost:${server.port}`)
   console.log(`Dev console  http://localhost:${server.port}/dev`)

@@ -5,6 +5,7 @@ import { renderPage } from '../../src/http/page-layout.ts'
 
 const NAVIGATION_LINKS = [
   { path: '/dev', label: 'Customer chat' },
+  { path: '/dev/payments', label: 'Payments' },
   { path: '/dev/mail', label: 'Mail' },
   { path: '/dev/credentials', label: 'Credentials' },
 ]

@@ -2,6 +2,7 @@ import { html } from 'hono/html'
 
 import type { Markup } from '../../src/http/page-layout.ts'
 import { TEST_LOGINS, UNUSED_WHATSAPP_ACCOUNT } from '../fixtures.ts'
+import { DEV_PAYMENT_CREDENTIALS } from '../payment-fakes.ts'
 import { renderConsolePage } from './console-layout.ts'
 
 function renderSection(title: string, values: Record<string, string>): Markup {
@@ -21,6 +22,14 @@ export function renderCredentialsPage(): Markup {
       'Business account ID': UNUSED_WHATSAPP_ACCOUNT.businessAccountId,
       'Access token': UNUSED_WHATSAPP_ACCOUNT.accessToken,
       'App secret': UNUSED_WHATSAPP_ACCOUNT.appSecret,
+    }),
+    renderSection('PayPal', {
+      'Client ID': DEV_PAYMENT_CREDENTIALS.paypal.clientId,
+      'Secret key': DEV_PAYMENT_CREDENTIALS.paypal.clientSecret,
+    }),
+    renderSection('Mercado Pago, for MXN', {
+      'Access token': DEV_PAYMENT_CREDENTIALS.mercadopago.accessToken,
+      'Webhook secret': DEV_PAYMENT_CREDENTIALS.mercadopago.webhookSecret,
     }),
   ]
   return renderConsolePage('Credentials', html`${sections}`)

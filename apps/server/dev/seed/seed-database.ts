@@ -1,7 +1,7 @@
 import { businesses } from '@recado/db/schema'
 
 import type { Environment } from '../../src/config.ts'
-import { createEmptyDatabase, DEVELOPMENT_DATABASE_URL, hasDatabase } from '../../test/databases.ts'
+import { createEmptyDatabase, DEVELOPMENT_DATABASE_NAME, hasDatabase } from '../../test/databases.ts'
 import { createBusiness } from '../../test/factories/businesses.ts'
 import type { FakeServices } from '../../test/fakes/fake-services.ts'
 import type { TestServer } from '../../test/test-server.ts'
@@ -9,22 +9,26 @@ import { startServerWithFakes } from '../../test/test-server.ts'
 import { TEST_LOGINS, UNUSED_WHATSAPP_ACCOUNT } from '../fixtures.ts'
 import { seedConversations } from './seed-conversations.ts'
 import { seedDemoBusiness } from './seed-demo-business.ts'
+import { seedKnowledge } from './seed-knowledge.ts'
+import { seedChatSales, seedSalesHistory } from './seed-sales.ts'
 
 async function seedDatabase(server: TestServer): Promise<void> {
   const demo = await seedDemoBusiness(server)
+  await seedSalesHistory(server, demo)
+  await seedKnowledge(server, demo)
   await seedConversations(server, demo)
+  await seedChatSales(server, demo)
   await createBusiness(server, { email: TEST_LOGINS.emptyOwner, name: UNUSED_WHATSAPP_ACCOUNT.displayName, ownerName: 'Raúl Ortega' })
 }
 
 /** Creates the development database if it is missing, and seeds it through the real routes if it has no business. */
 export async function seedDatabaseOnce(fakes: FakeServices, environment: Environment): Promise<void> {
-  const databaseName = decodeURIComponent(new URL(DEVELOPMENT_DATABASE_URL).pathname.slice(1))
-  if (!await hasDatabase(databaseName)) {
-    await createEmptyDatabase(databaseName)
+  if (!await hasDatabase(DEVELOPMENT_DATABASE_NAME)) {
+    await createEmptyDatabase(DEVELOPMENT_DATABASE_NAME)
   }
-  const server = await startServerWithFakes(fakes, databaseName, { environment })
+  const server = await startServerWithFakes(fakes, DEVELOPMENT_DATABASE_NAME, { environment })
   if (await server.context.database.$count(businesses) === 0) {
-    console.log(`Seeding ${databaseName}`)
+    console.log(`Seeding ${DEVELOPMENT_DATABASE_NAME}`)
     await seedDatabase(server)
   }
   await server.stop()
