@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
 import { createPageSchema, idSchema, timestampSchema } from './common.ts'
+import { mediaSchema } from './media.ts'
 import { messageCardSchema, messageDetailsSchema, PROCESSING_STATUSES } from './message-content.ts'
 import { sourceSchema } from './sources.ts'
 
@@ -64,6 +65,7 @@ export const messageSchema = messageSummarySchema.extend({
   direction: z.enum(MESSAGE_DIRECTIONS),
   /** Id of the stored file. Null until `mediaStatus` is ready. */
   mediaKey: idSchema.nullable(),
+  media: mediaSchema.nullable(),
   mediaStatus: z.enum(PROCESSING_STATUSES).nullable(),
   /** The words of a customer's audio, or the description of their image. */
   transcript: z.string().nullable(),

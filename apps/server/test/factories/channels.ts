@@ -1,4 +1,5 @@
 import type { Business } from '@recado/contracts/businesses'
+import type { ChannelKind } from '@recado/contracts/channels'
 
 import { requireSuccess } from '../api-client.ts'
 import type { MetaAccount } from '../fakes/meta/graph-state.ts'
@@ -17,6 +18,10 @@ export interface ConnectedBusiness {
   channel: TestChannel
 }
 
+export interface ConnectedBusinessOptions extends BusinessOptions {
+  channelKind?: ChannelKind
+}
+
 export function buildChannelCredentials({ kind, externalAccountId, businessAccountId, accessToken, appSecret }: MetaAccount): object {
   return { kind, externalAccountId, businessAccountId, accessToken, appSecret }
 }
@@ -27,7 +32,7 @@ export async function connectChannel(server: TestServer, owner: TestUser, overri
   return { ...account, id }
 }
 
-export async function createConnectedBusiness(server: TestServer, options?: BusinessOptions): Promise<ConnectedBusiness> {
+export async function createConnectedBusiness(server: TestServer, { channelKind = 'whatsapp', ...options }: ConnectedBusinessOptions = {}): Promise<ConnectedBusiness> {
   const { owner, business } = await createBusiness(server, options)
-  return { owner, business, channel: await connectChannel(server, owner) }
+  return { owner, business, channel: await connectChannel(server, owner, { kind: channelKind }) }
 }

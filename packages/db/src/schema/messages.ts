@@ -1,3 +1,4 @@
+import type { Media } from '@recado/contracts/media'
 import type { MessageCard, MessageDetails } from '@recado/contracts/message-content'
 import { PROCESSING_STATUSES } from '@recado/contracts/message-content'
 import type { MessagePreview } from '@recado/contracts/messages'
@@ -23,8 +24,10 @@ export const messages = pgTable('messages', {
   type: text({ enum: MESSAGE_TYPES }).notNull(),
   text: text(),
   mediaKey: uuid(),
+  /** A copy of the file's properties, which never change. */
+  media: jsonb().$type<Media>(),
   mediaStatus: text({ enum: PROCESSING_STATUSES }),
-  /** The provider's id or URL of a file that has not been downloaded. */
+  /** The provider's id or URL of a file that came in a webhook. */
   mediaSource: jsonb().$type<{ reference: string, fileName: string | null }>(),
   transcript: text(),
   transcriptStatus: text({ enum: PROCESSING_STATUSES }),

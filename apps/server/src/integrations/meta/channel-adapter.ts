@@ -1,4 +1,4 @@
-import type { DeliveryErrorCode } from '@recado/contracts/messages'
+import type { DeliveryErrorCode, MessageType } from '@recado/contracts/messages'
 
 /** Decrypted credentials of one connected account. */
 export interface ChannelAccess {
@@ -15,11 +15,25 @@ export interface AccountProfile {
   handle: string | null
 }
 
+export interface OutboundFile {
+  type: MessageType
+  file: File
+}
+
+export interface UploadedAttachment {
+  type: MessageType
+  /** The result of `uploadFile`. */
+  externalId: string
+  fileName: string
+  mime: string
+}
+
 export interface OutboundMessage {
   recipientId: string
-  /** Returned in status webhooks, which resolves a send whose response was lost. */
+  /** Returned in status and echo webhooks, which resolves a send whose response was lost. */
   correlationId: string
-  text: string
+  text: string | null
+  attachment?: UploadedAttachment
 }
 
 export interface DeliveryFailure {
@@ -33,8 +47,15 @@ export type SendResult
     /** The provider may have sent the message, so the request must not be repeated. */
     | { outcome: 'unknown' }
 
+/** A method that returns no `SendResult` throws `GraphError` on refusal and `GraphUnavailableError` on an outage. */
 export interface ChannelAdapter {
-  /** Verifies the credentials and subscribes the app to the account's webhooks. Throws `GraphError` on refusal. */
+  /** Verifies the credentials and subscribes the app to the account's webhooks. */
   connectAccount: (access: ChannelAccess) => Promise<AccountProfile>
   sendMessage: (access: ChannelAccess, message: OutboundMessage) => Promise<SendResult>
+  /** The customer sees nothing of an upload, so repeating it is safe. */
+  uploadFile: (access: ChannelAccess, file: OutboundFile) => Promise<SendResult>
+  /** `reference` is the media id or URL that a webhook gave. */
+  downloadFile: (access: ChannelAccess, reference: string) => Promise<Buffer>
+  /** Absent for a channel whose webhooks carry the name. */
+  fetchContactName?: (access: ChannelAccess, recipientId: string) => Promise<string | null>
 }

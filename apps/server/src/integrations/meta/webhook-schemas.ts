@@ -15,3 +15,10 @@ export const optionalExternalIdSchema = externalIdSchema.nullable().default(null
 export function createBatchSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
   return z.array(itemSchema.nullable().catch(null)).default([]).catch([]).transform(items => items.filter(item => item !== null))
 }
+
+export const optionalUrlSchema = storableTextSchema.pipe(z.url({ protocol: /^https?$/ })).optional().catch(undefined)
+
+/** Null when every line is absent or empty. */
+export function joinLines(lines: (string | null | undefined)[]): string | null {
+  return lines.filter(Boolean).join('\n') || null
+}

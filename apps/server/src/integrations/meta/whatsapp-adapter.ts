@@ -1,75 +1,91 @@
+import { getPhoneKey } from '@recado/contracts/phone-key'
 import { z } from 'zod'
 
-import type { AccountProfile, ChannelAccess, ChannelAdapter, OutboundMessage, SendResult } from './channel-adapter.ts'
-import type { GraphClient } from './graph-client.ts'
-import { GraphError, GraphUnavailableError } from './graph-client.ts'
+import type { AccountProfile, ChannelAccess, ChannelAdapter, OutboundFile, OutboundMessage, SendResult } from './channel-adapter.ts'
+import type { GraphAccess, GraphClient } from './graph-client.ts'
+import { GraphError, graphNodeSchema, INVALID_PARAMETER_CODE } from './graph-client.ts'
+import type { MediaDownloader } from './media-download.ts'
+import { captureSendResult } from './send-result.ts'
 import { classifyWhatsAppError } from './whatsapp-errors.ts'
 
-const INVALID_PARAMETER_CODE = 100
+const phoneNumberSchema = z
+  .object({ id: z.string(), display_phone_number: z.string(), verified_name: z.string().optional() })
+  .transform(number => ({ externalAccountId: number.id, displayName: number.verified_name ?? number.display_phone_number, handle: number.display_phone_number }))
+const sendResponseSchema = z.object({ messages: z.tuple([graphNodeSchema]) }).transform(response => response.messages[0].id)
 
-const phoneNumberListSchema = z.object({
-  data: z.array(z.object({ id: z.string(), display_phone_number: z.string(), verified_name: z.string().optional() })),
-})
-const graphNodeSchema = z.object({ id: z.string() })
-const sendResponseSchema = z.object({ messages: z.tuple([graphNodeSchema]) })
+export async function listPhoneNumbers(graphClient: GraphClient, access: GraphAccess, businessAccountId: string | null): Promise<z.infer<typeof phoneNumberSchema>[]> {
+  return graphClient.listItems({ path: `/${businessAccountId}/phone_numbers`, access, responseSchema: phoneNumberSchema })
+}
 
 async function connectAccount(graphClient: GraphClient, access: ChannelAccess): Promise<AccountProfile> {
   const app = await graphClient.sendRequest({ path: '/app', access, responseSchema: graphNodeSchema })
-  const phoneNumbers = await graphClient.sendRequest({
-    path: `/${access.businessAccountId}/phone_numbers`,
-    query: { limit: 100 },
-    access,
-    responseSchema: phoneNumberListSchema,
-  })
-  const phoneNumber = phoneNumbers.data.find(({ id }) => id === access.externalAccountId)
+  const phoneNumbers = await listPhoneNumbers(graphClient, access, access.businessAccountId)
+  const phoneNumber = phoneNumbers.find(({ externalAccountId }) => externalAccountId === access.externalAccountId)
   if (!phoneNumber) {
     throw new GraphError(INVALID_PARAMETER_CODE)
   }
   await graphClient.sendRequest({ method: 'POST', path: `/${access.businessAccountId}/subscribed_apps`, access, responseSchema: z.unknown() })
+  return { appId: app.id, displayName: phoneNumber.displayName, handle: phoneNumber.handle }
+}
+
+function isPhoneNumber(recipientId: string): boolean {
+  return /^\d+$/.test(recipientId)
+}
+
+function buildContentFields({ text, attachment }: OutboundMessage): object {
+  if (!attachment) {
+    return { type: 'text', text: { body: text } }
+  }
+  const { type, externalId, fileName, mime } = attachment
   return {
-    appId: app.id,
-    displayName: phoneNumber.verified_name ?? phoneNumber.display_phone_number,
-    handle: phoneNumber.display_phone_number,
+    type,
+    [type]: { id: externalId, ...text && { caption: text }, ...type === 'document' && { filename: fileName }, ...mime.startsWith('audio/ogg') && { voice: true } },
   }
 }
 
-/** Without the plus sign Meta prepends the business's country code. A business-scoped user id has its own field. */
-function buildRecipientFields(recipientId: string): { to: string } | { recipient: string } {
-  return /^\d+$/.test(recipientId) ? { to: `+${recipientId}` } : { recipient: recipientId }
+async function postMessage(graphClient: GraphClient, access: ChannelAccess, message: OutboundMessage): Promise<SendResult> {
+  const { recipientId, correlationId } = message
+  const body = {
+    messaging_product: 'whatsapp',
+    recipient_type: 'individual',
+    // Without the plus sign Meta prepends the business's country code. A business-scoped user id has its own field.
+    ...isPhoneNumber(recipientId) ? { to: `+${recipientId}` } : { recipient: recipientId },
+    ...buildContentFields(message),
+    biz_opaque_callback_data: correlationId,
+  }
+  const request = graphClient.sendRequest({ method: 'POST', path: `/${access.externalAccountId}/messages`, body, access, responseSchema: sendResponseSchema })
+  return captureSendResult(request, classifyWhatsAppError)
 }
 
+/** The allow list of a test number holds Argentine and Mexican numbers without the mobile digit that their WhatsApp ids have. */
 async function sendMessage(graphClient: GraphClient, access: ChannelAccess, message: OutboundMessage): Promise<SendResult> {
-  try {
-    const response = await graphClient.sendRequest({
-      method: 'POST',
-      path: `/${access.externalAccountId}/messages`,
-      body: {
-        messaging_product: 'whatsapp',
-        recipient_type: 'individual',
-        ...buildRecipientFields(message.recipientId),
-        type: 'text',
-        text: { body: message.text },
-        biz_opaque_callback_data: message.correlationId,
-      },
-      access,
-      responseSchema: sendResponseSchema,
-    })
-    return { outcome: 'accepted', externalId: response.messages[0].id }
+  const result = await postMessage(graphClient, access, message)
+  const shortNumber = getPhoneKey(message.recipientId)
+  const hasShortForm = isPhoneNumber(message.recipientId) && shortNumber !== message.recipientId
+  if (result.outcome === 'rejected' && result.errorCode === 'recipient_not_allowed' && hasShortForm) {
+    return postMessage(graphClient, access, { ...message, recipientId: shortNumber })
   }
-  catch (error) {
-    if (error instanceof GraphError) {
-      return { outcome: 'rejected', ...classifyWhatsAppError(error.code) }
-    }
-    if (error instanceof GraphUnavailableError) {
-      return error.wasRequestSent ? { outcome: 'unknown' } : { outcome: 'rejected', errorCode: 'provider_unavailable', isRetryable: true }
-    }
-    throw error
-  }
+  return result
 }
 
-export function createWhatsAppAdapter(graphClient: GraphClient): ChannelAdapter {
+async function uploadFile(graphClient: GraphClient, access: ChannelAccess, { file }: OutboundFile): Promise<SendResult> {
+  const body = new FormData()
+  body.set('messaging_product', 'whatsapp')
+  body.set('type', file.type)
+  body.set('file', file)
+  const request = graphClient.sendRequest({ method: 'POST', path: `/${access.externalAccountId}/media`, body, access, responseSchema: graphNodeSchema })
+  return captureSendResult(request.then(({ id }) => id), classifyWhatsAppError)
+}
+
+export function createWhatsAppAdapter(graphClient: GraphClient, downloadMedia: MediaDownloader): ChannelAdapter {
   return {
     connectAccount: access => connectAccount(graphClient, access),
     sendMessage: (access, message) => sendMessage(graphClient, access, message),
+    uploadFile: (access, file) => uploadFile(graphClient, access, file),
+    async downloadFile(access, mediaId) {
+      // The URL lasts five minutes, so every attempt resolves a new one.
+      const { url } = await graphClient.sendRequest({ path: `/${encodeURIComponent(mediaId)}`, access, responseSchema: z.object({ url: z.url() }) })
+      return downloadMedia(url, access.accessToken)
+    },
   }
 }

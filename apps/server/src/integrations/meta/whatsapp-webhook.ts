@@ -1,26 +1,11 @@
 import { z } from 'zod'
 
-import type { ChannelAddress, ChannelEvent, InboundContent, InboundMessageEvent, StatusEvent } from './channel-events.ts'
-import { createBatchSchema, externalIdSchema, optionalExternalIdSchema, optionalTextSchema, storableTextSchema } from './webhook-schemas.ts'
+import type { AccountEvent, ChannelAddress, ChannelEvent, StatusEvent, WebhookEvent } from './channel-events.ts'
+import { createBatchSchema, externalIdSchema, optionalExternalIdSchema, optionalTextSchema } from './webhook-schemas.ts'
 import { classifyWhatsAppError } from './whatsapp-errors.ts'
+import { convertWhatsAppMessage, messageSchema, profileSchema, userIdsSchema } from './whatsapp-messages.ts'
 
 const UNKNOWN_ERROR_CODE = -1
-
-const contactSchema = z.object({
-  wa_id: optionalExternalIdSchema,
-  user_id: optionalExternalIdSchema,
-  profile: z.object({ name: optionalTextSchema, username: optionalTextSchema }).nullish(),
-})
-type Contact = z.infer<typeof contactSchema>
-
-const messageSchema = z.object({
-  id: externalIdSchema,
-  from: optionalExternalIdSchema,
-  from_user_id: optionalExternalIdSchema,
-  timestamp: z.coerce.number().positive().transform(seconds => new Date(seconds * 1000)).pipe(z.date()),
-  text: z.object({ body: storableTextSchema }).optional().catch(undefined),
-})
-type WhatsAppMessage = z.infer<typeof messageSchema>
 
 const statusSchema = z.object({
   id: externalIdSchema,
@@ -30,45 +15,32 @@ const statusSchema = z.object({
   pricing: z.object({ type: optionalTextSchema }).optional().catch(undefined),
 })
 
-const changeSchema = z.object({
-  field: z.literal('messages'),
+const threadSchema = z.object({ id: optionalExternalIdSchema, context: userIdsSchema.nullish(), messages: createBatchSchema(messageSchema) })
+
+const messageChangeSchema = z.object({
+  field: z.enum(['messages', 'smb_message_echoes', 'history']),
   value: z.object({
     metadata: z.object({ phone_number_id: externalIdSchema }),
-    contacts: createBatchSchema(contactSchema),
+    contacts: createBatchSchema(profileSchema),
     messages: createBatchSchema(messageSchema),
+    message_echoes: createBatchSchema(messageSchema),
     statuses: createBatchSchema(statusSchema),
+    history: createBatchSchema(z.object({ threads: createBatchSchema(threadSchema) })),
   }),
 })
 
-const webhookSchema = z.object({
-  object: z.literal('whatsapp_business_account'),
-  entry: createBatchSchema(z.object({ changes: createBatchSchema(changeSchema) })),
+const revocationChangeSchema = z.object({
+  field: z.literal('account_update'),
+  value: z.object({
+    event: z.enum(['PARTNER_REMOVED', 'PARTNER_APP_UNINSTALLED', 'ACCOUNT_DELETED', 'ACCOUNT_OFFBOARDED']),
+    waba_info: z.object({ waba_id: optionalExternalIdSchema }).nullish(),
+  }),
 })
 
-function convertContent(message: WhatsAppMessage): InboundContent {
-  return message.text ? { type: 'text', text: message.text.body } : { type: 'unsupported', text: null }
-}
-
-function convertMessage(address: ChannelAddress, message: WhatsAppMessage, contacts: Contact[]): InboundMessageEvent[] {
-  const recipientId = message.from ?? message.from_user_id
-  if (!recipientId) {
-    return []
-  }
-  const contact = contacts.find(({ wa_id, user_id }) => wa_id === recipientId || user_id === recipientId)
-  return [{
-    ...address,
-    type: 'message',
-    externalId: message.id,
-    sentAt: message.timestamp,
-    content: convertContent(message),
-    contact: {
-      recipientId,
-      externalIds: [message.from_user_id, message.from].filter(id => id !== null),
-      phone: message.from && `+${message.from}`,
-      displayName: contact?.profile?.name ?? contact?.profile?.username ?? null,
-    },
-  }]
-}
+const entriesSchema = createBatchSchema(z.object({
+  id: optionalExternalIdSchema,
+  changes: createBatchSchema(z.discriminatedUnion('field', [messageChangeSchema, revocationChangeSchema])),
+}))
 
 function convertStatus(address: ChannelAddress, status: z.infer<typeof statusSchema>): StatusEvent {
   return {
@@ -82,14 +54,34 @@ function convertStatus(address: ChannelAddress, status: z.infer<typeof statusSch
   }
 }
 
-export function parseWhatsAppWebhook(payload: unknown): ChannelEvent[] {
-  const entries = webhookSchema.safeParse(payload).data?.entry ?? []
-  return entries.flatMap(entry => entry.changes).flatMap(({ value }) => {
-    const address: ChannelAddress = { channelKind: 'whatsapp', externalAccountId: value.metadata.phone_number_id }
-    const messages = value.messages.toSorted((first, second) => first.timestamp.getTime() - second.timestamp.getTime())
-    return [
-      ...messages.flatMap(message => convertMessage(address, message, value.contacts)),
-      ...value.statuses.map(status => convertStatus(address, status)),
-    ]
+function convertThread(address: ChannelAddress, thread: z.infer<typeof threadSchema>): ChannelEvent[] {
+  const customerIds = { wa_id: thread.context?.wa_id ?? thread.id, user_id: thread.context?.user_id ?? null }
+  return thread.messages.flatMap((message) => {
+    const isFromCustomer = message.from === null || message.from === customerIds.wa_id
+    return convertWhatsAppMessage(message, { address, customerIds, direction: isFromCustomer ? 'in' : 'out', profiles: [], isHistory: true })
   })
+}
+
+function convertMessageChange({ field, value }: z.infer<typeof messageChangeSchema>): ChannelEvent[] {
+  const address: ChannelAddress = { channelKind: 'whatsapp', externalAccountId: value.metadata.phone_number_id }
+  // The media of past messages arrives under `messages` and `message_echoes`, in the shape of live traffic.
+  const envelope = { address, profiles: value.contacts, isHistory: field === 'history' }
+  const messages = value.messages.toSorted((first, second) => first.timestamp.getTime() - second.timestamp.getTime())
+  return [
+    ...value.history.flatMap(chunk => chunk.threads).flatMap(thread => convertThread(address, thread)),
+    ...messages.flatMap(message => convertWhatsAppMessage(message, { ...envelope, direction: 'in', customerIds: { wa_id: message.from, user_id: message.from_user_id } })),
+    ...value.message_echoes.flatMap(echo => convertWhatsAppMessage(echo, { ...envelope, direction: 'out', customerIds: { wa_id: echo.to, user_id: echo.to_user_id } })),
+    ...value.statuses.map(status => convertStatus(address, status)),
+  ]
+}
+
+function convertRevocation(entryId: string | null, { value }: z.infer<typeof revocationChangeSchema>): AccountEvent[] {
+  const businessAccountId = value.waba_info?.waba_id ?? entryId
+  return businessAccountId ? [{ type: 'access-revoked', businessAccountId }] : []
+}
+
+export function parseWhatsAppEntries(entries: unknown): WebhookEvent[] {
+  return entriesSchema.parse(entries).flatMap(entry => entry.changes.flatMap((change): WebhookEvent[] => {
+    return change.field === 'account_update' ? convertRevocation(entry.id, change) : convertMessageChange(change)
+  }))
 }

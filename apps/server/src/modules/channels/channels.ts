@@ -2,7 +2,7 @@ import type { Channel, ChannelSummary } from '@recado/contracts/channels'
 import type { Page } from '@recado/contracts/common'
 import type { ChannelRow } from '@recado/db/schema'
 import { channels } from '@recado/db/schema'
-import { and, asc, eq, sql } from 'drizzle-orm'
+import { and, asc, eq, ne, sql } from 'drizzle-orm'
 
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { definePreparedQuery, requireRow } from '../../infrastructure/queries.ts'
@@ -27,6 +27,7 @@ export function serializeChannel(context: ServerContext, row: ChannelRow): Chann
     kind: row.kind,
     status: row.status,
     externalAccountId: row.externalAccountId,
+    businessAccountId: row.businessAccountId,
     displayName: row.displayName,
     handle: row.handle,
     webhook: row.verifyToken ? { url: `${context.config.PUBLIC_URL}/webhooks/meta/${row.id}`, verifyToken: row.verifyToken } : null,
@@ -52,4 +53,8 @@ export async function getChannel(context: ServerContext, businessId: string, cha
 export async function findActiveChannel(context: ServerContext, { channelKind, externalAccountId }: ChannelAddress): Promise<ChannelRow | undefined> {
   const [channel] = await getActiveChannelQuery(context.database).execute({ channelKind, externalAccountId })
   return channel
+}
+
+export async function listAccountChannels(context: ServerContext, businessAccountId: string): Promise<ChannelRow[]> {
+  return context.database.select().from(channels).where(and(eq(channels.businessAccountId, businessAccountId), ne(channels.status, 'disconnected')))
 }

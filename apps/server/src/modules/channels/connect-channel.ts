@@ -11,26 +11,15 @@ import { encryptSecret, generateToken } from '../../infrastructure/encryption.ts
 import { getOnlyRow } from '../../infrastructure/queries.ts'
 import { runInTransaction } from '../../infrastructure/transactions.ts'
 import type { AccountProfile } from '../../integrations/meta/channel-adapter.ts'
-import { GraphError, GraphUnavailableError } from '../../integrations/meta/graph-client.ts'
 import { lockBusiness } from '../businesses/businesses.ts'
 import { publishChannelChange } from './channel-status.ts'
 import { serializeChannel } from './channels.ts'
-
-const TRANSIENT_GRAPH_CODES = [1, 2, 4, 80007]
+import { convertGraphErrors } from './graph-errors.ts'
 
 async function connectAccount(context: ServerContext, credentials: ChannelCredentials): Promise<AccountProfile> {
-  try {
-    return await context.integrations.channelAdapter.connectAccount({ ...credentials, appSecret: credentials.appSecret || context.config.META_APP_SECRET })
-  }
-  catch (error) {
-    if (error instanceof GraphError && !TRANSIENT_GRAPH_CODES.includes(error.code)) {
-      throw new ApiError('invalid_channel_credentials', `Meta refused the credentials for account ${credentials.externalAccountId} with code ${error.code}`)
-    }
-    if (error instanceof GraphError || error instanceof GraphUnavailableError) {
-      throw new ApiError('provider_unavailable', error.message)
-    }
-    throw error
-  }
+  const { kind, businessAccountId = null, appSecret } = credentials
+  const access = { ...credentials, businessAccountId, appSecret: appSecret || context.config.META_APP_SECRET }
+  return convertGraphErrors(context.integrations.channelAdapters[kind].connectAccount(access), 'invalid_channel_credentials')
 }
 
 /** Reconnecting updates the existing row, which keeps its conversations and its verify token. */
@@ -40,7 +29,7 @@ async function upsertChannel(context: ServerContext, businessId: string, credent
   const verifyToken = ownAppSecret ? generateToken() : null
   const connection = {
     ...profile,
-    businessAccountId,
+    businessAccountId: kind === 'whatsapp' ? businessAccountId : null,
     status: 'connected' as const,
     tokenRef: encryptSecret(context.config.ENCRYPTION_KEY, accessToken),
     appSecretRef: ownAppSecret ? encryptSecret(context.config.ENCRYPTION_KEY, ownAppSecret) : null,

@@ -1,11 +1,13 @@
-import type { MessageRow } from '@recado/db/schema'
+import type { ChannelRow, MessageRow } from '@recado/db/schema'
 import { messages } from '@recado/db/schema'
 import { subMinutes } from 'date-fns/subMinutes'
 import { and, asc, eq, isNull, lt, sql } from 'drizzle-orm'
 
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { enqueueJob } from '../../infrastructure/jobs.ts'
+import type { DeliveryFailure } from '../../integrations/meta/channel-adapter.ts'
 import { getChannelAccess } from '../channels/channel-secrets.ts'
+import { markChannelError } from '../channels/channel-status.ts'
 import { getChannel } from '../channels/channels.ts'
 import { getConversationDetails } from './conversations.ts'
 import { formatCorrelationId } from './correlation-id.ts'
@@ -13,6 +15,7 @@ import { failPendingMessage, recordAcceptedSend } from './message-statuses.ts'
 import type { ConversationJob } from './queues.ts'
 import { DELIVERY_QUEUE } from './queues.ts'
 import { getSendRestriction } from './store-outbound-message.ts'
+import { uploadAttachment } from './upload-attachment.ts'
 
 const MAX_SEND_ATTEMPT_COUNT = 10
 const MAX_RETRY_DELAY_MS = 30_000
@@ -31,34 +34,47 @@ async function claimMessage(context: ServerContext, messageId: string, attempted
   return claimedRows.length > 0
 }
 
+async function recordFailedAttempt(context: ServerContext, channel: ChannelRow, message: MessageRow, failure: DeliveryFailure): Promise<{ shouldRetry: boolean }> {
+  if (failure.isRetryable && message.sendAttemptCount + 1 < MAX_SEND_ATTEMPT_COUNT) {
+    await context.database.update(messages).set({ sendAttemptedAt: null }).where(and(eq(messages.id, message.id), PENDING_CONDITION))
+    return { shouldRetry: true }
+  }
+  await failPendingMessage(context, message, failure.errorCode)
+  if (failure.errorCode === 'channel_unauthorized') {
+    await markChannelError(context, channel)
+  }
+  return { shouldRetry: false }
+}
+
 /** The only function that sends a message to a provider. `shouldRetry` means that it was refused for now and is still unsent. */
 async function sendPendingMessage(context: ServerContext, message: MessageRow): Promise<{ shouldRetry: boolean }> {
-  const attemptedAt = context.clock.now()
   const details = await getConversationDetails(context, message.businessId, message.conversationId)
-  const restriction = getSendRestriction(details, attemptedAt)
+  const restriction = getSendRestriction(details, context.clock.now())
   if (restriction) {
     await failPendingMessage(context, message, restriction)
     return { shouldRetry: false }
   }
-  const access = getChannelAccess(context, await getChannel(context, message.businessId, details.channel.id))
+  const channel = await getChannel(context, message.businessId, details.channel.id)
+  const upload = message.mediaKey ? await uploadAttachment(context, channel, message.mediaKey) : undefined
+  const attemptedAt = context.clock.now()
   if (!await claimMessage(context, message.id, attemptedAt)) {
     return { shouldRetry: false }
   }
+  if (upload?.failure) {
+    return recordFailedAttempt(context, channel, message, upload.failure)
+  }
 
-  const result = await context.integrations.channelAdapter.sendMessage(access, {
+  const result = await context.integrations.channelAdapters[channel.kind].sendMessage(getChannelAccess(context, channel), {
     recipientId: details.conversation.recipientId,
     correlationId: formatCorrelationId({ messageId: message.id, attemptedAt }),
-    text: message.text ?? '',
+    text: message.text,
+    attachment: upload?.attachment,
   })
+  if (result.outcome === 'rejected') {
+    return recordFailedAttempt(context, channel, message, result)
+  }
   if (result.outcome === 'accepted') {
     await recordAcceptedSend(context, message, result.externalId)
-  }
-  if (result.outcome === 'rejected') {
-    if (result.isRetryable && message.sendAttemptCount + 1 < MAX_SEND_ATTEMPT_COUNT) {
-      await context.database.update(messages).set({ sendAttemptedAt: null }).where(and(eq(messages.id, message.id), PENDING_CONDITION))
-      return { shouldRetry: true }
-    }
-    await failPendingMessage(context, message, result.errorCode)
   }
   return { shouldRetry: false }
 }

@@ -1,18 +1,24 @@
 import type { DeliveryErrorCode } from '@recado/contracts/messages'
-import type { MessageRow } from '@recado/db/schema'
-import { messages, unmatchedStatuses } from '@recado/db/schema'
+import type { ChannelRow, MessageRow } from '@recado/db/schema'
+import { conversations, customerIdentities, messages, unmatchedStatuses } from '@recado/db/schema'
 import { subDays } from 'date-fns/subDays'
 import type { SQL } from 'drizzle-orm'
-import { and, eq, lt, or } from 'drizzle-orm'
+import { and, eq, inArray, lt, or, sql } from 'drizzle-orm'
 
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { acquireAdvisoryLock, runInTransaction } from '../../infrastructure/transactions.ts'
-import type { StatusEvent } from '../../integrations/meta/channel-events.ts'
+import type { StatusEvent, WatermarkEvent } from '../../integrations/meta/channel-events.ts'
 import { parseCorrelationId } from './correlation-id.ts'
-import { saveMessageChanges } from './messages.ts'
+import { saveMessageChanges, updateMessages } from './messages.ts'
 import { canAdvanceStatus } from './status-transitions.ts'
 
 type StatusNotice = Pick<StatusEvent, 'externalId' | 'status' | 'errorCode' | 'isBillable'>
+
+/** Matches the message whose current send attempt has `correlationId`. */
+export function buildAttemptCondition(correlationId: string | null): SQL | undefined {
+  const attempt = parseCorrelationId(correlationId)
+  return attempt ? and(eq(messages.id, attempt.messageId), eq(messages.sendAttemptedAt, attempt.attemptedAt)) : undefined
+}
 
 async function lockOutboundMessage(transactionContext: ServerContext, businessId: string, condition: SQL | undefined): Promise<MessageRow | undefined> {
   const [message] = await transactionContext.database
@@ -35,8 +41,7 @@ async function applyNotice(transactionContext: ServerContext, message: MessageRo
 /** Applies a status webhook, or keeps it until the send response names its message. */
 export async function recordStatusEvent(context: ServerContext, businessId: string, event: StatusEvent): Promise<void> {
   const { externalId, status, errorCode, isBillable } = event
-  const attempt = parseCorrelationId(event.correlationId)
-  const attemptCondition = attempt ? and(eq(messages.id, attempt.messageId), eq(messages.sendAttemptedAt, attempt.attemptedAt)) : undefined
+  const attemptCondition = buildAttemptCondition(event.correlationId)
 
   await runInTransaction(context, async (transactionContext) => {
     // Without the lock, this transaction and recordAcceptedSend could each miss the other's row.
@@ -48,6 +53,21 @@ export async function recordStatusEvent(context: ServerContext, businessId: stri
     }
     await transactionContext.database.insert(unmatchedStatuses).values({ businessId, externalId, status, errorCode, isBillable, createdAt: context.clock.now() })
   })
+}
+
+export async function recordWatermark(context: ServerContext, channel: ChannelRow, { recipientId, status, watermark }: WatermarkEvent): Promise<void> {
+  const conversationIds = context.database
+    .select({ id: conversations.id })
+    .from(customerIdentities)
+    .innerJoin(conversations, and(eq(conversations.customerId, customerIdentities.customerId), eq(conversations.channelId, channel.id)))
+    .where(and(eq(customerIdentities.businessId, channel.businessId), eq(customerIdentities.channelKind, channel.kind), eq(customerIdentities.externalId, recipientId)))
+  const condition = and(
+    inArray(messages.conversationId, conversationIds),
+    eq(messages.direction, 'out'),
+    inArray(messages.status, status === 'read' ? ['sent', 'delivered'] : ['sent']),
+    sql`coalesce(${messages.sendAttemptedAt}, ${messages.createdAt}) <= ${watermark}`,
+  )
+  await updateMessages(context, condition, { status })
 }
 
 export async function recordAcceptedSend(context: ServerContext, { id, businessId }: MessageRow, externalId: string): Promise<void> {

@@ -34,6 +34,7 @@ export function serializeMessage(row: MessageRow): Message {
     type: row.type,
     text: row.text,
     mediaKey: row.mediaKey,
+    media: row.media,
     mediaStatus: row.mediaStatus,
     transcript: row.transcript,
     transcriptStatus: row.transcriptStatus,
@@ -54,9 +55,10 @@ export function serializeMessage(row: MessageRow): Message {
   }
 }
 
-export function buildMessagePreview({ id, author, authorName, memberId, type, text }: MessageRow): MessagePreview {
+export function buildMessagePreview({ id, author, authorName, memberId, type, text, media }: MessageRow): MessagePreview {
   // Slicing can split a surrogate pair, which jsonb refuses.
-  return { id, author, authorName, memberId, type, text: text?.slice(0, PREVIEW_TEXT_LENGTH).toWellFormed() ?? null }
+  const shortText = text?.slice(0, PREVIEW_TEXT_LENGTH).toWellFormed() ?? null
+  return { id, author, authorName, memberId, type, text: shortText, durationMs: media?.durationMs ?? undefined }
 }
 
 /** Newest first. */

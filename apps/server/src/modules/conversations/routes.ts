@@ -81,7 +81,7 @@ export function createConversationRoutes(context: ServerContext): Router {
   router.openapi(createRoute({
     method: 'post',
     path: '/api/conversations/{id}/messages/{messageId}/retry',
-    summary: 'Send a failed message again',
+    summary: 'Repeat the failed send or download of a message',
     ...requirePermission('conversations.manage'),
     request: { params: messageParamsSchema },
     responses: { 200: describeJsonResponse(messageSchema) },

@@ -1,6 +1,6 @@
 import type { Conversation } from '@recado/contracts/conversations'
 import type { ChannelRow, MessageRow } from '@recado/db/schema'
-import { conversations, messages } from '@recado/db/schema'
+import { conversations } from '@recado/db/schema'
 import { min } from 'date-fns/min'
 import { eq, sql } from 'drizzle-orm'
 
@@ -9,42 +9,11 @@ import { definePreparedQuery, getOnlyRow } from '../../infrastructure/queries.ts
 import { emitEvent, getBusinessRoom } from '../../infrastructure/realtime.ts'
 import type { InboundMessageEvent } from '../../integrations/meta/channel-events.ts'
 import { recordCustomerContact, resolveCustomerId } from '../customers/resolve-customer.ts'
-import { publishConversation } from './conversations.ts'
-import { buildMessagePreview, serializeMessage } from './messages.ts'
-
-const LIVE_MESSAGE_MAX_AGE_MS = 5000
-
-// The conflict branch locks the existing row.
-const getConversationUpsertQuery = definePreparedQuery(database => database
-  .insert(conversations)
-  .values({
-    businessId: sql.placeholder('businessId'),
-    customerId: sql.placeholder('customerId'),
-    channelId: sql.placeholder('channelId'),
-    recipientId: sql.placeholder('recipientId'),
-    lastMessageAt: sql.placeholder('createdAt'),
-    createdAt: sql.placeholder('createdAt'),
-  })
-  .onConflictDoUpdate({ target: [conversations.customerId, conversations.channelId], set: { recipientId: sql`excluded.recipient_id` } })
-  .returning({ id: conversations.id, lastMessage: conversations.lastMessage, lastMessageAt: conversations.lastMessageAt })
-  .prepare('upsert_conversation'))
-
-const getMessageInsertQuery = definePreparedQuery(database => database
-  .insert(messages)
-  .values({
-    businessId: sql.placeholder('businessId'),
-    conversationId: sql.placeholder('conversationId'),
-    externalId: sql.placeholder('externalId'),
-    type: sql.placeholder('type'),
-    text: sql.placeholder('text'),
-    createdAt: sql.placeholder('createdAt'),
-    direction: 'in',
-    author: 'customer',
-    status: 'delivered',
-  })
-  .onConflictDoNothing()
-  .returning()
-  .prepare('insert_inbound_message'))
+import { buildLastMessageChanges, chooseMessageTime, insertChannelMessage, isInterpretable, upsertConversation } from './channel-messages.ts'
+import { notifyAboutMessage } from './chat-notifications.ts'
+import { requestMissingName } from './contact-updates.ts'
+import { serializeConversation } from './conversation-serialization.ts'
+import { serializeMessage } from './messages.ts'
 
 const getConversationUpdateQuery = definePreparedQuery(database => database
   .update(conversations)
@@ -52,21 +21,14 @@ const getConversationUpdateQuery = definePreparedQuery(database => database
     status: 'open',
     unreadCount: sql`${conversations.unreadCount} + 1`,
     lastMessage: sql`${sql.placeholder('lastMessage')}`,
-    lastMessageAt: sql`greatest(${conversations.lastMessageAt}, ${sql.placeholder('createdAt')})`,
+    lastMessageAt: sql`${sql.placeholder('lastMessageAt')}`,
     lastInboundAt: sql`greatest(${conversations.lastInboundAt}, ${sql.placeholder('sentAt')})`,
-    lastInboundSequence: sql`${sql.placeholder('sequence')}`,
-    unansweredSince: sql`coalesce(${conversations.unansweredSince}, ${sql.placeholder('receivedAt')})`,
+    lastInboundSequence: sql`coalesce(${sql.placeholder('sequence')}, ${conversations.lastInboundSequence})`,
+    unansweredSince: sql`coalesce(${conversations.unansweredSince}, ${sql.placeholder('unansweredSince')})`,
   })
   .where(eq(conversations.id, sql.placeholder('conversationId')))
+  .returning()
   .prepare('record_inbound_message'))
-
-/**
- * WhatsApp truncates its timestamps to seconds, which could sort a quick answer before the message
- * that it answers. A live message therefore takes its arrival time, and a late one the provider's.
- */
-function chooseMessageTime(sentAt: Date, receivedAt: Date): Date {
-  return receivedAt.getTime() - sentAt.getTime() < LIVE_MESSAGE_MAX_AGE_MS ? receivedAt : sentAt
-}
 
 /** Returns null for a message that is already stored. */
 export async function storeInboundMessage(
@@ -74,25 +36,33 @@ export async function storeInboundMessage(
   channel: ChannelRow,
   event: InboundMessageEvent,
 ): Promise<{ conversation: Conversation, message: MessageRow } | null> {
-  const { database, clock } = transactionContext
-  const { businessId } = channel
-  const receivedAt = clock.now()
+  const { id, businessId, kind, status, displayName } = channel
+  const { contact, content, expectsReply } = event
+  const receivedAt = transactionContext.clock.now()
   const sentAt = min([event.sentAt, receivedAt])
   const createdAt = chooseMessageTime(sentAt, receivedAt)
 
-  const customerId = await resolveCustomerId(transactionContext, businessId, channel.kind, event.contact)
-  await recordCustomerContact(transactionContext, customerId, sentAt)
-  const previousState = getOnlyRow(await getConversationUpsertQuery(database)
-    .execute({ businessId, customerId, channelId: channel.id, recipientId: event.contact.recipientId, createdAt }))
-  const conversationId = previousState.id
-
-  const [message] = await getMessageInsertQuery(database).execute({ businessId, conversationId, externalId: event.externalId, ...event.content, createdAt })
+  const customerId = await resolveCustomerId(transactionContext, businessId, kind, contact)
+  const customer = await recordCustomerContact(transactionContext, customerId, contact, sentAt)
+  const previousState = await upsertConversation(transactionContext, channel, { customerId, recipientId: contact.recipientId, createdAt })
+  const message = await insertChannelMessage(transactionContext, previousState, event, { createdAt, needsTranscript: expectsReply && isInterpretable(content.type) })
   if (!message) {
     return null
   }
-  const lastMessage = createdAt >= previousState.lastMessageAt ? buildMessagePreview(message) : previousState.lastMessage
-  await getConversationUpdateQuery(database).execute({ conversationId, lastMessage, createdAt, sentAt, receivedAt, sequence: message.sequence })
 
+  const newState = getOnlyRow(await getConversationUpdateQuery(transactionContext.database).execute({
+    ...buildLastMessageChanges(previousState, message),
+    ...expectsReply ? { sequence: message.sequence, unansweredSince: receivedAt } : { sequence: null, unansweredSince: null },
+    conversationId: previousState.id,
+    sentAt,
+  }))
+  const conversation = serializeConversation({ conversation: newState, customer, channel: { id, kind, status, displayName } })
   emitEvent(transactionContext, getBusinessRoom(businessId), 'message.new', serializeMessage(message))
-  return { conversation: await publishConversation(transactionContext, businessId, conversationId), message }
+  emitEvent(transactionContext, getBusinessRoom(businessId), 'conversation.updated', conversation)
+
+  await requestMissingName(transactionContext, conversation)
+  if (conversation.mode === 'human' && previousState.unreadCount === 0) {
+    await notifyAboutMessage(transactionContext, conversation)
+  }
+  return { conversation, message }
 }

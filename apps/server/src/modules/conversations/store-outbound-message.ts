@@ -16,6 +16,7 @@ import { runInTransaction } from '../../infrastructure/transactions.ts'
 import type { ConversationDetails } from './conversation-serialization.ts'
 import { lockConversation, saveConversationChanges } from './conversations.ts'
 import { buildMessagePreview, serializeMessage } from './messages.ts'
+import { buildOutboundContents } from './outbound-contents.ts'
 import { DELIVERY_QUEUE } from './queues.ts'
 import { buildAnsweredChanges, buildModeChanges } from './update-conversation.ts'
 
@@ -57,7 +58,10 @@ async function findMessageByClientId(context: ServerContext, conversationId: str
   return message
 }
 
-/** The only way to create an outbound message: checks the window, stores it as pending and queues its delivery. */
+/**
+ * The only way to create an outbound message: checks the window, stores it as pending and queues its delivery.
+ * Content that needs several provider messages becomes several rows; the last has the sources and cards, and is returned.
+ */
 export async function storeOutboundMessage(
   context: ServerContext,
   businessId: string,
@@ -75,12 +79,28 @@ export async function storeOutboundMessage(
 
     // Clock skew between server processes must not sort a reply before its question.
     const createdAt = max([now, details.conversation.lastMessageAt])
-    const message = getOnlyRow(await transactionContext.database
+    const contents = await buildOutboundContents(transactionContext, businessId, details.channel.kind, newMessage)
+    const { author, authorName, memberId, sources, cards, clientMessageId } = newMessage
+    const parts = await transactionContext.database
       .insert(messages)
-      .values({ ...newMessage, businessId, conversationId, direction: 'out', type: 'text', status: 'pending', createdAt })
-      .returning())
-    emitEvent(transactionContext, getBusinessRoom(businessId), 'message.new', serializeMessage(message))
+      .values(contents.map((content, index) => ({
+        ...content,
+        ...index === contents.length - 1 && { sources, cards, clientMessageId },
+        businessId,
+        conversationId,
+        author,
+        authorName,
+        memberId,
+        direction: 'out' as const,
+        status: 'pending' as const,
+        createdAt,
+      })))
+      .returning()
+    for (const part of parts) {
+      emitEvent(transactionContext, getBusinessRoom(businessId), 'message.new', serializeMessage(part))
+    }
 
+    const message = getOnlyRow(parts.slice(-1))
     await saveConversationChanges(transactionContext, businessId, conversationId, {
       lastMessage: buildMessagePreview(message),
       lastMessageAt: createdAt,

@@ -4,6 +4,7 @@ import type { ConversationRow } from '@recado/db/schema'
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { enqueueJob } from '../../infrastructure/jobs.ts'
 import { runInTransaction } from '../../infrastructure/transactions.ts'
+import { notifyAboutMessage } from './chat-notifications.ts'
 import type { ConversationChanges } from './conversations.ts'
 import { lockConversation, saveConversationChanges } from './conversations.ts'
 import { REPLY_QUEUE } from './queues.ts'
@@ -42,12 +43,13 @@ export async function markConversationRead(context: ServerContext, businessId: s
   return saveConversationChanges(context, businessId, conversationId, { unreadCount: 0 })
 }
 
-/** Passes the conversation from the assistant to the members. It does nothing after a takeover. */
+/** Passes the conversation from the assistant to the members, and notifies them. It does nothing after a takeover. */
 export async function handOffConversation(context: ServerContext, businessId: string, conversationId: string, handoff: Handoff): Promise<void> {
   await runInTransaction(context, async (transactionContext) => {
     const { conversation } = await lockConversation(transactionContext, businessId, conversationId)
     if (conversation.mode === 'ai') {
-      await saveConversationChanges(transactionContext, businessId, conversationId, { mode: 'human', ...handoff })
+      const updatedConversation = await saveConversationChanges(transactionContext, businessId, conversationId, { mode: 'human', ...handoff })
+      await notifyAboutMessage(transactionContext, updatedConversation, 'handoff')
     }
   })
 }

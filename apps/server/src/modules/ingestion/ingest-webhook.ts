@@ -2,15 +2,14 @@ import type { ChannelRow } from '@recado/db/schema'
 
 import { ApiError } from '../../http/errors.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
-import { runInTransaction } from '../../infrastructure/transactions.ts'
-import type { ChannelEvent, InboundMessageEvent } from '../../integrations/meta/channel-events.ts'
+import { getBusinessRoom, invalidateResource } from '../../infrastructure/realtime.ts'
+import type { AccountEvent, ChannelEvent } from '../../integrations/meta/channel-events.ts'
+import { parseWebhook } from '../../integrations/meta/parse-webhook.ts'
 import { hasValidSignature } from '../../integrations/meta/webhook-signature.ts'
-import { parseWhatsAppWebhook } from '../../integrations/meta/whatsapp-webhook.ts'
-import { scheduleReply } from '../assistant/schedule-reply.ts'
 import type { WebhookEndpoint } from '../channels/channel-secrets.ts'
-import { findActiveChannel } from '../channels/channels.ts'
-import { recordStatusEvent } from '../conversations/message-statuses.ts'
-import { storeInboundMessage } from '../conversations/store-inbound-message.ts'
+import { markChannelError } from '../channels/channel-status.ts'
+import { findActiveChannel, listAccountChannels } from '../channels/channels.ts'
+import { ingestEvent } from './ingest-event.ts'
 
 function parseJsonBody(rawBody: Buffer): unknown {
   try {
@@ -21,21 +20,21 @@ function parseJsonBody(rawBody: Buffer): unknown {
   }
 }
 
-async function ingestMessage(context: ServerContext, channel: ChannelRow, event: InboundMessageEvent): Promise<void> {
-  await runInTransaction(context, async (transactionContext) => {
-    const result = await storeInboundMessage(transactionContext, channel, event)
-    if (result) {
-      await scheduleReply(transactionContext, result.conversation)
-    }
-  })
+async function ingestChannelEvents(context: ServerContext, channel: ChannelRow, events: ChannelEvent[]): Promise<void> {
+  for (const event of events) {
+    await ingestEvent(context, channel, event)
+  }
+  // A history batch can hold thousands of messages, so the apps refetch once instead of receiving each.
+  if (events.some(event => event.type === 'history')) {
+    invalidateResource(context, getBusinessRoom(channel.businessId), 'conversations')
+    invalidateResource(context, getBusinessRoom(channel.businessId), 'messages')
+  }
 }
 
-async function ingestEvent(context: ServerContext, channel: ChannelRow, event: ChannelEvent): Promise<void> {
-  switch (event.type) {
-    case 'message':
-      return ingestMessage(context, channel, event)
-    case 'status':
-      return recordStatusEvent(context, channel.businessId, event)
+async function ingestAccountEvent(context: ServerContext, endpoint: WebhookEndpoint, event: AccountEvent): Promise<void> {
+  const channels = await listAccountChannels(context, event.businessAccountId)
+  for (const channel of channels.filter(endpoint.canWriteToChannel)) {
+    await markChannelError(context, channel)
   }
 }
 
@@ -48,10 +47,16 @@ export async function ingestWebhook(context: ServerContext, endpoint: WebhookEnd
   if (!hasValidSignature(rawBody, request.headers.get('X-Hub-Signature-256'), endpoint.appSecret)) {
     throw new ApiError('invalid_signature', 'X-Hub-Signature-256 does not match the body')
   }
-  for (const event of parseWhatsAppWebhook(parseJsonBody(rawBody))) {
-    const channel = await findActiveChannel(context, event)
+  const events = parseWebhook(parseJsonBody(rawBody))
+
+  const eventsByChannel = Map.groupBy(events.filter(event => 'channelKind' in event), event => event.externalAccountId)
+  for (const channelEvents of eventsByChannel.values()) {
+    const channel = channelEvents[0] && await findActiveChannel(context, channelEvents[0])
     if (channel && endpoint.canWriteToChannel(channel)) {
-      await ingestEvent(context, channel, event)
+      await ingestChannelEvents(context, channel, channelEvents)
     }
+  }
+  for (const event of events.filter(event => 'businessAccountId' in event)) {
+    await ingestAccountEvent(context, endpoint, event)
   }
 }

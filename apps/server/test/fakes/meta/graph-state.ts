@@ -13,13 +13,22 @@ export interface MetaAccount {
   accessToken: string
   appId: string
   appSecret: string
+  /** Of an Instagram account. */
+  username?: string
+  /** Whether the WhatsApp number is also used in the WhatsApp Business app. */
+  isOnBusinessApp?: boolean
+  /** The registration and synchronization requests for a WhatsApp number, oldest first. */
+  onboardingSteps: string[]
 }
 
 export interface SentMessage {
+  /** The id under which webhooks name the message. */
   id: string
   account: MetaAccount
   recipientId: string
   text: string | null
+  /** Key of the attachment in `GraphState.files`. */
+  fileId?: string
   /** The request body as the adapter sent it. */
   body: Record<string, unknown>
 }
@@ -27,6 +36,10 @@ export interface SentMessage {
 export interface GraphState {
   accounts: MetaAccount[]
   sentMessages: SentMessage[]
+  files: Map<string, File>
+  /** Names of Instagram and Messenger users by their scoped id. */
+  profileNames: Map<string, string>
+  accountsByLoginCode: Map<string, MetaAccount[]>
   onMessageSent?: (message: SentMessage) => void
 }
 
@@ -45,9 +58,16 @@ export function buildMetaAccount(overrides: Partial<MetaAccount> = {}): MetaAcco
     businessAccountId: generateGraphId(),
     displayName: 'Clínica Sol',
     accessToken: `EAA${randomUUID()}`,
+    onboardingSteps: [],
     ...OPERATOR_META_APP,
     ...overrides,
   }
+}
+
+export function storeFile(state: GraphState, file: File): string {
+  const fileId = generateGraphId()
+  state.files.set(fileId, file)
+  return fileId
 }
 
 export function recordSentMessage(state: GraphState, message: SentMessage): void {

@@ -4,9 +4,10 @@ import { Hono } from 'hono'
 
 import type { JsonBody } from '../../api-client.ts'
 import type { GraphEnvironment, GraphState } from './graph-state.ts'
-import { authenticateGraphRequests, buildGraphError, recordSentMessage } from './graph-state.ts'
+import { authenticateGraphRequests, buildGraphError, recordSentMessage, storeFile } from './graph-state.ts'
 
 const MAX_TEXT_LENGTH = 4096
+const MEDIA_TYPE_PATTERN = /^(?:image\/(?:jpeg|png)|audio\/(?:aac|amr|mpeg|mp4|ogg)|video\/(?:mp4|3gpp)|text\/plain|application\/(?:pdf|msword|vnd\.))/
 
 export function createWhatsAppRoutes(state: GraphState): Hono<GraphEnvironment> {
   const routes = new Hono<GraphEnvironment>()
@@ -24,16 +25,21 @@ export function createWhatsAppRoutes(state: GraphState): Hono<GraphEnvironment> 
 
   routes.post('/:businessAccountId/subscribed_apps', requireToken, c => c.json({ success: true }))
 
+  routes.post('/:phoneNumberId/media', requireToken, async (c) => {
+    const { file } = await c.req.parseBody()
+    return file instanceof File && MEDIA_TYPE_PATTERN.test(file.type) ? c.json({ id: storeFile(state, file) }) : c.json(buildGraphError(131053), 400)
+  })
+
   routes.post('/:phoneNumberId/messages', requireToken, async (c) => {
     const { account } = c.var
     const body = await c.req.json<JsonBody>()
-    const text = body.text?.body ?? null
+    const text = body.text?.body ?? body[body.type]?.caption ?? null
     if (c.req.param('phoneNumberId') !== account.externalAccountId || text?.length > MAX_TEXT_LENGTH) {
       return c.json(buildGraphError(100), 400)
     }
     const id = `wamid.${randomUUID()}`
     const recipientId = body.to?.replace('+', '') ?? body.recipient
-    recordSentMessage(state, { id, account, recipientId, text, body })
+    recordSentMessage(state, { id, account, recipientId, text, fileId: body[body.type]?.id, body })
     const contact = body.to ? { input: body.to, wa_id: recipientId } : { input: recipientId, user_id: recipientId }
     return c.json({ messaging_product: 'whatsapp', contacts: [contact], messages: [{ id }] })
   })

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto'
 
 import type { MetaAccount } from './graph-state.ts'
 
-export type WebhookChannel = Pick<MetaAccount, 'externalAccountId' | 'businessAccountId'>
+export type WebhookChannel = Pick<MetaAccount, 'externalAccountId' | 'businessAccountId'> & Partial<Pick<MetaAccount, 'kind'>>
 
 export interface MessageOptions {
   channel: WebhookChannel
-  /** The sender's WhatsApp id: digits without a plus sign. */
+  /** The sender's id on the channel. A WhatsApp id is digits without a plus sign. */
   from?: string
   name?: string
   id?: string
@@ -44,6 +44,12 @@ export function buildMessageWebhook(options: MessageOptions, fields: object): { 
 
 export function buildTextWebhook(options: MessageOptions & { text: string }): { object: string, entry: object[] } {
   return buildMessageWebhook(options, { type: 'text', text: { body: options.text } })
+}
+
+export function buildBusinessAppEchoWebhook(options: MessageOptions, text: string): object {
+  const { channel, from = '5215555550142', id = `wamid.${randomUUID()}`, sentAt = new Date() } = options
+  const echo = { from: '525555550100', to: from, id, timestamp: formatTimestamp(sentAt), type: 'text', text: { body: text } }
+  return buildWhatsAppWebhook(channel, { message_echoes: [echo] }, 'smb_message_echoes')
 }
 
 export function buildStatusWebhook({ channel, id, status, graphCode, correlationId }: StatusOptions): object {

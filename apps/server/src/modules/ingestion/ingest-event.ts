@@ -1,0 +1,66 @@
+import type { ChannelRow } from '@recado/db/schema'
+
+import type { ServerContext } from '../../infrastructure/context.ts'
+import type { ChannelEvent, ReactionEvent, RevisionEvent, StatusEvent } from '../../integrations/meta/channel-events.ts'
+import { markChannelError } from '../channels/channel-status.ts'
+import { recordContactChange } from '../conversations/contact-updates.ts'
+import { recordEcho } from '../conversations/echoes.ts'
+import { importMessage } from '../conversations/import-message.ts'
+import { recordStatusEvent, recordWatermark } from '../conversations/message-statuses.ts'
+import { findMessageByExternalId } from '../conversations/messages.ts'
+import { applyDeletion, applyEdit, applyReaction } from '../conversations/revise-message.ts'
+import { ingestMessage } from './ingest-message.ts'
+
+/** A revision that overtakes its message is stored in that message's place, which turns the original into a duplicate. */
+async function ingestRevision(context: ServerContext, channel: ChannelRow, event: RevisionEvent): Promise<void> {
+  const isDeletion = event.content.type === 'deleted'
+  let message = await findMessageByExternalId(context, channel.businessId, event.externalId)
+  if (!message) {
+    const isCustomerInput = event.direction === 'in' && !isDeletion
+    await (isCustomerInput ? ingestMessage(context, channel, { ...event, type: 'message', expectsReply: true }) : importMessage(context, channel, event))
+    // This finds the original when a concurrent webhook has stored it first.
+    message = await findMessageByExternalId(context, channel.businessId, event.externalId)
+  }
+  if (message) {
+    await (isDeletion ? applyDeletion(context, message) : applyEdit(context, message, event))
+  }
+}
+
+/** A reaction to a message that is not stored becomes a message of its own. */
+async function ingestReaction(context: ServerContext, channel: ChannelRow, event: ReactionEvent): Promise<void> {
+  const target = await findMessageByExternalId(context, channel.businessId, event.targetExternalId)
+  if (target) {
+    await applyReaction(context, target, event)
+  }
+  else if (event.content.text) {
+    await ingestMessage(context, channel, { ...event, type: 'message', expectsReply: false })
+  }
+}
+
+async function ingestStatus(context: ServerContext, channel: ChannelRow, event: StatusEvent): Promise<void> {
+  await recordStatusEvent(context, channel.businessId, event)
+  if (event.errorCode === 'channel_unauthorized') {
+    await markChannelError(context, channel)
+  }
+}
+
+export async function ingestEvent(context: ServerContext, channel: ChannelRow, event: ChannelEvent): Promise<void> {
+  switch (event.type) {
+    case 'message':
+      return ingestMessage(context, channel, event)
+    case 'status':
+      return ingestStatus(context, channel, event)
+    case 'watermark':
+      return recordWatermark(context, channel, event)
+    case 'echo':
+      return recordEcho(context, channel, event)
+    case 'history':
+      return importMessage(context, channel, event)
+    case 'revision':
+      return ingestRevision(context, channel, event)
+    case 'reaction':
+      return ingestReaction(context, channel, event)
+    case 'contact-change':
+      return recordContactChange(context, channel, event)
+  }
+}
