@@ -4,7 +4,7 @@ import User from 'lucide-react-native/icons/user'
 import Zap from 'lucide-react-native/icons/zap'
 import type { PropsWithChildren, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Pressable, View } from 'react-native'
 
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
@@ -31,6 +31,7 @@ const useStyles = createThemedStyles(colors => ({
 interface BubbleProps {
   author: MessageAuthor
   authorName?: string | null
+  onLongPress?: () => void
 }
 
 function AuthorLabel({ author, authorName }: BubbleProps & { author: keyof typeof AUTHOR_APPEARANCES }): ReactNode {
@@ -50,12 +51,13 @@ function AuthorLabel({ author, authorName }: BubbleProps & { author: keyof typeo
 }
 
 /** The frame of a chat message: its side, colour and author label. */
-export function Bubble({ author, authorName, children }: PropsWithChildren<BubbleProps>): ReactNode {
+export function Bubble({ author, authorName, onLongPress, children }: PropsWithChildren<BubbleProps>): ReactNode {
   const styles = useStyles()
   return (
-    <View style={[styles.bubble, author !== 'customer' && styles.outbound, styles[author]]}>
+    // As one accessible element, the bubble would hide its links and buttons from screen readers.
+    <Pressable accessible={false} style={[styles.bubble, author !== 'customer' && styles.outbound, styles[author]]} onLongPress={onLongPress}>
       {author !== 'customer' && <AuthorLabel author={author} authorName={authorName} />}
       {children}
-    </View>
+    </Pressable>
   )
 }

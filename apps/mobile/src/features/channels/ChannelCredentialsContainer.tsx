@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query'
+import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -6,9 +7,11 @@ import { showSuccess } from '@/lib/feedback'
 
 import { connectChannel } from './channel-mutations'
 import { ChannelCredentialsView } from './ChannelCredentialsView'
+import { connectionTargetSchema } from './connection-target'
 
 export function ChannelCredentialsContainer(): ReactNode {
   const { t } = useTranslation('channels')
+  const target = connectionTargetSchema.parse(useLocalSearchParams())
   const connectMutation = useMutation({ mutationFn: connectChannel, onSuccess: () => showSuccess(t('connected')) })
-  return <ChannelCredentialsView onSubmit={connectMutation.mutateAsync} />
+  return <ChannelCredentialsView target={target} onSubmit={connectMutation.mutateAsync} />
 }

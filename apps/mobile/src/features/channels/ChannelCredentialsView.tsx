@@ -8,19 +8,29 @@ import { FormTextField } from '@/components/form/FormTextField'
 import { useSchemaForm } from '@/components/form/use-schema-form'
 import { Text } from '@/components/ui/Text'
 
+import type { ConnectionTarget } from './connection-target'
+
 interface ChannelCredentialsViewProps {
+  target: ConnectionTarget
   onSubmit: (credentials: ChannelCredentials) => Promise<unknown>
 }
 
-export function ChannelCredentialsView({ onSubmit }: ChannelCredentialsViewProps): ReactNode {
+export function ChannelCredentialsView({ target, onSubmit }: ChannelCredentialsViewProps): ReactNode {
   const { t } = useTranslation('channels')
-  const form = useSchemaForm(channelCredentialsSchema, { kind: 'whatsapp', externalAccountId: '', businessAccountId: '', accessToken: '', appSecret: '' })
+  const { kind } = target
+  const form = useSchemaForm(channelCredentialsSchema, {
+    kind,
+    externalAccountId: target.externalAccountId ?? '',
+    businessAccountId: kind === 'whatsapp' ? target.businessAccountId ?? '' : undefined,
+    accessToken: '',
+    appSecret: '',
+  })
   const { control } = form
   return (
-    <EditorScreen title={t('connectWhatsApp')} form={form} submitLabel={t('connect')} onSubmit={onSubmit}>
-      <Text color="textSecondary">{t('credentialsIntroduction')}</Text>
-      <FormTextField control={control} name="externalAccountId" label={t('phoneNumberId')} inputMode="numeric" />
-      <FormTextField control={control} name="businessAccountId" label={t('businessAccountId')} inputMode="numeric" />
+    <EditorScreen title={t(`kinds.${kind}.connect`)} form={form} submitLabel={t('connect')} onSubmit={onSubmit}>
+      <Text color="textSecondary">{t(`kinds.${kind}.credentialsIntroduction`)}</Text>
+      <FormTextField control={control} name="externalAccountId" label={t(`kinds.${kind}.accountId`)} inputMode="numeric" />
+      {kind === 'whatsapp' && <FormTextField control={control} name="businessAccountId" label={t('businessAccountId')} inputMode="numeric" />}
       <FormTextField control={control} name="accessToken" label={t('accessToken')} hint={t('accessTokenHint')} autoCapitalize="none" secureTextEntry />
       <FormTextField control={control} name="appSecret" label={t('appSecret')} hint={t('appSecretHint')} autoCapitalize="none" secureTextEntry />
     </EditorScreen>

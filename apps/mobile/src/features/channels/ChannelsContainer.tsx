@@ -1,4 +1,4 @@
-import type { Channel } from '@recado/contracts/channels'
+import type { Channel, ChannelKind } from '@recado/contracts/channels'
 import { useMutation } from '@tanstack/react-query'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
@@ -7,15 +7,22 @@ import { useTranslation } from 'react-i18next'
 import { useDeviceServices } from '@/device/device-services'
 import { showSuccess } from '@/lib/feedback'
 
-import { disconnectChannel } from './channel-mutations'
+import { connectLoginAccount, disconnectChannel, logInAtMeta } from './channel-mutations'
 import { useChannelsQuery } from './channel-queries'
 import { ChannelsView } from './ChannelsView'
+import type { ConnectionTarget } from './connection-target'
+
+function openCredentialsForm({ kind, externalAccountId, businessAccountId }: ConnectionTarget): void {
+  router.navigate({ pathname: '/channel-credentials', params: { kind, externalAccountId, businessAccountId } })
+}
 
 export function ChannelsContainer(): ReactNode {
   const { t } = useTranslation('channels')
-  const { requestConfirmation } = useDeviceServices()
+  const { requestConfirmation, openBrowserLogin } = useDeviceServices()
   const channelsQuery = useChannelsQuery()
   const disconnectMutation = useMutation({ mutationFn: disconnectChannel, onSuccess: () => showSuccess(t('disconnected')) })
+  const connectMutation = useMutation({ mutationFn: connectLoginAccount, onSuccess: () => showSuccess(t('connected')) })
+  const loginMutation = useMutation({ mutationFn: (kind: ChannelKind) => logInAtMeta(kind, openBrowserLogin) })
 
   async function confirmDisconnect(channel: Channel): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -29,5 +36,16 @@ export function ChannelsContainer(): ReactNode {
     }
   }
 
-  return <ChannelsView channelsQuery={channelsQuery} onConnect={() => router.navigate('/channel-credentials')} onDisconnect={confirmDisconnect} />
+  return (
+    <ChannelsView
+      channelsQuery={channelsQuery}
+      login={loginMutation.data ?? null}
+      isConnecting={loginMutation.isPending || connectMutation.isPending}
+      onLogIn={loginMutation.mutate}
+      onEnterCredentials={openCredentialsForm}
+      onChooseAccount={(loginId, externalAccountId) => connectMutation.mutate({ loginId, externalAccountId })}
+      onDismissLogin={loginMutation.reset}
+      onDisconnect={confirmDisconnect}
+    />
+  )
 }

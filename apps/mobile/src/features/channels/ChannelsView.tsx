@@ -1,37 +1,81 @@
-import type { Channel } from '@recado/contracts/channels'
+import type { Channel, ChannelKind, ChannelLogin } from '@recado/contracts/channels'
+import { CHANNEL_KINDS } from '@recado/contracts/channels'
+import KeyRound from 'lucide-react-native/icons/key-round'
+import LogIn from 'lucide-react-native/icons/log-in'
 import MessagesSquare from 'lucide-react-native/icons/messages-square'
 import type { ReactNode } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { ChannelIcon } from '@/components/common/ChannelIcon'
 import type { QueryState } from '@/components/common/QueryContent'
 import { QueryContent } from '@/components/common/QueryContent'
 import { Screen } from '@/components/common/Screen'
 import { StackHeader } from '@/components/common/ScreenHeader'
-import { Button } from '@/components/ui/Button'
+import { ListRow } from '@/components/ui/ListRow'
+import { OptionSheet } from '@/components/ui/OptionSheet'
 import { Placeholder } from '@/components/ui/Placeholder'
 import { ScrollContent } from '@/components/ui/ScrollContent'
+import { Section } from '@/components/ui/Section'
+import { Spinner } from '@/components/ui/Spinner'
 
 import { ChannelCard } from './ChannelCard'
+import type { ConnectionTarget } from './connection-target'
 
 interface ChannelsViewProps {
   channelsQuery: QueryState<Channel[]>
-  onConnect: () => void
+  /** A finished login whose account the owner has yet to choose. */
+  login: ChannelLogin | null
+  isConnecting: boolean
+  onLogIn: (kind: ChannelKind) => void
+  onEnterCredentials: (target: ConnectionTarget) => void
+  onChooseAccount: (loginId: string, externalAccountId: string) => void
+  onDismissLogin: () => void
   onDisconnect: (channel: Channel) => void
 }
 
-export function ChannelsView({ channelsQuery, onConnect, onDisconnect }: ChannelsViewProps): ReactNode {
+export function ChannelsView({ channelsQuery, login, isConnecting, onLogIn, onEnterCredentials, onChooseAccount, onDismissLogin, onDisconnect }: ChannelsViewProps): ReactNode {
   const { t } = useTranslation('channels')
+  const [target, setTarget] = useState<ConnectionTarget>({ kind: 'whatsapp' })
+  const [isMethodSheetOpen, setIsMethodSheetOpen] = useState(false)
+
+  function chooseMethod(nextTarget: ConnectionTarget): void {
+    setTarget(nextTarget)
+    setIsMethodSheetOpen(true)
+  }
+
+  function renderChannels(channels: Channel[]): ReactNode {
+    return (
+      <ScrollContent>
+        {channels.length === 0 && <Placeholder icon={MessagesSquare} title={t('emptyTitle')} description={t('emptyDescription')} />}
+        {channels.map(channel => <ChannelCard key={channel.id} channel={channel} onReconnect={() => chooseMethod(channel)} onDisconnect={() => onDisconnect(channel)} />)}
+        <Section title={t('addChannel')}>
+          {CHANNEL_KINDS.map(kind => <ListRow key={kind} title={t(`kinds.${kind}.connect`)} leading={<ChannelIcon kind={kind} size={28} />} onPress={() => chooseMethod({ kind })} />)}
+        </Section>
+      </ScrollContent>
+    )
+  }
+
   return (
     <Screen header={<StackHeader title={t('title')} />} isGrouped>
-      <QueryContent query={channelsQuery}>
-        {channels => (
-          <ScrollContent>
-            {channels.length === 0 && <Placeholder icon={MessagesSquare} title={t('emptyTitle')} description={t('emptyDescription')} />}
-            {channels.map(channel => <ChannelCard key={channel.id} channel={channel} onReconnect={onConnect} onDisconnect={() => onDisconnect(channel)} />)}
-            <Button label={t('connectWhatsApp')} onPress={onConnect} />
-          </ScrollContent>
-        )}
-      </QueryContent>
+      {isConnecting ? <Spinner /> : <QueryContent query={channelsQuery}>{renderChannels}</QueryContent>}
+      <OptionSheet
+        title={t(`kinds.${target.kind}.connect`)}
+        options={[
+          { value: 'login', label: t('methods.login'), description: t(`kinds.${target.kind}.loginHint`), icon: LogIn },
+          { value: 'credentials', label: t('methods.credentials'), description: t('methods.credentialsHint'), icon: KeyRound },
+        ]}
+        isOpen={isMethodSheetOpen}
+        onSelect={method => method === 'login' ? onLogIn(target.kind) : onEnterCredentials(target)}
+        onClose={() => setIsMethodSheetOpen(false)}
+      />
+      <OptionSheet
+        title={t('chooseAccount')}
+        options={login?.accounts.map(account => ({ value: account.externalAccountId, label: account.displayName, description: account.handle ?? undefined })) ?? []}
+        isOpen={login !== null}
+        onSelect={externalAccountId => login && onChooseAccount(login.id, externalAccountId)}
+        onClose={onDismissLogin}
+      />
     </Screen>
   )
 }

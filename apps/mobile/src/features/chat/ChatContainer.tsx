@@ -2,11 +2,15 @@ import type { ConversationUpdate } from '@recado/contracts/conversations'
 import { useMutation } from '@tanstack/react-query'
 import * as Haptics from 'expo-haptics'
 import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
 import { useShallow } from 'zustand/react/shallow'
 
-import { useConversationQuery } from '@/features/inbox/inbox-queries'
-import { addOutboxEntry, useOutboxStore } from '@/features/outbox/outbox-store'
-import { useAccount } from '@/lib/account-context'
+import { useOpenChannels } from '@/features/channels/use-open-channels'
+import { useCategoriesQuery, useConversationQuery } from '@/features/inbox/inbox-queries'
+import { useOutboxStore } from '@/features/outbox/outbox-store'
+import type { ComposedMessage } from '@/features/outbox/use-queue-message'
+import { useQueueMessage } from '@/features/outbox/use-queue-message'
+import { showTip } from '@/lib/feedback'
 
 import { retryMessage, updateConversation } from './chat-mutations'
 import { useMessagesQuery } from './chat-queries'
@@ -14,7 +18,10 @@ import { ChatView } from './ChatView'
 import { useMarkRead } from './use-mark-read'
 
 export function ChatContainer({ conversationId }: { conversationId: string }): ReactNode {
-  const { member } = useAccount()
+  const { t } = useTranslation('chat')
+  const queueMessage = useQueueMessage(conversationId)
+  const openChannels = useOpenChannels()
+  const categoriesQuery = useCategoriesQuery()
   const conversationQuery = useConversationQuery(conversationId)
   const messagesQuery = useMessagesQuery(conversationId)
   const outboxEntries = useOutboxStore(useShallow(state => state.entries.filter(entry => entry.conversationId === conversationId)))
@@ -25,8 +32,8 @@ export function ChatContainer({ conversationId }: { conversationId: string }): R
   })
   useMarkRead(conversationId, conversationQuery.data?.unreadCount ?? 0)
 
-  function sendText(text: string): void {
-    addOutboxEntry({ conversationId, memberId: member.id, text })
+  async function sendMessage(message: ComposedMessage): Promise<void> {
+    await queueMessage(message)
     void Haptics.selectionAsync()
   }
 
@@ -35,9 +42,12 @@ export function ChatContainer({ conversationId }: { conversationId: string }): R
       conversationQuery={conversationQuery}
       messagesQuery={messagesQuery}
       outboxEntries={outboxEntries}
+      categories={categoriesQuery.data ?? []}
       isUpdating={updateMutation.isPending}
       onUpdate={updateMutation.mutate}
-      onSendText={sendText}
+      onSend={sendMessage}
+      onUseTemplate={() => showTip(t('window.noApprovedTemplates'))}
+      onOpenChannels={openChannels}
       onRetryMessage={retryMutation.mutate}
     />
   )

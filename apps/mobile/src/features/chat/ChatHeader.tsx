@@ -8,6 +8,7 @@ import { Avatar } from '@/components/common/Avatar'
 import { StackHeader } from '@/components/common/ScreenHeader'
 import { Button } from '@/components/ui/Button'
 import { Text } from '@/components/ui/Text'
+import { Touchable } from '@/components/ui/Touchable'
 import { getCustomerName } from '@/lib/customer-name'
 import { useDurationFormatter } from '@/lib/durations'
 import { useNow } from '@/lib/use-now'
@@ -16,16 +17,18 @@ import { SPACING } from '@/theme/tokens'
 
 const useStyles = createThemedStyles(colors => ({
   header: { paddingBottom: SPACING.xs, borderBottomWidth: 1, borderBottomColor: colors.separator },
-  labels: { flex: 1, marginLeft: SPACING.sm },
+  customer: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  labels: { flex: 1 },
 }))
 
 interface ChatHeaderProps {
   conversation: Conversation
   isUpdating: boolean
   onChangeMode: (mode: ConversationMode) => void
+  onOpenCustomer: () => void
 }
 
-export function ChatHeader({ conversation, isUpdating, onChangeMode }: ChatHeaderProps): ReactNode {
+export function ChatHeader({ conversation, isUpdating, onChangeMode, onOpenCustomer }: ChatHeaderProps): ReactNode {
   const { t } = useTranslation('chat')
   const styles = useStyles()
   const formatDuration = useDurationFormatter()
@@ -36,11 +39,13 @@ export function ChatHeader({ conversation, isUpdating, onChangeMode }: ChatHeade
   return (
     <View style={styles.header}>
       <StackHeader actions={<Button label={t(`switchTo.${nextMode}`)} variant="secondary" isCompact isDisabled={isUpdating} onPress={() => onChangeMode(nextMode)} />}>
+        <Touchable accessibilityHint={t('customerDetails')} style={styles.customer} onPress={() => onOpenCustomer()}>
         <Avatar name={conversation.customer.displayName} channelKind={conversation.channel.kind} />
         <View style={styles.labels}>
           <Text role="heading" font="semibold" numberOfLines={1}>{getCustomerName(conversation.customer)}</Text>
           <Text size="secondary" color="textSecondary" numberOfLines={2}>{[conversation.category, windowLabel].filter(Boolean).join(' · ')}</Text>
         </View>
+        </Touchable>
       </StackHeader>
     </View>
   )

@@ -4,22 +4,34 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Bubble } from '@/components/common/Bubble'
-import { Text } from '@/components/ui/Text'
+import { AnswerSources } from '@/features/assistant/AnswerSources'
+import { openMessageCorrection } from '@/features/assistant/fix-answer'
 
+import { MessageContent } from './content/MessageContent'
+import { MessageContext } from './content/MessageContext'
 import { FailureNotice } from './FailureNotice'
 import { MessageFooter } from './MessageFooter'
 
 interface MessageBubbleProps {
   message: Message
   onRetry: (message: Message) => void
+  onShowActions: (message: Message) => void
 }
 
-export const MessageBubble = memo(({ message, onRetry }: MessageBubbleProps): ReactNode => {
+export const MessageBubble = memo(({ message, onRetry, onShowActions }: MessageBubbleProps): ReactNode => {
   const { t } = useTranslation('chat')
   return (
-    <Bubble author={message.author} authorName={message.authorName}>
-      {message.type === 'unsupported' ? <Text color="textSecondary">{t('unsupportedMessage')}</Text> : <Text selectable>{message.text}</Text>}
-      <MessageFooter time={message.createdAt} status={message.direction === 'out' ? message.status : undefined} />
+    <Bubble author={message.author} authorName={message.authorName} onLongPress={() => onShowActions(message)}>
+      <MessageContext message={message} />
+      <MessageContent message={message} onRetry={() => onRetry(message)} />
+      {message.sources.length > 0 && <AnswerSources sources={message.sources} onFixAnswer={() => openMessageCorrection(message)} />}
+      <MessageFooter
+        time={message.createdAt}
+        status={message.direction === 'out' ? message.status : undefined}
+        reaction={message.reaction}
+        isEdited={message.editedAt !== null}
+        onShowActions={() => onShowActions(message)}
+      />
       {message.errorCode && <FailureNotice reason={t(`deliveryErrors.${message.errorCode}`)} onRetry={() => onRetry(message)} />}
     </Bubble>
   )

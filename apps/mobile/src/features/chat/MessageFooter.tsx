@@ -26,14 +26,28 @@ interface MessageFooterProps {
   time: string
   /** Absent for a customer's message. */
   status?: MessageStatus
+  reaction?: string | null
+  isEdited?: boolean
+  /** Offered to screen readers, which cannot long-press the bubble. */
+  onShowActions?: () => void
 }
 
-export function MessageFooter({ time, status }: MessageFooterProps): ReactNode {
+export function MessageFooter({ time, status, reaction, isEdited, onShowActions }: MessageFooterProps): ReactNode {
   const { t } = useTranslation('chat')
   const { formatDate } = useDateFormatter()
   return (
     <View style={styles.footer}>
-      <Text size="caption" font="mono" color="textSecondary">{formatDate(time, 'time')}</Text>
+      {Boolean(reaction) && <Text aria-label={t('placeholders.reaction', { emoji: reaction })}>{reaction}</Text>}
+      {isEdited && <Text size="caption" color="textSecondary">{t('edited')}</Text>}
+      <Text
+        size="caption"
+        font="mono"
+        color="textSecondary"
+        accessibilityActions={onShowActions && [{ name: 'longpress', label: t('actions.title') }]}
+        onAccessibilityAction={onShowActions}
+      >
+        {formatDate(time, 'time')}
+      </Text>
       {status && <View accessible role="img" aria-label={t(`statuses.${status}`)}><Icon {...STATUS_ICONS[status]} size={14} /></View>}
     </View>
   )

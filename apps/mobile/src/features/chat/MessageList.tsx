@@ -1,6 +1,8 @@
 import type { Message } from '@recado/contracts/messages'
+import type { FlashListRef } from '@shopify/flash-list'
 import { FlashList } from '@shopify/flash-list'
 import type { ReactElement, ReactNode } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { StyleSheet } from 'react-native'
 
 import type { PagedQueryState } from '@/components/common/PagedList'
@@ -14,6 +16,7 @@ import { SPACING } from '@/theme/tokens'
 import type { ChatRow } from './chat-rows'
 import { buildChatRows } from './chat-rows'
 import { DaySeparator } from './DaySeparator'
+import { MessageActionSheet } from './MessageActionSheet'
 import { MessageBubble } from './MessageBubble'
 import { OutboxBubble } from './OutboxBubble'
 
@@ -31,13 +34,29 @@ interface MessageListProps {
 export function MessageList({ query, outboxEntries, onRetryMessage }: MessageListProps): ReactNode {
   const { business } = useAccount()
   const rows = buildChatRows(listPagedItems(query.data), outboxEntries, business.timezone)
+  const listRef = useRef<FlashListRef<ChatRow>>(null)
+  const [selectedMessage, setSelectedMessage] = useState<Message>()
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
+  const newestQueuedId = outboxEntries.at(-1)?.clientMessageId
+
+  // A member who sends while reading older messages is taken to their new one.
+  useEffect(() => {
+    if (newestQueuedId) {
+      listRef.current?.scrollToEnd()
+    }
+  }, [newestQueuedId])
+
+  function showActions(message: Message): void {
+    setSelectedMessage(message)
+    setIsSheetOpen(true)
+  }
 
   function renderRow({ item }: { item: ChatRow }): ReactElement {
     switch (item.type) {
       case 'day':
         return <DaySeparator time={item.time} />
       case 'message':
-        return <MessageBubble message={item.message} onRetry={onRetryMessage} />
+        return <MessageBubble message={item.message} onRetry={onRetryMessage} onShowActions={showActions} />
       case 'outbox':
         return <OutboxBubble entry={item.entry} />
     }
@@ -45,6 +64,7 @@ export function MessageList({ query, outboxEntries, onRetryMessage }: MessageLis
 
   const list = (
     <FlashList
+      ref={listRef}
       data={rows}
       keyExtractor={row => row.key}
       getItemType={row => row.type}
@@ -57,6 +77,11 @@ export function MessageList({ query, outboxEntries, onRetryMessage }: MessageLis
       onStartReached={query.hasNextPage && !query.isFetchingNextPage ? () => query.fetchNextPage() : undefined}
     />
   )
-  // Queued messages stay visible when the history cannot be loaded.
-  return rows.length > 0 ? list : <QueryContent query={query}>{() => list}</QueryContent>
+  return (
+    <>
+      {/* Queued messages stay visible when the history cannot be loaded. */}
+      {rows.length > 0 ? list : <QueryContent query={query}>{() => list}</QueryContent>}
+      {selectedMessage && <MessageActionSheet key={selectedMessage.id} message={selectedMessage} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  )
 }

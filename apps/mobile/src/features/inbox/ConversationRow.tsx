@@ -7,6 +7,7 @@ import { View } from 'react-native'
 import { Avatar } from '@/components/common/Avatar'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
+import { useDraft } from '@/features/outbox/draft-store'
 import { getCustomerName } from '@/lib/customer-name'
 import { useDateFormatter } from '@/lib/dates'
 import { useNow } from '@/lib/use-now'
@@ -36,6 +37,7 @@ export const ConversationRow = memo(({ conversation, onPress }: ConversationRowP
   const now = useNow()
   const { formatRecency } = useDateFormatter()
   const snippet = useSnippet(conversation.lastMessage)
+  const draft = useDraft(conversation.id).trim()
   const { customer, channel, unreadCount } = conversation
 
   return (
@@ -47,7 +49,7 @@ export const ConversationRow = memo(({ conversation, onPress }: ConversationRowP
           <Text size="caption" font="mono" color="textSecondary">{formatRecency(conversation.lastMessageAt, now)}</Text>
         </View>
         <View style={styles.line}>
-          <Text color={unreadCount > 0 ? 'textPrimary' : 'textSecondary'} numberOfLines={1} style={styles.fill}>{snippet}</Text>
+          <Text color={unreadCount > 0 ? 'textPrimary' : 'textSecondary'} numberOfLines={1} style={styles.fill}>{draft ? t('draft', { text: draft }) : snippet}</Text>
           {unreadCount > 0 && (
             <View aria-label={t('unreadMessages', { count: unreadCount })} style={styles.unreadCount}>
               <Text size="caption" font="semibold" color="surface">{formatUnreadCount(unreadCount)}</Text>

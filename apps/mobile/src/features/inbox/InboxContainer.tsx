@@ -3,7 +3,7 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useState } from 'react'
 
-import { usePermission } from '@/lib/account-context'
+import { useOpenChannels } from '@/features/channels/use-open-channels'
 import { useDebouncedValue } from '@/lib/use-debounced-value'
 
 import { useCategoriesQuery, useConversationsQuery, useInboxSummaryQuery } from './inbox-queries'
@@ -13,12 +13,8 @@ function openChat(conversationId: string): void {
   router.navigate(`/chat/${conversationId}`)
 }
 
-function openChannels(): void {
-  router.navigate('/settings/channels', { withAnchor: true })
-}
-
 export function InboxContainer(): ReactNode {
-  const canManageChannels = usePermission('channels.manage')
+  const openChannels = useOpenChannels()
   const [filters, setFilters] = useState<ConversationFilters>({})
   const search = useDebouncedValue(filters.search?.trim() || undefined)
   const conversationsQuery = useConversationsQuery({ ...filters, search })
@@ -33,7 +29,7 @@ export function InboxContainer(): ReactNode {
       filters={filters}
       onChangeFilters={setFilters}
       onOpenChat={openChat}
-      onOpenChannels={canManageChannels ? openChannels : undefined}
+      onOpenChannels={openChannels}
     />
   )
 }

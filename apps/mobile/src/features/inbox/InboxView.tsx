@@ -10,6 +10,7 @@ import { SearchField } from '@/components/ui/SearchField'
 
 import { hasActiveFilter } from './conversation-filters'
 import { ConversationRow } from './ConversationRow'
+import { InboxBanners } from './InboxBanners'
 import { InboxEmptyState } from './InboxEmptyState'
 import { InboxFilters } from './InboxFilters'
 
@@ -33,6 +34,7 @@ export function InboxView({ conversationsQuery, summary, categories, filters, on
       <PagedList
         query={conversationsQuery}
         renderItem={({ item }) => <ConversationRow conversation={item} onPress={onOpenChat} />}
+        ListHeaderComponent={<InboxBanners channels={summary?.channels ?? []} onOpenChannels={onOpenChannels} />}
         emptyState={(
           <InboxEmptyState
             isFiltered={hasActiveFilter(filters)}

@@ -1,14 +1,23 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import type { ErrorResponse } from '@recado/contracts/errors'
-import { randomUUID } from 'expo-crypto'
 import { create } from 'zustand'
 import { createJSONStorage, persist } from 'zustand/middleware'
+
+import type { LocalFile } from '@/device/device-services'
+
+import { setDraftOwner } from './draft-store'
+
+/** `OutboxFiles` holds the bytes under the entry's `clientMessageId`. */
+export type OutboxAttachment = Omit<LocalFile, 'uri'>
 
 export interface OutboxEntry {
   clientMessageId: string
   conversationId: string
   memberId: string
   text: string
+  attachment?: OutboxAttachment
+  /** Set once the attachment has been uploaded. */
+  mediaKey?: string
   createdAt: string
   /** The server's refusal. A refused entry stays until the member retries or discards it. */
   refusal?: ErrorResponse
@@ -25,15 +34,14 @@ export const useOutboxStore = create<OutboxState>()(persist(
   { name: 'outbox', version: 1, storage: createJSONStorage(() => AsyncStorage) },
 ))
 
-export function addOutboxEntry(message: Pick<OutboxEntry, 'conversationId' | 'memberId' | 'text'>): void {
-  const entry = { ...message, clientMessageId: randomUUID(), createdAt: new Date().toISOString() }
+export function addOutboxEntry(entry: OutboxEntry): void {
   useOutboxStore.setState(({ entries }) => ({ entries: [...entries, entry] }))
 }
 
 /** Clearing the refusal queues the entry again. */
-export function setOutboxRefusal(clientMessageId: string, refusal: ErrorResponse | undefined): void {
+export function updateOutboxEntry(clientMessageId: string, changes: Pick<OutboxEntry, 'mediaKey' | 'refusal'>): void {
   useOutboxStore.setState(({ entries }) => ({
-    entries: entries.map(entry => entry.clientMessageId === clientMessageId ? { ...entry, refusal } : entry),
+    entries: entries.map(entry => entry.clientMessageId === clientMessageId ? { ...entry, ...changes } : entry),
   }))
 }
 
@@ -45,6 +53,8 @@ export function removeOtherMembersEntries(memberId: string): void {
   useOutboxStore.setState(({ entries }) => ({ entries: entries.filter(entry => entry.memberId === memberId) }))
 }
 
+/** Erases everything unsent, including the drafts. */
 export function clearOutbox(): void {
+  setDraftOwner(null)
   useOutboxStore.setState({ entries: [] })
 }

@@ -1,0 +1,36 @@
+import { useMutation } from '@tanstack/react-query'
+import { setAudioModeAsync } from 'expo-audio'
+import type { ReactNode } from 'react'
+import { create } from 'zustand'
+
+import type { AudioFile } from '@/device/device-services'
+import { useDeviceServices } from '@/device/device-services'
+
+import { AudioControls } from './AudioControls'
+import { AudioPlayback } from './AudioPlayback'
+
+/** One audio plays at a time. */
+const usePlaybackStore = create<{ activeUri?: string }>(() => ({}))
+
+interface AudioPlayerProps {
+  source: AudioFile
+  durationMs: number | null
+}
+
+/** Loads nothing until Play is pressed. In a recycling list, give it a `key` per file. */
+export function AudioPlayer({ source, durationMs }: AudioPlayerProps): ReactNode {
+  const { files } = useDeviceServices()
+  const isActive = usePlaybackStore(state => state.activeUri === source.uri)
+  const startMutation = useMutation({
+    async mutationFn() {
+      usePlaybackStore.setState({ activeUri: source.uri })
+      await setAudioModeAsync({ playsInSilentMode: true })
+      return files.resolveAudioFile(source)
+    },
+  })
+
+  if (isActive && startMutation.data) {
+    return <AudioPlayback source={startMutation.data} durationMs={durationMs} onEnd={startMutation.reset} />
+  }
+  return <AudioControls durationMs={durationMs} onToggle={startMutation.mutate} />
+}

@@ -1,0 +1,48 @@
+import type { Conversation, ConversationUpdate } from '@recado/contracts/conversations'
+import { CONVERSATION_STATUSES } from '@recado/contracts/conversations'
+import CircleDot from 'lucide-react-native/icons/circle-dot'
+import Tag from 'lucide-react-native/icons/tag'
+import User from 'lucide-react-native/icons/user'
+import type { ReactNode } from 'react'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Chip, ChipRow } from '@/components/ui/Chip'
+import { OptionSheet } from '@/components/ui/OptionSheet'
+
+interface ChatActionsProps {
+  conversation: Conversation
+  categories: string[]
+  onUpdate: (update: ConversationUpdate) => void
+  onOpenCustomer: () => void
+}
+
+export function ChatActions({ conversation, categories, onUpdate, onOpenCustomer }: ChatActionsProps): ReactNode {
+  const { t } = useTranslation(['chat', 'inbox'])
+  const [openSheet, setOpenSheet] = useState<'category' | 'status'>()
+  return (
+    <>
+      <ChipRow>
+        <Chip label={t('setCategory')} icon={Tag} onPress={() => setOpenSheet('category')} />
+        <Chip label={t('statusChip', { status: t(`inbox:statuses.${conversation.status}`) })} icon={CircleDot} onPress={() => setOpenSheet('status')} />
+        <Chip label={t('customerDetails')} icon={User} onPress={onOpenCustomer} />
+      </ChipRow>
+      <OptionSheet
+        title={t('setCategory')}
+        options={[...categories.map(category => ({ value: category, label: category })), { value: null, label: t('noCategory') }]}
+        selectedValue={conversation.category}
+        isOpen={openSheet === 'category'}
+        onSelect={category => onUpdate({ category })}
+        onClose={() => setOpenSheet(undefined)}
+      />
+      <OptionSheet
+        title={t('inbox:filters.status')}
+        options={CONVERSATION_STATUSES.map(status => ({ value: status, label: t(`inbox:statuses.${status}`), description: t(`statusDescriptions.${status}`) }))}
+        selectedValue={conversation.status}
+        isOpen={openSheet === 'status'}
+        onSelect={status => onUpdate({ status })}
+        onClose={() => setOpenSheet(undefined)}
+      />
+    </>
+  )
+}
