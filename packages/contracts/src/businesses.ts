@@ -36,24 +36,28 @@ export const businessSchema = z.object({
   plan: z.enum(PLANS),
   aiRepliesUsed: z.int(),
   periodStart: z.iso.date(),
+  /** The date on which `aiRepliesUsed` returns to 0. */
+  nextPeriodStart: z.iso.date(),
   isCurrencyLocked: z.boolean(),
   deletionRequestedAt: timestampSchema.nullable(),
 })
 export type Business = z.infer<typeof businessSchema>
 
-export const businessInputSchema = z.object({
+const businessInputSchema = z.object({
   name: z.string().trim().min(1).max(80),
   timezone: z.string().max(64).refine(isValidTimeZone),
   currency: z.string().refine(code => CURRENCY_CODES.includes(code)),
   country: z.string().refine(code => COUNTRY_CODES.includes(code)),
   locale: z.enum(LOCALES),
 })
-export type BusinessInput = z.infer<typeof businessInputSchema>
 
 export const businessUpdateSchema = businessInputSchema.partial()
 export type BusinessUpdate = z.infer<typeof businessUpdateSchema>
 
 export const memberNameSchema = z.string().trim().min(1).max(80)
+
+export const memberUpdateSchema = z.object({ name: memberNameSchema })
+export type MemberUpdate = z.infer<typeof memberUpdateSchema>
 
 export const businessSetupSchema = businessInputSchema.extend({ ownerName: memberNameSchema.optional() })
 export type BusinessSetup = z.infer<typeof businessSetupSchema>

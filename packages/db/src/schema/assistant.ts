@@ -1,5 +1,5 @@
 import { ASSISTANT_TONES } from '@recado/contracts/assistant-profile'
-import { pgTable, text } from 'drizzle-orm/pg-core'
+import { date, integer, pgTable, text } from 'drizzle-orm/pg-core'
 
 import { createBusinessIdColumn } from './businesses.ts'
 
@@ -12,4 +12,11 @@ export const assistantProfiles = pgTable('assistant_profiles', {
   handoffKeywords: text().array().notNull(),
   collectFields: text().array().notNull(),
   categories: text().array().notNull(),
+})
+
+/** The Simulator's use on the latest day that it was used, in the business's time zone. */
+export const simulatorUsage = pgTable('simulator_usage', {
+  businessId: createBusinessIdColumn().primaryKey(),
+  usageDate: date().notNull(),
+  replyCount: integer().notNull(),
 })

@@ -16,6 +16,8 @@ export const businesses = pgTable('businesses', {
   plan: text({ enum: PLANS }).notNull().default('free'),
   aiRepliesUsed: integer().notNull().default(0),
   periodStart: date().notNull(),
+  /** The day of the month on which periods start. Null in the first period, when `periodStart` gives it. */
+  periodAnchorDay: integer(),
   isCurrencyLocked: boolean().notNull().default(false),
   deletionRequestedAt: createTimestampColumn(),
   createdAt: createTimestampColumn().notNull(),

@@ -1,12 +1,20 @@
 import type { AssistantProfile } from '@recado/contracts/assistant-profile'
 import type { Locale } from '@recado/contracts/businesses'
-import { assistantProfiles } from '@recado/db/schema'
-import { eq } from 'drizzle-orm'
+import { assistantProfiles, businesses } from '@recado/db/schema'
+import { eq, sql } from 'drizzle-orm'
 
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { translateText } from '../../infrastructure/i18n.ts'
+import { definePreparedQuery, requireRow } from '../../infrastructure/queries.ts'
 import { getBusinessRoom, invalidateResource } from '../../infrastructure/realtime.ts'
-import { getBusiness } from '../businesses/businesses.ts'
+
+// Ingestion reads the handoff keywords for every inbound message.
+const getProfileQuery = definePreparedQuery(database => database
+  .select({ locale: businesses.locale, row: assistantProfiles })
+  .from(businesses)
+  .leftJoin(assistantProfiles, eq(assistantProfiles.businessId, businesses.id))
+  .where(eq(businesses.id, sql.placeholder('businessId')))
+  .prepare('get_assistant_profile'))
 
 function buildDefaultProfile(locale: Locale): AssistantProfile {
   return {
@@ -20,9 +28,8 @@ function buildDefaultProfile(locale: Locale): AssistantProfile {
 }
 
 export async function getAssistantProfile(context: ServerContext, businessId: string): Promise<AssistantProfile> {
-  const [row] = await context.database.select().from(assistantProfiles).where(eq(assistantProfiles.businessId, businessId))
+  const { locale, row } = requireRow(await getProfileQuery(context.database).execute({ businessId }), 'Business', businessId)
   if (!row) {
-    const { locale } = await getBusiness(context, businessId)
     return buildDefaultProfile(locale)
   }
   const { name, tone, guidelines, handoffKeywords, collectFields, categories } = row

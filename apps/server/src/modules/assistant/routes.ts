@@ -1,11 +1,13 @@
 import { createRoute } from '@hono/zod-openapi'
 import { assistantProfileSchema, categoryPageSchema } from '@recado/contracts/assistant-profile'
+import { simulatorReplySchema, simulatorRequestSchema } from '@recado/contracts/simulator'
 
 import { requirePermission } from '../../http/authorization.ts'
 import type { Router } from '../../http/router.ts'
 import { createRouter, describeJsonBody, describeJsonResponse } from '../../http/router.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { getAssistantProfile, saveAssistantProfile } from './profile.ts'
+import { simulateReply } from './simulator.ts'
 
 export function createAssistantRoutes(context: ServerContext): Router {
   const router = createRouter()
@@ -37,6 +39,15 @@ export function createAssistantRoutes(context: ServerContext): Router {
     const { categories } = await getAssistantProfile(context, c.var.member.businessId)
     return c.json({ items: categories, nextCursor: null }, 200)
   })
+
+  router.openapi(createRoute({
+    method: 'post',
+    path: '/api/simulator/replies',
+    summary: 'Get the reply to a simulated conversation',
+    ...requirePermission('assistant.manage'),
+    request: { body: describeJsonBody(simulatorRequestSchema) },
+    responses: { 200: describeJsonResponse(simulatorReplySchema) },
+  }), async c => c.json(await simulateReply(context, c.var.member.businessId, c.req.valid('json').messages), 200))
 
   return router
 }

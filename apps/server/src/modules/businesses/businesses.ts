@@ -9,6 +9,7 @@ import type { ServerContext } from '../../infrastructure/context.ts'
 import { getOnlyRow, requireRow } from '../../infrastructure/queries.ts'
 import { getBusinessRoom, invalidateResource } from '../../infrastructure/realtime.ts'
 import { runInTransaction } from '../../infrastructure/transactions.ts'
+import { getNextPeriod } from './billing-period.ts'
 import { addMember, serializeMember } from './members.ts'
 
 function serializeBusiness(row: BusinessRow): Business {
@@ -22,6 +23,7 @@ function serializeBusiness(row: BusinessRow): Business {
     plan: row.plan,
     aiRepliesUsed: row.aiRepliesUsed,
     periodStart: row.periodStart,
+    nextPeriodStart: getNextPeriod(row).periodStart,
     isCurrencyLocked: row.isCurrencyLocked,
     deletionRequestedAt: row.deletionRequestedAt?.toISOString() ?? null,
   }

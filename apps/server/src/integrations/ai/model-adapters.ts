@@ -1,0 +1,27 @@
+import { createOpenAI } from '@ai-sdk/openai'
+import { createOpenAICompatible } from '@ai-sdk/openai-compatible'
+
+import type { Config } from '../../config.ts'
+import type { Describer } from './describer.ts'
+import { createModelDescriber } from './model-describer.ts'
+import { createModelResponder } from './model-responder.ts'
+import { createModelTranscriber } from './model-transcriber.ts'
+import type { Responder } from './responder.ts'
+import type { Transcriber } from './transcriber.ts'
+
+export interface ModelAdapters {
+  describer: Describer
+  responder: Responder
+  transcriber: Transcriber
+}
+
+export function createModelAdapters(config: Config): ModelAdapters {
+  const chatProvider = createOpenAICompatible({ name: 'operator', baseURL: config.AI_BASE_URL, apiKey: config.AI_API_KEY })
+  // Only this provider implements /audio/transcriptions. Without an apiKey it would read OPENAI_API_KEY.
+  const audioProvider = createOpenAI({ baseURL: config.AI_BASE_URL, apiKey: config.AI_API_KEY ?? '' })
+  return {
+    describer: createModelDescriber(chatProvider.chatModel(config.AI_VISION_MODEL ?? config.AI_CHAT_MODEL)),
+    responder: createModelResponder(chatProvider.chatModel(config.AI_CHAT_MODEL)),
+    transcriber: createModelTranscriber(audioProvider.transcription(config.AI_TRANSCRIPTION_MODEL)),
+  }
+}

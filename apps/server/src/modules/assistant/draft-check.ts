@@ -1,0 +1,75 @@
+import { CURRENCY_CODES } from '@recado/contracts/regions'
+import { normalizeText } from '@recado/contracts/text'
+import Big from 'big.js'
+import { find as findLinks } from 'linkifyjs'
+
+// "1 500,50", "1.500,50" and "1,500.50", with an optional scale as in "15 mil".
+const NUMBER_PATTERN = /(?<digits>\d{1,3}(?:[ \u00A0\u202F]\d{3}(?!\d))+(?:[.,]\d+)?|\d+(?:[.,'’]\d+)*)(?: ?(?:(?<million>mill[oó]n(?:es)?|milh(?:ão|ões)|million)|(?<thousand>mil|thousand|k))(?!\p{L}))?/giu
+const CONTEXT_LENGTH = 30
+
+const CURRENCY_PREFIX_PATTERN = /(?:\p{Sc}|\$u|\b(?:s\/\.?|b\/\.|bs\.?|gs\.?|usd|mxn))\s*$/u
+const CURRENCY_SUFFIX_PATTERN = /^ ?(?:\p{Sc}(?! ?\d)|(?:de )?(?:pesos?|dolar(?:es)?|dollars?|euros?|reais|real|soles|sol|bolivianos?|bolivares|quetzales|colones|guaranies|lempiras?|cordobas?|balboas?|cents?|centavos?|usd|mxn)\b)/u
+// A time, date, percentage, duration or measure in a source is not a price.
+const NON_PRICE_PREFIX_PATTERN = /\d[:/]$/
+const NON_PRICE_SUFFIX_PATTERN = /^(?:[:/]\d| ?%| ?(?:am|pm|h|hs|hrs?|hours?|horas?|min|minutes?|minutos?|days?|dias?|weeks?|semanas?|months?|meses|years?|anos?|ml|mg|g|kg|cm|km)\b)/
+
+interface NumberMention {
+  text: string
+  /** A canonical decimal, equal for all written forms of one number. */
+  value: string
+  hasCurrency: boolean
+  hasOtherUnit: boolean
+}
+
+/** A final separator before one or two digits is the decimal mark; any other separator groups thousands. */
+function parseDigits(digits: string): Big {
+  const [integerPart = '', fraction = '0'] = digits.split(/[.,](?=\d{1,2}$)/)
+  return new Big(`${integerPart.replaceAll(/\D/g, '')}.${fraction}`)
+}
+
+function hasCurrencyMark(prefix: string, suffix: string): boolean {
+  // Codes are matched in upper case only, because "all", "top" and "try" are among them. Q and L are the quetzal and lempira.
+  const codes = [prefix.match(/\b[A-Z]{3}(?= ?$)/)?.[0], suffix.match(/(?<=^ ?)[A-Z]{3}\b/)?.[0]]
+  return codes.some(code => code && CURRENCY_CODES.includes(code))
+    || /\b[QL]\.?$/.test(prefix)
+    || CURRENCY_PREFIX_PATTERN.test(normalizeText(prefix))
+    || CURRENCY_SUFFIX_PATTERN.test(normalizeText(suffix))
+}
+
+function listNumbers(text: string): NumberMention[] {
+  return Array.from(text.matchAll(NUMBER_PATTERN), ({ 0: numberText, index, groups: { digits = '', million, thousand } = {} }) => {
+    const endIndex = index + numberText.length
+    const prefix = text.slice(Math.max(0, index - CONTEXT_LENGTH), index).normalize('NFKC')
+    const suffix = text.slice(endIndex, endIndex + CONTEXT_LENGTH).normalize('NFKC')
+    return {
+      text: numberText,
+      value: parseDigits(digits).times(million ? 1e6 : 1).times(thousand ? 1e3 : 1).toString(),
+      // In a range such as "$80–120" one mark applies to both ends.
+      hasCurrency: hasCurrencyMark(prefix.replace(/[\d.,]+[-–]$/, ''), suffix.replace(/^[-–][\d.,]+/, '')),
+      hasOtherUnit: NON_PRICE_PREFIX_PATTERN.test(prefix) || NON_PRICE_SUFFIX_PATTERN.test(normalizeText(suffix)),
+    }
+  })
+}
+
+/** Price lists often omit the currency, and "80 150" in one can be two columns. */
+function listSourceAmounts(sourceText: string): Set<string> {
+  const separatedText = sourceText.replaceAll(/(?<=\d) (?=\d)/g, ' | ')
+  const mentions = [...listNumbers(sourceText), ...listNumbers(separatedText)]
+  return new Set(mentions.filter(mention => mention.hasCurrency || !mention.hasOtherUnit).map(mention => mention.value))
+}
+
+/** Equal for addresses that differ only in scheme, "www.", the case of the host or a final slash. */
+function normalizeUrl(href: string): string {
+  return (URL.parse(href)?.href ?? href).replace(/^https?:\/\/(?:www\.)?/, '').replace(/\/$/, '')
+}
+
+/** The currency amounts and URLs of `plainText` that occur in none of `sourceTexts`. */
+export function findUnsupportedClaims(plainText: string, sourceTexts: string[]): string[] {
+  const sourceText = sourceTexts.join('\n')
+  const sourceAmounts = listSourceAmounts(sourceText)
+  const sourceUrls = new Set(findLinks(sourceText, 'url').map(link => normalizeUrl(link.href)))
+  return [
+    ...listNumbers(plainText).filter(mention => mention.hasCurrency && !sourceAmounts.has(mention.value)).map(mention => mention.text),
+    ...findLinks(plainText, 'url').filter(link => !sourceUrls.has(normalizeUrl(link.href))).map(link => link.value),
+  ]
+}

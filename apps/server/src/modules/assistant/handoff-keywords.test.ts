@@ -1,0 +1,16 @@
+import { describe, expect, it } from 'vitest'
+
+import { containsHandoffKeyword } from './handoff-keywords.ts'
+
+describe('containsHandoffKeyword', () => {
+  it.each([
+    ['HUMAN!', 'human', true],
+    ['quiero atencion', 'atención', true],
+    ['a real  person, please', 'real person', true],
+    ['humanities course', 'human', false],
+    ['a real nice person', 'real person', false],
+    ['', '...', false],
+  ])('for "%s" and the keyword "%s" returns %s', (text, keyword, expected) => {
+    expect(containsHandoffKeyword(text, [keyword])).toBe(expected)
+  })
+})

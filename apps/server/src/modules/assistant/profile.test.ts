@@ -1,0 +1,32 @@
+import { describe, expect, it } from 'vitest'
+
+import { updateAssistantProfile } from '../../../test/factories/assistant.ts'
+import { createAgent, createBusiness } from '../../../test/factories/businesses.ts'
+import { setUpServer } from '../../../test/server-fixture.ts'
+
+const server = await setUpServer()
+
+describe('assistant profile', () => {
+  it('has defaults in the language of the business', async () => {
+    const { owner } = await createBusiness(server, { locale: 'pt-BR' })
+
+    expect((await owner.get('/api/assistant-profile')).body.handoffKeywords).toEqual(['humano', 'atendente', 'pessoa de verdade'])
+  })
+
+  it.each([
+    ['4,001 characters of guidelines', { guidelines: 'a'.repeat(4001) }],
+    ['21 categories', { categories: Array.from({ length: 21 }, (_, index) => `Category ${index}`) }],
+  ])('refuses %s', async (_title, changes) => {
+    const { owner } = await createBusiness(server)
+
+    await expect(updateAssistantProfile(owner, changes)).rejects.toThrow('invalid_request')
+  })
+
+  it('refuses a change by an agent', async () => {
+    const { owner, business } = await createBusiness(server)
+    const { body: profile } = await owner.get('/api/assistant-profile')
+    const agent = await createAgent(server, business)
+
+    expect((await agent.put('/api/assistant-profile', profile)).status).toBe(403)
+  })
+})

@@ -1,0 +1,45 @@
+import type { Message } from '@recado/contracts/messages'
+
+import type { ServerContext } from '../../infrastructure/context.ts'
+import { consumeReplyQuota } from '../businesses/quota.ts'
+import type { ConversationDetails } from '../conversations/conversation-serialization.ts'
+import { saveConversationChanges } from '../conversations/conversations.ts'
+import { storeOutboundMessage } from '../conversations/store-outbound-message.ts'
+import { recordUnansweredQuestion } from '../knowledge/unanswered-questions.ts'
+import { getCustomerWording } from './dialogue.ts'
+import type { FallbackReply, ModelReply } from './draft-reply.ts'
+import { handOffToMembers } from './handoff.ts'
+import { reportQuotaUsage } from './quota.ts'
+import type { ReplySubject } from './reply-session.ts'
+
+/** A greeting has no source either, so a text counts only if it has a question mark or the model said that it does not know. */
+async function recordQuestionWithoutSource(context: ServerContext, businessId: string, messages: Message[], reply: ModelReply): Promise<void> {
+  const text = messages.map(getCustomerWording).join(' ').trim()
+  const lastMessage = messages.at(-1)
+  const isUnanswered = reply.isAnswerUnknown || (reply.sources.length === 0 && text.includes('?'))
+  if (lastMessage && text && isUnanswered) {
+    await recordUnansweredQuestion(context, businessId, { messageId: lastMessage.id, text })
+  }
+}
+
+/** Stores the reply to `messages` with its side effects. The caller holds the conversation's lock. */
+export async function storeReply(
+  transactionContext: ServerContext,
+  { business, profile, details: { conversation } }: ReplySubject & { details: ConversationDetails },
+  messages: Message[],
+  reply: ModelReply | FallbackReply,
+): Promise<void> {
+  const newMessage = { author: 'assistant', authorName: profile.name, text: reply.text } as const
+  if (reply.type === 'fallback') {
+    await storeOutboundMessage(transactionContext, business.id, conversation.id, newMessage)
+    await saveConversationChanges(transactionContext, business.id, conversation.id, { flagReason: reply.flagReason })
+    return
+  }
+  const updatedBusiness = await consumeReplyQuota(transactionContext, business)
+  if (!updatedBusiness) {
+    return handOffToMembers(transactionContext, business.id, conversation.id, 'quota')
+  }
+  await storeOutboundMessage(transactionContext, business.id, conversation.id, { ...newMessage, sources: reply.sources })
+  await reportQuotaUsage(transactionContext, updatedBusiness)
+  await recordQuestionWithoutSource(transactionContext, business.id, messages, reply)
+}
