@@ -1,5 +1,4 @@
-import { getPhoneKey } from '@recado/contracts/phone-key'
-import { isSupportedCountry, isValidPhoneNumber, parsePhoneNumberFromString } from 'libphonenumber-js'
+import { isSupportedCountry, isValidPhoneNumber, parsePhoneNumberFromString } from 'libphonenumber-js/max'
 
 /** The international form of a number as people write it, or null. A local number belongs to `defaultCountry`. */
 export function parsePhone(text: string, defaultCountry: string): string | null {
@@ -7,6 +6,7 @@ export function parsePhone(text: string, defaultCountry: string): string | null 
   if (!phone) {
     return null
   }
-  // WhatsApp still shows Mexican mobiles with a 1 that the numbering plan has dropped.
-  return phone.isValid() || isValidPhoneNumber(`+${getPhoneKey(phone.number)}`) ? phone.number : null
+  // WhatsApp shows mobiles in forms that the numbering plans have dropped: with Mexico's 1, and without Brazil's ninth digit.
+  const currentForm = phone.number.replace(/^\+521(?=\d{10}$)/, '+52').replace(/^\+55\d{2}(?=[6-9]\d{7}$)/, '$&9')
+  return phone.isValid() || isValidPhoneNumber(currentForm) ? phone.number : null
 }

@@ -1,12 +1,16 @@
 import { createRoute } from '@hono/zod-openapi'
 import { idParamsSchema } from '@recado/contracts/common'
-import { customerInputSchema, customerPageSchema, customerQuerySchema, customerSchema, customerUpdateSchema } from '@recado/contracts/customers'
+import { importQuerySchema, importResultSchema, MAX_IMPORT_BYTES } from '@recado/contracts/customer-imports'
+import { customerInputSchema, customerPageSchema, customerQuerySchema, customerSchema, customerUpdateSchema, tagSchema } from '@recado/contracts/customers'
 
 import { requirePermission } from '../../http/authorization.ts'
 import type { Router } from '../../http/router.ts'
 import { createRouter, describeJsonBody, describeJsonResponse } from '../../http/router.ts'
+import { describeUploadBody, readUpload, uploadFormSchema } from '../../http/uploads.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { getCustomer, listCustomers } from './customers.ts'
+import { exportCustomers } from './export-customers.ts'
+import { importCustomers } from './import/import-customers.ts'
 import { createCustomer, updateCustomer } from './save-customer.ts'
 
 export function createCustomerRoutes(context: ServerContext): Router {
@@ -29,6 +33,27 @@ export function createCustomerRoutes(context: ServerContext): Router {
     request: { body: describeJsonBody(customerInputSchema) },
     responses: { 201: describeJsonResponse(customerSchema) },
   }), async c => c.json(await createCustomer(context, c.var.member.businessId, c.req.valid('json')), 201))
+
+  router.openapi(createRoute({
+    method: 'post',
+    path: '/api/customers/imports',
+    summary: 'Import a CSV, XLSX or vCard file, or preview the import',
+    ...requirePermission('crm.manage'),
+    request: { query: importQuerySchema, body: describeUploadBody(uploadFormSchema.extend({ tag: tagSchema.optional() })) },
+    responses: { 200: describeJsonResponse(importResultSchema) },
+  }), async (c) => {
+    const form = c.req.valid('form')
+    const { bytes } = await readUpload(form, MAX_IMPORT_BYTES)
+    return c.json(await importCustomers(context, c.var.member.businessId, { bytes, tag: form.tag, ...c.req.valid('query') }), 200)
+  })
+
+  router.openapi(createRoute({
+    method: 'get',
+    path: '/api/customers/export',
+    summary: 'Export all customers',
+    ...requirePermission('crm.manage'),
+    responses: { 200: { description: 'A CSV file' } },
+  }), c => exportCustomers(context, c.var.member.businessId))
 
   router.openapi(createRoute({
     method: 'get',

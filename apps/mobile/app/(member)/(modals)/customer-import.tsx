@@ -1,0 +1,1 @@
+export { CustomerImportContainer as default } from '@/features/customer-import/CustomerImportContainer'
