@@ -9,6 +9,8 @@ export default defineConfig(
     lessOpinionated: true,
     react: true,
     tailwindcss: false,
+    // Its rules trade readability for micro-optimizations, and some of their fixes change behaviour.
+    e18e: false,
     stylistic: { experimental: false },
     ignores: ['packages/db/migrations', '**/*.md'],
   },
@@ -16,10 +18,6 @@ export default defineConfig(
     files: ['**/*.{js,cjs,mjs,ts,tsx}'],
     rules: {
       'no-nested-ternary': 'error',
-      // These rules trade readability for micro-optimizations, or suggest methods that Hermes lacks.
-      'e18e/prefer-static-regex': 'off',
-      'e18e/prefer-array-to-sorted': 'off',
-      'e18e/prefer-array-to-reversed': 'off',
       'antfu/no-top-level-await': 'off',
       'node/prefer-global/buffer': 'off',
       'node/prefer-global/process': 'off',

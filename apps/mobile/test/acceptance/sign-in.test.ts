@@ -35,6 +35,20 @@ describe('signing in', () => {
     expect((await user.get('/api/me')).body.business).toMatchObject({ name: 'Clínica Sur', currency: 'ARS', timezone: 'America/Argentina/Buenos_Aires' })
   })
 
+  it('lets an invited user join the business instead of creating one', async () => {
+    const { owner, business } = await server.runFactory('createBusiness')
+    const { email, code } = await server.runFactory('createInvitation', owner)
+    const user = await server.runFactory('createUser', email)
+    await renderApp(server, { user })
+
+    await fillField('Invitation code', code)
+    await fillField('Your name', 'Bruno Salas')
+    await pressButton('Join')
+    await screen.findByRole('heading', { name: 'Inbox' })
+
+    expect((await user.get('/api/me')).body.member).toMatchObject({ businessId: business.id, role: 'agent' })
+  })
+
   it('returns to Sign in when the session is revoked', async () => {
     const { owner } = await server.runFactory('createBusiness')
     await renderApp(server, { user: owner })

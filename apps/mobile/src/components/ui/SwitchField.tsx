@@ -27,7 +27,7 @@ export function SwitchField({ label, hint, value, isDisabled, onChange }: Switch
         <Text>{label}</Text>
         {hint !== undefined && <Text size="secondary" color="textSecondary">{hint}</Text>}
       </View>
-      <Switch aria-label={label} value={value} disabled={isDisabled} trackColor={{ true: colors.success }} onValueChange={onChange} />
+      <Switch aria-label={label} value={value} disabled={isDisabled} trackColor={{ true: colors.success, false: colors.textSecondary }} onValueChange={onChange} />
     </View>
   )
 }

@@ -11,16 +11,19 @@ import { getCountryDefaults, listCountryOptions, listCurrencyOptions, listTimeZo
 
 interface BusinessFieldsProps {
   form: UseFormReturn<BusinessSetup, unknown, BusinessSetup>
+  isCurrencyLocked?: boolean
 }
 
-export function BusinessFields({ form }: BusinessFieldsProps): ReactNode {
+export function BusinessFields({ form, isCurrencyLocked }: BusinessFieldsProps): ReactNode {
   const { t } = useTranslation('business')
   const locale = useLocale()
   const { control } = form
 
   function applyCountryDefaults(country: string): void {
     const { currency, timezone } = getCountryDefaults(country, form.getValues('timezone'))
-    form.setValue('currency', currency, { shouldValidate: true })
+    if (!isCurrencyLocked) {
+      form.setValue('currency', currency, { shouldValidate: true })
+    }
     form.setValue('timezone', timezone, { shouldValidate: true })
   }
 
@@ -29,7 +32,7 @@ export function BusinessFields({ form }: BusinessFieldsProps): ReactNode {
       <FormTextField control={control} name="name" label={t('name')} autoCapitalize="words" />
       <FormSelectField control={control} name="country" label={t('country')} options={listCountryOptions(locale)} onSelect={applyCountryDefaults} />
       <FormSelectField control={control} name="timezone" label={t('timeZone')} options={listTimeZoneOptions(locale)} />
-      <FormSelectField control={control} name="currency" label={t('currency')} hint={t('currencyHint')} options={listCurrencyOptions(locale)} />
+      <FormSelectField control={control} name="currency" label={t('currency')} hint={t('currencyHint')} options={listCurrencyOptions(locale)} isDisabled={isCurrencyLocked} />
       <FormSelectField control={control} name="locale" label={t('language')} hint={t('languageHint')} options={LANGUAGE_OPTIONS} />
     </>
   )

@@ -3,8 +3,14 @@ import { useMutation } from '@tanstack/react-query'
 import { getCountryForTimezone } from 'countries-and-timezones'
 import { getCalendars, getLocales } from 'expo-localization'
 import type { ReactNode } from 'react'
+import { useState } from 'react'
 
+import { QueryContent } from '@/components/common/QueryContent'
+import { Screen } from '@/components/common/Screen'
 import { endSession } from '@/features/auth/auth-mutations'
+import { JoinTeamView } from '@/features/team/JoinTeamView'
+import { acceptInvitation } from '@/features/team/team-mutations'
+import { useReceivedInvitationQuery } from '@/features/team/team-queries'
 import { useLocale } from '@/lib/i18n'
 
 import { createBusiness } from './business-mutations'
@@ -21,5 +27,17 @@ function readDeviceDefaults(locale: Locale): BusinessSetup {
 export function BusinessSetupContainer(): ReactNode {
   const locale = useLocale()
   const setupMutation = useMutation({ mutationFn: createBusiness })
-  return <BusinessSetupView defaultValues={readDeviceDefaults(locale)} onSubmit={setupMutation.mutateAsync} onSignOut={endSession} />
+  const joinMutation = useMutation({ mutationFn: acceptInvitation })
+  const invitationQuery = useReceivedInvitationQuery()
+  const [chosenForm, setChosenForm] = useState<'create' | 'join'>()
+
+  if (!invitationQuery.data) {
+    return <Screen><QueryContent query={invitationQuery}>{() => null}</QueryContent></Screen>
+  }
+  const { businessName } = invitationQuery.data
+  const defaultForm = businessName ? 'join' : 'create'
+  if ((chosenForm ?? defaultForm) === 'join') {
+    return <JoinTeamView businessName={businessName} onSubmit={joinMutation.mutateAsync} onCreateInstead={() => setChosenForm('create')} />
+  }
+  return <BusinessSetupView defaultValues={readDeviceDefaults(locale)} onSubmit={setupMutation.mutateAsync} onJoinInstead={() => setChosenForm('join')} onSignOut={endSession} />
 }

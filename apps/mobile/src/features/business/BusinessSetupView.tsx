@@ -16,11 +16,12 @@ import { BusinessFields } from './BusinessFields'
 interface BusinessSetupViewProps {
   defaultValues: BusinessSetup
   onSubmit: (setup: BusinessSetup) => Promise<unknown>
+  onJoinInstead: () => void
   onSignOut: () => void
 }
 
-export function BusinessSetupView({ defaultValues, onSubmit, onSignOut }: BusinessSetupViewProps): ReactNode {
-  const { t } = useTranslation(['business', 'auth'])
+export function BusinessSetupView({ defaultValues, onSubmit, onJoinInstead, onSignOut }: BusinessSetupViewProps): ReactNode {
+  const { t } = useTranslation(['business', 'auth', 'team'])
   const form = useSchemaForm(businessSetupSchema, defaultValues)
   return (
     <Screen header={<TabHeader title={t('setupTitle')} actions={<Button label={t('auth:signOut')} variant="secondary" isCompact onPress={onSignOut} />} />}>
@@ -28,6 +29,7 @@ export function BusinessSetupView({ defaultValues, onSubmit, onSignOut }: Busine
         <FormTextField control={form.control} name="ownerName" label={t('ownerName')} autoComplete="name" autoCapitalize="words" />
         <BusinessFields form={form} />
         <SubmitButton form={form} label={t('create')} onSubmit={onSubmit} />
+        <Button label={t('team:joinInstead')} variant="secondary" onPress={onJoinInstead} />
       </ScrollContent>
     </Screen>
   )

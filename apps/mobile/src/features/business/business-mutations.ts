@@ -1,5 +1,5 @@
-import type { BusinessSetup } from '@recado/contracts/businesses'
-import { accountSchema } from '@recado/contracts/businesses'
+import type { BusinessSetup, BusinessUpdate, MemberUpdate } from '@recado/contracts/businesses'
+import { accountSchema, businessSchema } from '@recado/contracts/businesses'
 
 import { ACCOUNT_KEY } from '@/features/auth/account-queries'
 import { requestApi } from '@/lib/api-client'
@@ -7,4 +7,13 @@ import { queryClient } from '@/lib/query-client'
 
 export async function createBusiness(body: BusinessSetup): Promise<void> {
   queryClient.setQueryData(ACCOUNT_KEY, await requestApi('/api/business', { method: 'POST', body, schema: accountSchema }))
+}
+
+export async function updateBusiness(body: BusinessUpdate): Promise<void> {
+  await requestApi('/api/business', { method: 'PATCH', body, schema: businessSchema })
+  await queryClient.invalidateQueries({ queryKey: ACCOUNT_KEY })
+}
+
+export async function updateMember(body: MemberUpdate): Promise<void> {
+  queryClient.setQueryData(ACCOUNT_KEY, await requestApi('/api/me', { method: 'PATCH', body, schema: accountSchema }))
 }

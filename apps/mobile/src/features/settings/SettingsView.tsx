@@ -36,7 +36,7 @@ export function SettingsView({ member, business, sections, locale, onOpenLink, o
     <Screen header={<TabHeader title={t('common:tabs.settings')} />} isGrouped>
       <ScrollContent>
         <Section>
-          <ListRow title={member.name} description={`${t(`common:roles.${member.role}`)} · ${business.name}`} leading={<Avatar name={member.name} />} />
+          <ListRow title={member.name} description={`${t(`common:roles.${member.role}`)} · ${business.name}`} leading={<Avatar name={member.name} />} onPress={() => onOpenLink('/personal-profile')} />
         </Section>
         {sections.map(section => (
           <Section key={section.title} title={section.title}>

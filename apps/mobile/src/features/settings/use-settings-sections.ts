@@ -1,7 +1,13 @@
 import type { Permission } from '@recado/contracts/permissions'
 import type { Href } from 'expo-router'
 import type { LucideIcon } from 'lucide-react-native'
+import BookOpen from 'lucide-react-native/icons/book-open'
+import CreditCard from 'lucide-react-native/icons/credit-card'
+import FlaskConical from 'lucide-react-native/icons/flask-conical'
 import MessagesSquare from 'lucide-react-native/icons/messages-square'
+import Sparkles from 'lucide-react-native/icons/sparkles'
+import Store from 'lucide-react-native/icons/store'
+import Users from 'lucide-react-native/icons/users'
 import { useTranslation } from 'react-i18next'
 
 import { usePermissionCheck } from '@/lib/account-context'
@@ -24,9 +30,20 @@ export function useSettingsSections(): SettingsSection[] {
   const isPermitted = usePermissionCheck()
   const sections: SettingsSection[] = [
     {
+      title: t('sections.assistant'),
+      links: [
+        { title: t('links.assistantProfile'), icon: Sparkles, href: '/assistant-profile', permission: 'assistant.manage' },
+        { title: t('links.knowledge'), icon: BookOpen, href: '/knowledge', permission: 'assistant.manage' },
+        { title: t('links.simulator'), icon: FlaskConical, href: '/simulator', permission: 'assistant.manage' },
+      ],
+    },
+    {
       title: t('sections.business'),
       links: [
+        { title: t('links.businessProfile'), icon: Store, href: '/business-profile', permission: 'business.manage' },
+        { title: t('links.team'), icon: Users, href: '/settings/team', permission: 'team.manage' },
         { title: t('links.channels'), icon: MessagesSquare, href: '/settings/channels', permission: 'channels.manage' },
+        { title: t('links.paymentProviders'), icon: CreditCard, href: '/payment-providers', permission: 'paymentProviders.manage' },
       ],
     },
   ]

@@ -46,7 +46,7 @@ describe('sign-in', () => {
   })
 
   it('refuses a sixth code for one email', async () => {
-    await Promise.all(Array.from({ length: 5 }).fill(visitor.post('/api/auth/codes', { email: 'limit@example.test' })))
+    await Promise.all(Array.from({ length: 5 }, () => visitor.post('/api/auth/codes', { email: 'limit@example.test' })))
 
     expect(await visitor.post('/api/auth/codes', { email: 'limit@example.test' })).toMatchObject({ status: 429 })
   })

@@ -9,6 +9,7 @@ import { isConstraintViolation } from '../../infrastructure/database.ts'
 import { translateText } from '../../infrastructure/i18n.ts'
 import type { RateLimit } from '../../infrastructure/rate-limits.ts'
 import { consumeRateLimit } from '../../infrastructure/rate-limits.ts'
+import { sendCodeEmail } from './code-email.ts'
 
 // A code allows three guesses, so this limit also bounds guessing.
 const CODES_PER_EMAIL: RateLimit = { name: 'sign-in-codes-per-email', maxCount: 5, windowSeconds: 15 * 60 }
@@ -41,23 +42,17 @@ export async function sendSignInCode(context: ServerContext, { email, locale, cl
   if (!code) {
     return
   }
-  try {
-    await context.integrations.mailer.sendEmail({
-      to: email,
-      locale,
-      subject: translateText(locale, 'auth:codeSubject', { code }),
-      heading: translateText(locale, 'auth:codeHeading'),
-      code,
-      paragraphs: [
-        translateText(locale, 'auth:codeExpiry', { minutes: SIGN_IN_CODE_TTL_MINUTES }),
-        translateText(locale, 'auth:codeWarning'),
-      ],
-    })
-  }
-  catch (error) {
-    context.logger.warn({ error }, 'Sending a sign-in code failed')
-    throw new ApiError('mail_unavailable', 'The SMTP server did not accept the sign-in email')
-  }
+  await sendCodeEmail(context, {
+    to: email,
+    locale,
+    subject: translateText(locale, 'auth:codeSubject', { code }),
+    heading: translateText(locale, 'auth:codeHeading'),
+    code,
+    paragraphs: [
+      translateText(locale, 'auth:codeExpiry', { minutes: SIGN_IN_CODE_TTL_MINUTES }),
+      translateText(locale, 'auth:codeWarning'),
+    ],
+  })
 }
 
 /** Exchanges an emailed code for a bearer token. A first sign-in creates the user. */

@@ -1,11 +1,12 @@
 import { createRoute } from '@hono/zod-openapi'
-import { accountSchema, businessSchema, businessSetupSchema, businessUpdateSchema } from '@recado/contracts/businesses'
+import { accountSchema, businessSchema, businessSetupSchema, businessUpdateSchema, memberUpdateSchema } from '@recado/contracts/businesses'
 
 import { requirePermission } from '../../http/authorization.ts'
 import type { Router } from '../../http/router.ts'
 import { BEARER_SECURITY, createRouter, describeJsonBody, describeJsonResponse } from '../../http/router.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { createBusiness, getAccount, updateBusiness } from './businesses.ts'
+import { updateMember } from './members.ts'
 
 export function createBusinessRoutes(context: ServerContext): Router {
   const router = createRouter()
@@ -17,6 +18,18 @@ export function createBusinessRoutes(context: ServerContext): Router {
     security: BEARER_SECURITY,
     responses: { 200: describeJsonResponse(accountSchema) },
   }), async c => c.json(await getAccount(context, c.var.user.member), 200))
+
+  router.openapi(createRoute({
+    method: 'patch',
+    path: '/api/me',
+    summary: 'Update the profile of the signed-in member',
+    ...requirePermission('profile.manage'),
+    request: { body: describeJsonBody(memberUpdateSchema) },
+    responses: { 200: describeJsonResponse(accountSchema) },
+  }), async (c) => {
+    const member = await updateMember(context, c.var.member.id, c.req.valid('json'))
+    return c.json(await getAccount(context, member), 200)
+  })
 
   router.openapi(createRoute({
     method: 'post',

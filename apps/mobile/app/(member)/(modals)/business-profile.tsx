@@ -1,0 +1,1 @@
+export { BusinessProfileContainer as default } from '@/features/business/BusinessProfileContainer'

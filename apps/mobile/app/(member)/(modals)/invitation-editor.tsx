@@ -1,0 +1,1 @@
+export { InvitationEditorContainer as default } from '@/features/team/InvitationEditorContainer'

@@ -1,0 +1,1 @@
+export { PersonalProfileContainer as default } from '@/features/business/PersonalProfileContainer'
