@@ -13,7 +13,7 @@ const CONVERTIBLE_TYPE_PATTERN = /^(?:image\/(?:jpeg|png|webp|gif|avif)|audio\/(
 /** Messenger accepts every type. */
 const FILE_TYPE_LIMITS: Partial<Record<ChannelKind, { pattern: RegExp, formats: string }>> = {
   whatsapp: {
-    pattern: /^(?:audio\/(?:mpeg|amr)|video\/(?:mp4|3gpp)|text\/plain|application\/(?:pdf|msword|vnd\.ms-excel|vnd\.ms-powerpoint|vnd\.openxmlformats-officedocument))/,
+    pattern: /^(?:audio\/(?:mpeg|amr)|video\/(?:mp4|3gpp)|text\/plain|application\/(?:pdf|vnd\.openxmlformats-officedocument))/,
     formats: 'JPG, PNG, MP3, M4A, OGG, MP4, PDF, DOCX, XLSX, PPTX, TXT',
   },
   instagram: { pattern: /^(?:video\/(?:mp4|ogg|quicktime|webm)|application\/pdf)/, formats: 'JPG, PNG, M4A, WAV, MP4, MOV, PDF' },

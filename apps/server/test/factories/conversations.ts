@@ -13,7 +13,7 @@ import { createConnectedBusiness } from './channels.ts'
 
 /** Delivers a customer's message on any channel, sent at the time of the server's clock. */
 export async function receiveText(server: TestServer, options: CustomerMessage): Promise<void> {
-  const response = await postWebhook(server, prepareCustomerWebhook(server.meta, { sentAt: server.clock.now(), ...options }))
+  const response = await postWebhook(server, prepareCustomerWebhook(server.meta, { ...options, sentAt: new Date(options.sentAt ?? server.clock.now()) }))
   if (!response.ok) {
     throw new Error(`The webhook failed with HTTP status ${response.status}`)
   }

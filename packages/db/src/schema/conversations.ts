@@ -1,5 +1,5 @@
-import type { MessagePreview } from '@recado/contracts/messages'
 import { CONVERSATION_MODES, CONVERSATION_STATUSES, FLAG_REASONS, HANDOFF_REASONS } from '@recado/contracts/conversations'
+import type { MessagePreview } from '@recado/contracts/messages'
 import { sql } from 'drizzle-orm'
 import { bigint, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
 

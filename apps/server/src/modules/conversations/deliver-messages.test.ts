@@ -26,6 +26,14 @@ describe('delivery', () => {
     expect(server.meta.listSentMessages(channel)).toHaveLength(1)
   })
 
+  it('refuses an agent\'s text of more than 1000 bytes on Instagram', async () => {
+    const { owner, conversation } = await createConversation(server, { channelKind: 'instagram' })
+
+    const response = await owner.post(`/api/conversations/${conversation.id}/messages`, { text: 'ñ'.repeat(501) })
+
+    expect(response).toMatchObject({ status: 422, body: { code: 'text_too_long' } })
+  })
+
   it('keeps the order when the first message is throttled', async () => {
     const { owner, channel, conversation } = await createConversation(server)
     server.meta.rejectNextSend(130429)

@@ -1,20 +1,19 @@
 import type { ChannelRow } from '@recado/db/schema'
 import { conversations, messages } from '@recado/db/schema'
-import { min } from 'date-fns/min'
 import { and, eq } from 'drizzle-orm'
 
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { runInTransaction } from '../../infrastructure/transactions.ts'
 import type { ChannelMessage } from '../../integrations/meta/channel-events.ts'
 import { resolveCustomerId } from '../customers/resolve-customer.ts'
-import { buildLastMessageChanges, insertChannelMessage, upsertConversation } from './channel-messages.ts'
+import { buildLastMessageChanges, chooseMessageTime, insertChannelMessage, upsertConversation } from './channel-messages.ts'
 
 /** Adds a past message to the history. It emits no event, and changes neither the unread count, the mode nor the window. */
 export async function importMessage(context: ServerContext, channel: ChannelRow, channelMessage: ChannelMessage): Promise<void> {
   const { externalId, contact, content, sentAt } = channelMessage
   await runInTransaction(context, async (transactionContext) => {
     const { database } = transactionContext
-    const createdAt = min([sentAt, context.clock.now()])
+    const createdAt = chooseMessageTime(sentAt, context.clock.now())
     const customerId = await resolveCustomerId(transactionContext, channel.businessId, channel.kind, contact)
     const conversation = await upsertConversation(transactionContext, channel, { customerId, recipientId: contact.recipientId, createdAt })
     if (content.mediaSource) {
