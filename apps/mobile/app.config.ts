@@ -25,6 +25,7 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-font',
+    ['expo-audio', { microphonePermission: 'Recado uses the microphone to record your voice replies.', enableBackgroundPlayback: false }],
     ['expo-build-properties', { android: { extraMavenRepos: [NOTIFEE_REPOSITORY] } }],
     ['expo-image-picker', { photosPermission: 'Recado uses the photos that you choose for chats, your catalog and your assistant’s knowledge.', cameraPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'es', 'pt-BR'] }],

@@ -13,6 +13,7 @@ jest.mock('react-native-keyboard-controller', () => require('react-native-keyboa
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'))
 jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest/async-storage-mock'))
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }))
+jest.mock('expo-audio', () => require('./expo-audio-mock'))
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }))
 // The preset's mock of expo-image's native module lacks this method.
 jest.spyOn(require('expo-image').Image, 'clearDiskCache').mockResolvedValue(true)

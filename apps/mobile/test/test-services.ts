@@ -4,6 +4,7 @@ import { NativeDatePicker } from '@/device/NativeDatePicker'
 import { NativeImageViewer } from '@/device/NativeImageViewer'
 import { NativeTabNavigator } from '@/device/NativeTabNavigator'
 
+import { memoryOutboxFiles } from '../dev/stand-ins/memory-outbox-files'
 import { previewFiles } from '../dev/stand-ins/preview-files'
 
 function createMemoryTokenStore(initialToken) {
@@ -24,13 +25,15 @@ export function createTestServices(token = null) {
   return {
     tokenStore: createMemoryTokenStore(token),
     // A test's files have data: URIs.
-    files: { ...previewFiles, shareFile: jest.fn(async () => {}) },
+    files: { ...previewFiles, resolveAudioFile: async file => file, shareFile: jest.fn(async () => {}) },
     notifications: {
       requestPermission: jest.fn(async () => true),
       showNotification: jest.fn(async () => {}),
       cancelAllNotifications: jest.fn(async () => {}),
       subscribeToTaps: jest.fn(() => () => {}),
     },
+    outboxFiles: memoryOutboxFiles,
+    openBrowserLogin: jest.fn(async () => null),
     requestConfirmation: jest.fn(async () => true),
     DatePicker: NativeDatePicker,
     ImageViewer: NativeImageViewer,

@@ -1,4 +1,8 @@
-import type { FileServices } from '@/device/device-services'
+import type { AudioFile, FileServices } from '@/device/device-services'
+
+async function createObjectUrl({ uri, headers }: AudioFile): Promise<string> {
+  return URL.createObjectURL(await fetch(uri, { headers }).then(response => response.blob()))
+}
 
 export const previewFiles: FileServices = {
   async uploadFile({ url, file, headers, fields, signal, onProgress }) {
@@ -10,9 +14,11 @@ export const previewFiles: FileServices = {
     return { status: response.status, body: await response.text() }
   },
 
-  async shareFile({ uri, headers }, fileName) {
+  resolveAudioFile: async file => ({ uri: await createObjectUrl(file) }),
+
+  async shareFile(source, fileName) {
     const link = document.createElement('a')
-    link.href = URL.createObjectURL(await fetch(uri, { headers }).then(response => response.blob()))
+    link.href = await createObjectUrl(source)
     link.download = fileName
     link.click()
   },

@@ -2,6 +2,8 @@ import { TextInput } from 'react-native'
 
 import type { DeviceServices } from '@/device/device-services'
 
+import { memoryOutboxFiles } from './memory-outbox-files'
+import { openPopupLogin } from './popup-login'
 import { previewFiles } from './preview-files'
 import { previewNotifications } from './preview-notifications'
 import { PreviewDatePicker } from './PreviewDatePicker'
@@ -18,6 +20,8 @@ export const previewServices: DeviceServices = {
   },
   files: previewFiles,
   notifications: previewNotifications,
+  outboxFiles: memoryOutboxFiles,
+  openBrowserLogin: openPopupLogin,
   requestConfirmation: async ({ title, message }) => window.confirm(`${title}\n\n${message}`),
   DatePicker: PreviewDatePicker,
   ImageViewer: PreviewImageViewer,

@@ -46,6 +46,9 @@ export interface RemoteFile {
   headers: Record<string, string>
 }
 
+/** A local or a remote file. */
+export type AudioFile = Pick<RemoteFile, 'uri'> & Partial<RemoteFile>
+
 export interface FileUpload {
   url: string
   file: LocalFile
@@ -59,8 +62,17 @@ export interface FileUpload {
 export interface FileServices {
   /** Resolves for every HTTP status, and rejects when no response arrives. */
   uploadFile: (upload: FileUpload) => Promise<{ status: number, body: string }>
+  /** The source that expo-audio plays. The phone's player streams with the session's headers, which a browser's cannot send. */
+  resolveAudioFile: (file: AudioFile) => Promise<AudioFile>
   /** Downloads a file and offers it to other apps. */
   shareFile: (source: RemoteFile, fileName: string) => Promise<void>
+}
+
+/** Copies of queued attachments that outlast the app's process. A key is looked up each time, because an iOS update moves the directory. */
+export interface OutboxFiles {
+  saveFile: (key: string, sourceUri: string) => Promise<void>
+  findFileUri: (key: string) => string | undefined
+  deleteFile: (key: string) => void
 }
 
 export interface LocalNotifications {
@@ -91,6 +103,9 @@ export interface DeviceServices {
   tokenStore: TokenStore
   files: FileServices
   notifications: LocalNotifications
+  outboxFiles: OutboxFiles
+  /** Opens `url` in the system browser. Resolves to the full address at which it reached `returnUrl`, or to null when it was closed. */
+  openBrowserLogin: (url: string, returnUrl: string) => Promise<string | null>
   requestConfirmation: (confirmation: Confirmation) => Promise<boolean>
   DatePicker: ComponentType<DatePickerProps>
   ImageViewer: ComponentType<ImageViewerProps>

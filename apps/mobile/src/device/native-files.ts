@@ -14,6 +14,8 @@ export const nativeFiles: FileServices = {
     onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
   }),
 
+  resolveAudioFile: async file => file,
+
   async shareFile({ uri, headers }, fileName) {
     // A customer chooses the name of a document, so it must not be read as a path.
     const destination = new File(Paths.cache, fileName.replaceAll(/[/\\:%?#]|^\./g, '_'))

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 
 import { setUpRealServer } from '../real-server'
 import { renderApp } from '../render-app'
@@ -10,7 +10,8 @@ async function openCredentialsForm() {
   const { owner } = await server.runFactory('createBusiness')
   const account = await server.callMethod('meta.addAccount')
   const { services } = await renderApp(server, { user: owner, location: '/settings/channels' })
-  await pressButton('Connect WhatsApp')
+  await pressButton(/Connect WhatsApp/)
+  await pressButton(/Enter credentials/)
   await fillField('Phone number ID', account.externalAccountId)
   await fillField('WhatsApp Business account ID', account.businessAccountId)
   return { account, services }
@@ -22,6 +23,20 @@ describe('channels', () => {
 
     await fillField('Access token', account.accessToken)
     await pressButton('Connect')
+
+    expect(await screen.findByText('Connected')).toBeOnTheScreen()
+  })
+
+  it('connects an Instagram account through Meta\'s login', async () => {
+    const { owner } = await server.runFactory('createBusiness')
+    const account = await server.callMethod('meta.addAccount', { kind: 'instagram', username: 'lojaazul' })
+    const code = await server.callMethod('meta.createLoginCode', [account])
+    const { services } = await renderApp(server, { user: owner, location: '/settings/channels' })
+    services.openBrowserLogin.mockImplementation(async (url, returnUrl) => `${returnUrl}?code=${code}&state=${new URL(url).searchParams.get('state')}`)
+
+    await pressButton(/Connect Instagram/)
+    await pressButton(/Continue with Meta/)
+    await pressButton(/@lojaazul/)
 
     expect(await screen.findByText('Connected')).toBeOnTheScreen()
   })
@@ -39,7 +54,8 @@ describe('channels', () => {
   it('asks before discarding the input', async () => {
     const { services } = await openCredentialsForm()
 
-    await pressButton('Close')
+    // The second Close button belongs to the method sheet, whose closing animation never ends in Jest.
+    await fireEvent.press(screen.getAllByRole('button', { name: 'Close' })[0])
     await screen.findByText('No channel connected')
 
     expect(services.requestConfirmation).toHaveBeenCalledWith(expect.objectContaining({ title: 'Discard changes?' }))

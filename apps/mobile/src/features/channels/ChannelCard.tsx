@@ -26,14 +26,14 @@ function CopyRow({ title, value }: { title: string, value: string }): ReactNode 
 }
 
 export function ChannelCard({ channel, onReconnect, onDisconnect }: ChannelCardProps): ReactNode {
-  const { t } = useTranslation('channels')
+  const { t } = useTranslation(['channels', 'common'])
   const { status } = channel
   const webhook = status === 'disconnected' ? null : channel.webhook
   return (
     <Section footer={webhook ? t('webhookHint') : undefined}>
       <ListRow
         title={channel.displayName}
-        description={channel.handle ?? undefined}
+        description={channel.handle ?? t(`common:channelKinds.${channel.kind}`)}
         leading={<ChannelIcon kind={channel.kind} size={36} />}
         accessory={<StatusLabel label={t(`statuses.${status}`)} tone={STATUS_TONES[status]} />}
       />

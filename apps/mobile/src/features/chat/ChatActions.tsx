@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next'
 
 import { Chip, ChipRow } from '@/components/ui/Chip'
 import { OptionSheet } from '@/components/ui/OptionSheet'
+import { SalesChips } from '@/features/sales/SalesChips'
 
 interface ChatActionsProps {
   conversation: Conversation
@@ -23,6 +24,7 @@ export function ChatActions({ conversation, categories, onUpdate, onOpenCustomer
   return (
     <>
       <ChipRow>
+        <SalesChips conversation={conversation} />
         <Chip label={t('setCategory')} icon={Tag} onPress={() => setOpenSheet('category')} />
         <Chip label={t('statusChip', { status: t(`inbox:statuses.${conversation.status}`) })} icon={CircleDot} onPress={() => setOpenSheet('status')} />
         <Chip label={t('customerDetails')} icon={User} onPress={onOpenCustomer} />

@@ -40,11 +40,11 @@ export function ChatHeader({ conversation, isUpdating, onChangeMode, onOpenCusto
     <View style={styles.header}>
       <StackHeader actions={<Button label={t(`switchTo.${nextMode}`)} variant="secondary" isCompact isDisabled={isUpdating} onPress={() => onChangeMode(nextMode)} />}>
         <Touchable accessibilityHint={t('customerDetails')} style={styles.customer} onPress={() => onOpenCustomer()}>
-        <Avatar name={conversation.customer.displayName} channelKind={conversation.channel.kind} />
-        <View style={styles.labels}>
-          <Text role="heading" font="semibold" numberOfLines={1}>{getCustomerName(conversation.customer)}</Text>
-          <Text size="secondary" color="textSecondary" numberOfLines={2}>{[conversation.category, windowLabel].filter(Boolean).join(' · ')}</Text>
-        </View>
+          <Avatar name={conversation.customer.displayName} channelKind={conversation.channel.kind} />
+          <View style={styles.labels}>
+            <Text role="heading" font="semibold" numberOfLines={1}>{getCustomerName(conversation.customer)}</Text>
+            <Text size="secondary" color="textSecondary" numberOfLines={2}>{[conversation.category, windowLabel].filter(Boolean).join(' · ')}</Text>
+          </View>
         </Touchable>
       </StackHeader>
     </View>

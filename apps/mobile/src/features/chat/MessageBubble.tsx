@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { Bubble } from '@/components/common/Bubble'
 import { AnswerSources } from '@/features/assistant/AnswerSources'
 import { openMessageCorrection } from '@/features/assistant/fix-answer'
+import { SalesCards } from '@/features/sales/SalesCards'
 
 import { MessageContent } from './content/MessageContent'
 import { MessageContext } from './content/MessageContext'
@@ -24,6 +25,7 @@ export const MessageBubble = memo(({ message, onRetry, onShowActions }: MessageB
     <Bubble author={message.author} authorName={message.authorName} onLongPress={() => onShowActions(message)}>
       <MessageContext message={message} />
       <MessageContent message={message} onRetry={() => onRetry(message)} />
+      <SalesCards cards={message.cards} />
       {message.sources.length > 0 && <AnswerSources sources={message.sources} onFixAnswer={() => openMessageCorrection(message)} />}
       <MessageFooter
         time={message.createdAt}

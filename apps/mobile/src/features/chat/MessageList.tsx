@@ -19,6 +19,7 @@ import { DaySeparator } from './DaySeparator'
 import { MessageActionSheet } from './MessageActionSheet'
 import { MessageBubble } from './MessageBubble'
 import { OutboxBubble } from './OutboxBubble'
+import { useEndAnchor } from './use-end-anchor'
 
 // The list starts at the newest message, and follows new ones while the member is near the end.
 const SCROLL_POSITION_OPTIONS = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 }
@@ -35,6 +36,7 @@ export function MessageList({ query, outboxEntries, onRetryMessage }: MessageLis
   const { business } = useAccount()
   const rows = buildChatRows(listPagedItems(query.data), outboxEntries, business.timezone)
   const listRef = useRef<FlashListRef<ChatRow>>(null)
+  const anchorProps = useEndAnchor(listRef)
   const [selectedMessage, setSelectedMessage] = useState<Message>()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const newestQueuedId = outboxEntries.at(-1)?.clientMessageId
@@ -64,6 +66,7 @@ export function MessageList({ query, outboxEntries, onRetryMessage }: MessageLis
 
   const list = (
     <FlashList
+      {...anchorProps}
       ref={listRef}
       data={rows}
       keyExtractor={row => row.key}

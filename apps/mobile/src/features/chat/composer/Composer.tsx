@@ -1,5 +1,5 @@
 import { fitsTextLimit } from '@recado/contracts/channel-limits'
-import type { Conversation } from '@recado/contracts/conversations'
+import type { ChannelKind } from '@recado/contracts/channels'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import type { ReactNode } from 'react'
 import { useState } from 'react'
@@ -29,26 +29,28 @@ const useStyles = createThemedStyles(colors => ({
 }))
 
 interface ComposerProps {
-  conversation: Conversation
+  draftKey: string
+  /** Decides the limits of the text and the attachment. */
+  channelKind: ChannelKind
   /** When false the member can still write a draft. */
   canSend: boolean
   onSend: (message: ComposedMessage) => Promise<void>
 }
 
-export function Composer({ conversation: { id, channel }, canSend, onSend }: ComposerProps): ReactNode {
+export function Composer({ draftKey, channelKind, canSend, onSend }: ComposerProps): ReactNode {
   const { t } = useTranslation('chat')
   const styles = useStyles()
-  const draft = useDraft(id)
+  const draft = useDraft(draftKey)
   const [attachment, setAttachment] = useState<LocalFile>()
   const [isRecording, setIsRecording] = useState(false)
   const text = draft.trim()
-  const isTooLong = !fitsTextLimit(channel.kind, text)
+  const isTooLong = !fitsTextLimit(channelKind, text)
 
   function sendDraft(): void {
-    saveDraft(id, '')
+    saveDraft(draftKey, '')
     setAttachment(undefined)
     onSend({ text, attachment }).catch((error) => {
-      saveDraft(id, draft)
+      saveDraft(draftKey, draft)
       setAttachment(attachment)
       showError(error)
     })
@@ -65,8 +67,8 @@ export function Composer({ conversation: { id, channel }, canSend, onSend }: Com
     <View style={styles.composer}>
       {attachment && <AttachmentPreview file={attachment} onRemove={() => setAttachment(undefined)} />}
       <View style={styles.inputRow}>
-        <AttachButton channelKind={channel.kind} isDisabled={!canSend} onAttach={setAttachment} />
-        <TextInput aria-label={t('message')} placeholder={t('message')} value={draft} multiline style={styles.input} onChangeText={value => saveDraft(id, value)} />
+        <AttachButton channelKind={channelKind} isDisabled={!canSend} onAttach={setAttachment} />
+        <TextInput aria-label={t('message')} placeholder={t('message')} value={draft} multiline style={styles.input} onChangeText={value => saveDraft(draftKey, value)} />
         {canSend && text === '' && !attachment
           ? <RecordButton onStart={() => setIsRecording(true)} />
           : <IconButton icon={ArrowUp} label={t('send')} isFilled isDisabled={!canSend || isTooLong} onPress={sendDraft} />}

@@ -40,7 +40,7 @@ export function ReplyArea({ onSend, ...noticeProps }: ReplyAreaProps): ReactNode
   return (
     <>
       {!canSend && <View style={styles.notice}><RestrictionNotice {...noticeProps} /></View>}
-      <Composer key={conversation.id} conversation={conversation} canSend={canSend} onSend={onSend} />
+      <Composer key={conversation.id} draftKey={conversation.id} channelKind={conversation.channel.kind} canSend={canSend} onSend={onSend} />
     </>
   )
 }
