@@ -12,6 +12,7 @@ import type { FakeServices } from '../test/fakes/fake-services.ts'
 import { createChatRoutes } from './console/chat-routes.ts'
 import { renderCredentialsPage } from './console/credentials-page.ts'
 import { renderMailPage } from './console/mail-page.ts'
+import { createMetaLoginRoutes } from './console/meta-login-routes.ts'
 import { createPaymentConsoleRoutes } from './console/payment-routes.ts'
 
 const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1']
@@ -34,6 +35,7 @@ export function createDevRouter(context: ServerContext, fakes: FakeServices): Ro
   router.get('/dev/mail', c => c.html(renderMailPage(fakes.smtp.emails)))
   router.get('/dev/credentials', c => c.html(renderCredentialsPage()))
   router.route('/dev/payments', createPaymentConsoleRoutes(context, fakes))
+  router.route('/dev/meta-login', createMetaLoginRoutes(fakes))
   router.route('/dev', createChatRoutes(context, fakes))
 
   const app = createApp(context)

@@ -9,12 +9,22 @@ export const TEST_LOGINS = {
 
 export const DEMO_BUSINESS_NAME = 'Nutrición Vital'
 
-export const WHATSAPP_ACCOUNT = buildMetaAccount({
-  externalAccountId: '800100200300400',
-  businessAccountId: '700100200300400',
-  displayName: DEMO_BUSINESS_NAME,
-  accessToken: 'dev_whatsapp_token',
-})
+export const DEMO_ACCOUNTS = {
+  whatsapp: buildMetaAccount({
+    externalAccountId: '800100200300400',
+    businessAccountId: '700100200300400',
+    displayName: DEMO_BUSINESS_NAME,
+    accessToken: 'dev_whatsapp_token',
+  }),
+  instagram: buildMetaAccount({
+    kind: 'instagram',
+    externalAccountId: '17840000000000042',
+    displayName: DEMO_BUSINESS_NAME,
+    username: 'nutricionvital',
+    accessToken: 'dev_instagram_token',
+  }),
+  messenger: buildMetaAccount({ kind: 'messenger', externalAccountId: '610020030040050', displayName: DEMO_BUSINESS_NAME, accessToken: 'dev_messenger_token' }),
+}
 
 /** No seeded business connects this number, so it is free for trying Settings > Channels. */
 export const UNUSED_WHATSAPP_ACCOUNT = buildMetaAccount({
@@ -24,4 +34,4 @@ export const UNUSED_WHATSAPP_ACCOUNT = buildMetaAccount({
   accessToken: 'dev_unused_token',
 })
 
-export const META_ACCOUNTS: MetaAccount[] = [WHATSAPP_ACCOUNT, UNUSED_WHATSAPP_ACCOUNT]
+export const META_ACCOUNTS: MetaAccount[] = [...Object.values(DEMO_ACCOUNTS), UNUSED_WHATSAPP_ACCOUNT]

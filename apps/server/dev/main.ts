@@ -34,6 +34,8 @@ await runUntilSignal(async () => {
     ...serverEnvironment,
     ...hasModelEndpoint && modelEnvironment,
     PORT: port,
+    META_LOGIN_URL: `http://localhost:${port}/dev/meta-login/dialog`,
+    META_SDK_URL: `http://localhost:${port}/dev/meta-login/sdk.js`,
     DATABASE_URL: DEVELOPMENT_DATABASE_URL,
     STORAGE_DIRECTORY: getStorageDirectory(DEVELOPMENT_DATABASE_NAME),
     LOG_LEVEL: process.env.LOG_LEVEL || 'warn',

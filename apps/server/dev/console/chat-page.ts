@@ -1,36 +1,58 @@
+import type { ChannelKind } from '@recado/contracts/channels'
 import { html } from 'hono/html'
 
 import type { Markup } from '../../src/http/page-layout.ts'
 import { renderConsolePage } from './console-layout.ts'
 
+const CHANNEL_NAMES: Record<ChannelKind, string> = { whatsapp: 'WhatsApp', instagram: 'Instagram', messenger: 'Messenger' }
+
 export interface ConsoleCustomer {
+  channelKind: ChannelKind
   name: string
   senderId: string
 }
 
-export interface TranscriptEntry {
-  senderId: string
+export interface TranscriptEntry extends Omit<ConsoleCustomer, 'name'> {
   author: 'customer' | 'business'
   text: string | null
+  file?: { url: string, mime: string }
+}
+
+function renderFile({ url, mime }: NonNullable<TranscriptEntry['file']>): Markup {
+  if (mime.startsWith('image/')) {
+    return html`<img src="${url}" alt="Image" style="display: block; max-width: 200px">`
+  }
+  return mime.startsWith('audio/') ? html`<audio src="${url}" controls style="display: block"></audio>` : html`<a href="${url}" style="display: block">File (${mime})</a>`
 }
 
 export function renderTranscript(entries: TranscriptEntry[]): Markup {
   if (entries.length === 0) {
     return html`<p class="muted">Write to the demo business. Its replies appear here as the customer receives them.</p>`
   }
-  return html`${entries.toReversed().map(entry => html`<p class="bubble ${entry.author}">${entry.text}</p>`)}`
+  return html`${entries.toReversed().map(({ author, file, text }) => html`<p class="bubble ${author}">${file && renderFile(file)}${text}</p>`)}`
 }
 
-export function renderChatPage({ name, senderId }: ConsoleCustomer): Markup {
+export function renderChatPage({ channelKind, name, senderId }: ConsoleCustomer): Markup {
+  const channelOptions = Object.entries(CHANNEL_NAMES).map(([kind, label]) => html`<option value="${kind}" ${kind === channelKind && 'selected'}>${label}</option>`)
   return renderConsolePage('Customer chat', html`
+    <style>.secondary button { margin-top: 8px; padding: 8px; background: var(--control); color: inherit; font-size: 13px }</style>
     <div class="transcript" id="transcript"></div>
-    <form method="post" action="/dev/messages">
+    <form method="post" action="/dev/messages" enctype="multipart/form-data">
       <div class="fields">
+        <label>Channel <select name="channelKind">${channelOptions}</select></label>
         <label>Customer name <input name="name" value="${name}" required></label>
-        <label>WhatsApp number <input name="senderId" value="${senderId}" pattern="[0-9]+" required></label>
+        <label>Phone or user ID <input name="senderId" value="${senderId}" pattern="[0-9]+" required></label>
       </div>
-      <label>Message <input name="text" autocomplete="off" autofocus required></label>
+      <div class="fields">
+        <label>Message <input name="text" autocomplete="off" autofocus></label>
+        <label>Image, audio or document <input name="file" type="file"></label>
+      </div>
       <button>Send as customer</button>
+      <div class="fields secondary">
+        <button name="sample" value="audio">Send a sample voice note</button>
+        <button name="sample" value="image">Send a sample photo</button>
+        <button formaction="/dev/echoes">Reply from Meta’s own app</button>
+      </div>
     </form>
     <script type="module">
       let currentMarkup = ''

@@ -1,44 +1,74 @@
+import { CHANNEL_KINDS } from '@recado/contracts/channels'
+import { MEDIA_KINDS } from '@recado/contracts/media'
 import { Hono } from 'hono'
 import { z } from 'zod'
 
 import type { ServerContext } from '../../src/infrastructure/context.ts'
+import { VOICE_NOTE_BYTES } from '../../test/factories/media.ts'
 import type { FakeServices } from '../../test/fakes/fake-services.ts'
+import type { CustomerFile } from '../../test/fakes/meta/customer-messages.ts'
+import { buildExternalReplyWebhook, buildReadWebhook, prepareCustomerWebhook } from '../../test/fakes/meta/customer-messages.ts'
 import { postWebhook } from '../../test/fakes/meta/webhook-delivery.ts'
-import { buildStatusWebhook, buildTextWebhook } from '../../test/fakes/meta/whatsapp-webhooks.ts'
-import { WHATSAPP_ACCOUNT } from '../fixtures.ts'
+import { DEMO_ACCOUNTS } from '../fixtures.ts'
+import { drawSamplePhoto } from '../seed/sample-photo.ts'
 import type { TranscriptEntry } from './chat-page.ts'
 import { renderChatPage, renderTranscript } from './chat-page.ts'
 
 const customerSchema = z.object({
+  channelKind: z.enum(CHANNEL_KINDS).default('whatsapp'),
   name: z.string().default('Sofía Marín'),
   senderId: z.string().default('5215555550199'),
 })
-const messageFormSchema = customerSchema.extend({ text: z.string() })
+const textFormSchema = customerSchema.extend({ text: z.string().default('') })
+const messageFormSchema = textFormSchema.extend({ file: z.file().min(1).optional().catch(undefined), sample: z.enum(['audio', 'image']).optional() })
+
+async function createSampleFile(sample: 'audio' | 'image'): Promise<File> {
+  return sample === 'audio' ? new File([VOICE_NOTE_BYTES], 'note.ogg', { type: 'audio/ogg' }) : new File([await drawSamplePhoto()], 'photo.jpg', { type: 'image/jpeg' })
+}
+
+async function readCustomerFile(file: File): Promise<CustomerFile & { mime: string }> {
+  return { type: MEDIA_KINDS.find(kind => file.type.startsWith(kind)) ?? 'document', bytes: await file.bytes(), fileName: file.name, mime: file.type }
+}
 
 /** Stands in for the customer's phone: it posts signed webhooks and shows what the fake Graph server receives. */
-export function createChatRoutes(context: ServerContext, fakes: FakeServices): Hono {
+export function createChatRoutes(context: ServerContext, { meta }: FakeServices): Hono {
   const routes = new Hono()
   const server = { url: context.config.PUBLIC_URL }
   const transcript: TranscriptEntry[] = []
 
-  fakes.meta.state.onMessageSent = ({ id, account, recipientId, text }) => {
-    transcript.push({ senderId: recipientId, author: 'business', text })
-    postWebhook(server, buildStatusWebhook({ channel: account, id, status: 'read' }))
-      .catch(error => context.logger.warn({ error }, 'Posting a stand-in status webhook failed'))
+  meta.state.onMessageSent = (message) => {
+    const { account, recipientId, text, fileId = '' } = message
+    const sentFile = meta.state.files.get(fileId)
+    const file = sentFile && { url: `${meta.url}/cdn/${fileId}`, mime: sentFile.type }
+    transcript.push({ channelKind: account.kind, senderId: recipientId, author: 'business', text, file })
+    postWebhook(server, buildReadWebhook(message)).catch(error => context.logger.warn({ error }, 'Posting a stand-in status webhook failed'))
   }
 
   routes.get('/', c => c.html(renderChatPage(customerSchema.parse(c.req.query()))))
 
   routes.get('/transcript', (c) => {
-    const { senderId } = customerSchema.parse(c.req.query())
-    return c.html(renderTranscript(transcript.filter(entry => entry.senderId === senderId)))
+    const { channelKind, senderId } = customerSchema.parse(c.req.query())
+    return c.html(renderTranscript(transcript.filter(entry => entry.channelKind === channelKind && entry.senderId === senderId)))
   })
 
   routes.post('/messages', async (c) => {
-    const { name, senderId, text } = messageFormSchema.parse(await c.req.parseBody())
-    transcript.push({ senderId, author: 'customer', text })
-    await postWebhook(server, buildTextWebhook({ channel: WHATSAPP_ACCOUNT, from: senderId, name, text }))
-    return c.redirect(`/dev?${new URLSearchParams({ name, senderId })}`)
+    const { text, file: uploadedFile, sample, ...customer } = messageFormSchema.parse(await c.req.parseBody())
+    const attachment = sample ? await createSampleFile(sample) : uploadedFile
+    const file = attachment && await readCustomerFile(attachment)
+    if (text || file) {
+      transcript.push({ ...customer, author: 'customer', text, file: file && { url: meta.addFile(file.bytes).url, mime: file.mime } })
+      await postWebhook(server, prepareCustomerWebhook(meta, { channel: DEMO_ACCOUNTS[customer.channelKind], from: customer.senderId, name: customer.name, text, file }))
+    }
+    return c.redirect(`/dev?${new URLSearchParams(customer)}`)
+  })
+
+  routes.post('/echoes', async (c) => {
+    const { text, ...customer } = textFormSchema.parse(await c.req.parseBody())
+    if (text) {
+      transcript.push({ ...customer, author: 'business', text })
+      await postWebhook(server, buildExternalReplyWebhook({ channel: DEMO_ACCOUNTS[customer.channelKind], from: customer.senderId }, text))
+    }
+    return c.redirect(`/dev?${new URLSearchParams(customer)}`)
   })
 
   return routes

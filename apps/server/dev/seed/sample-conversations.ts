@@ -1,5 +1,9 @@
-interface SampleExchange {
+import type { ChannelKind } from '@recado/contracts/channels'
+
+export interface SampleExchange {
+  /** The text, the transcript of a voice note or the caption of a photo. */
   customerText: string
+  media?: 'audio' | 'image'
   assistantText?: string
   agentText?: string
 }
@@ -7,6 +11,7 @@ interface SampleExchange {
 export interface SampleConversation {
   name: string
   senderId: string
+  channelKind?: ChannelKind
   category: string
   ageMinutes: number
   isRead: boolean
@@ -31,12 +36,33 @@ export const SAMPLE_CONVERSATIONS: SampleConversation[] = [
     exchanges: [{ customerText: 'Hi, is my order ready?', agentText: 'Your order is ready for pickup' }],
   },
   {
+    name: 'Camila Reyes',
+    senderId: '9100200300400501',
+    channelKind: 'messenger',
+    category: 'Question',
+    ageMinutes: 3 * 60,
+    isRead: true,
+    exchanges: [{ customerText: 'Can I bring my lab results to the first visit?', assistantText: 'Of course. Bring any from the last six months.' }],
+  },
+  {
     name: 'Iván Soto',
     senderId: '5215555550103',
     category: 'Question',
     ageMinutes: 58,
     isRead: false,
-    exchanges: [{ customerText: 'Where are you located?', assistantText: 'We’re at Calle Colima 142, Roma Norte.' }],
+    exchanges: [
+      { customerText: 'Where are you located?', assistantText: 'We’re at Calle Colima 142, Roma Norte.' },
+      { customerText: 'Hi! Is there an online consultation on Thursday afternoon?', media: 'audio' },
+    ],
+  },
+  {
+    name: 'Davi Moura',
+    senderId: '1200300400500607',
+    channelKind: 'instagram',
+    category: 'Sales',
+    ageMinutes: 33,
+    isRead: false,
+    exchanges: [{ customerText: 'I bought this one last month', media: 'image' }, { customerText: 'Do you still have the large one in green?' }],
   },
   {
     name: 'Lucía Ferrer',
@@ -45,8 +71,8 @@ export const SAMPLE_CONVERSATIONS: SampleConversation[] = [
     ageMinutes: 16,
     isRead: true,
     exchanges: [
-      { customerText: 'Hi! Do you offer online consultations?', assistantText: 'Yes! An online consultation takes 45 minutes and costs $800.' },
-      { customerText: 'Are you open on Thursday afternoon?', assistantText: 'Yes, we open 9–18, Monday to Friday.' },
+      { customerText: 'Hi! Is there an online consultation on Thursday afternoon?', media: 'audio', assistantText: 'Yes! An online consultation takes 45 minutes and costs $800.' },
+      { customerText: 'Until what time?', assistantText: 'We open 9–18, Monday to Friday.' },
     ],
   },
   {

@@ -1,19 +1,40 @@
 import { subMinutes } from 'date-fns/subMinutes'
 
+import { PROFILE_QUEUE } from '../../src/modules/conversations/queues.ts'
 import { requireSuccess } from '../../test/api-client.ts'
-import { receiveText, sendText } from '../../test/factories/conversations.ts'
+import { receiveMedia, receiveText, sendText } from '../../test/factories/conversations.ts'
+import { VOICE_NOTE_BYTES } from '../../test/factories/media.ts'
+import { buildReadWebhook } from '../../test/fakes/meta/customer-messages.ts'
 import { postWebhook } from '../../test/fakes/meta/webhook-delivery.ts'
-import { buildStatusWebhook } from '../../test/fakes/meta/whatsapp-webhooks.ts'
 import type { TestServer } from '../../test/test-server.ts'
-import type { SampleConversation } from './sample-conversations.ts'
+import { DEMO_ACCOUNTS } from '../fixtures.ts'
+import type { SampleConversation, SampleExchange } from './sample-conversations.ts'
 import { SAMPLE_CONVERSATIONS } from './sample-conversations.ts'
+import { drawSamplePhoto } from './sample-photo.ts'
 import type { DemoBusiness } from './seed-demo-business.ts'
 
-async function seedConversation(server: TestServer, { owner, whatsApp }: DemoBusiness, sample: SampleConversation): Promise<void> {
+async function receiveSample(server: TestServer, { name, senderId, channelKind = 'whatsapp' }: SampleConversation, { customerText, media }: SampleExchange): Promise<void> {
+  const sender = { channel: DEMO_ACCOUNTS[channelKind], from: senderId, name }
+  if (media === 'audio') {
+    server.transcriber.queueText(customerText)
+    await receiveMedia(server, { ...sender, type: 'audio', bytes: VOICE_NOTE_BYTES })
+  }
+  else if (media === 'image') {
+    server.describer.queueText('A blue shaker bottle on a table.')
+    await receiveMedia(server, { ...sender, type: 'image', bytes: await drawSamplePhoto(), caption: customerText })
+  }
+  else {
+    await receiveText(server, { ...sender, text: customerText })
+  }
+  await server.runJobs(PROFILE_QUEUE.name)
+}
+
+async function seedConversation(server: TestServer, { owner }: DemoBusiness, sample: SampleConversation): Promise<void> {
   server.clock.setTime(subMinutes(new Date(), sample.ageMinutes))
-  for (const { customerText, assistantText, agentText } of sample.exchanges) {
-    await receiveText(server, { channel: whatsApp, from: sample.senderId, name: sample.name, text: customerText })
-    const { items: [conversation] } = await requireSuccess(owner.get(`/api/conversations?search=${sample.senderId}`))
+  for (const exchange of sample.exchanges) {
+    const { assistantText, agentText } = exchange
+    await receiveSample(server, sample, exchange)
+    const { items: [conversation] } = await requireSuccess(owner.get(`/api/conversations?search=${sample.name}`))
     const path = `/api/conversations/${conversation.id}`
     await requireSuccess(owner.patch(path, { category: sample.category, mode: assistantText ? 'ai' : 'human' }))
     if (assistantText) {
@@ -35,7 +56,7 @@ export async function seedConversations(server: TestServer, demo: DemoBusiness):
     await seedConversation(server, demo, sample)
   }
   server.clock.resetState()
-  for (const { id } of server.meta.listSentMessages(demo.whatsApp)) {
-    await postWebhook(server, buildStatusWebhook({ channel: demo.whatsApp, id, status: 'read' }))
+  for (const message of server.meta.state.sentMessages) {
+    await postWebhook(server, buildReadWebhook(message))
   }
 }
