@@ -6,7 +6,6 @@ import { customerSchema } from './customers.ts'
 import { messagePreviewSchema } from './messages.ts'
 
 export const CONVERSATION_STATUSES = ['open', 'pending', 'closed'] as const
-export type ConversationStatus = typeof CONVERSATION_STATUSES[number]
 
 export const CONVERSATION_MODES = ['ai', 'human'] as const
 export type ConversationMode = typeof CONVERSATION_MODES[number]

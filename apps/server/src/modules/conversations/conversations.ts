@@ -33,7 +33,7 @@ export async function getConversation(context: ServerContext, businessId: string
   return serializeConversation(await getConversationDetails(context, businessId, conversationId))
 }
 
-export async function publishConversation(context: ServerContext, businessId: string, conversationId: string): Promise<Conversation> {
+async function publishConversation(context: ServerContext, businessId: string, conversationId: string): Promise<Conversation> {
   const conversation = await getConversation(context, businessId, conversationId)
   emitEvent(context, getBusinessRoom(businessId), 'conversation.updated', conversation)
   return conversation
