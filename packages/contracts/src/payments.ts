@@ -30,7 +30,6 @@ export const PAYMENT_FLAG_REASONS = ['late_payment', 'duplicate_payment', 'amoun
 export type PaymentFlagReason = typeof PAYMENT_FLAG_REASONS[number]
 
 export const TRANSACTION_KINDS = ['payment', 'refund', 'chargeback'] as const
-export type TransactionKind = typeof TRANSACTION_KINDS[number]
 
 export const payerSchema = customerSchema.pick({ id: true, displayName: true, phone: true })
 export type Payer = z.infer<typeof payerSchema>
@@ -45,6 +44,8 @@ export const paymentLinkSchema = z.object({
   customer: payerSchema,
   provider: paymentProviderKindSchema,
   amount: z.string(),
+  /** The sum of the link's payments, and of its refunds and chargebacks. */
+  receivedAmount: z.string(),
   refundedAmount: z.string(),
   currency: z.string(),
   description: z.string(),

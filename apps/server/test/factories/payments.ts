@@ -60,7 +60,10 @@ export function deliverNotification(server: TestServer, notification: FakeNotifi
   return postNotification({ ...notification, url: getLocalUrl(server, notification.url) })
 }
 
-/** Runs queued captures and delivers the providers' notifications until none is left. Returns the delivered ones. */
+/**
+ * Runs queued captures and delivers the providers' notifications until none is left. Returns the delivered ones.
+ * It does not wait for a PayPal capture that a real job worker has taken, so with `shouldRunJobs` pay with MercadoPago.
+ */
 export async function deliverPaymentNotifications(server: TestServer): Promise<FakeNotification[]> {
   await server.runJobs('capture-payment')
   const notifications = PAYMENT_PROVIDER_KINDS.flatMap(provider => server[provider].takeNotifications())

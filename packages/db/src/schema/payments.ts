@@ -25,6 +25,7 @@ export const paymentLinks = pgTable('payment_links', {
   customerId: uuid().notNull().references(() => customers.id, { onDelete: 'cascade' }),
   provider: text({ enum: PAYMENT_PROVIDER_KINDS }).notNull(),
   amount: createMoneyColumn().notNull(),
+  receivedAmount: createMoneyColumn().notNull().default('0'),
   refundedAmount: createMoneyColumn().notNull().default('0'),
   currency: text().notNull(),
   description: text().notNull(),

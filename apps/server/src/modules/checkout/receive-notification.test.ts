@@ -232,6 +232,26 @@ describe('payments on a MercadoPago preference', () => {
     expect((await getCustomer(owner, customer)).totalPaid).toBe('100.00')
   })
 
+  it('charges and records exactly the COP amount that the link shows', async () => {
+    const { owner, customer } = await createMerchant(server, { currency: 'COP' })
+    const link = await createLink(owner, customer, { amount: '45000' })
+
+    await payLink(server, link)
+
+    expect(server.mercadopago.checkouts.at(-1).amount).toBe('45000')
+    expect(await getLink(owner, link)).toMatchObject({ status: 'paid', amount: '45000.00', receivedAmount: '45000.00' })
+  })
+
+  it('keeps a dismissed flag dismissed when its notification is repeated', async () => {
+    const { owner, link } = await createOpenLink('mercadopago')
+    const [notification] = await payLink(server, link, 'paid', { amount: '5' })
+    await owner.delete(`/api/payment-links/${link.id}/flag`)
+
+    await deliverNotification(server, notification)
+
+    expect((await getLink(owner, link)).flagReason).toBeNull()
+  })
+
   it('notifies the owner of a flagged payment', async () => {
     const { owner, link } = await createOpenLink('mercadopago')
 

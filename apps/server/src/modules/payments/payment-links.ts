@@ -38,6 +38,7 @@ export function serializePaymentLink(context: ServerContext, link: LinkDetails):
     customer: link.customer,
     provider: link.provider,
     amount: link.amount,
+    receivedAmount: link.receivedAmount,
     refundedAmount: link.refundedAmount,
     currency: link.currency,
     description: link.description,

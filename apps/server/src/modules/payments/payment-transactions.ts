@@ -30,7 +30,10 @@ export async function recordTransaction(transactionContext: ServerContext, link:
     return false
   }
   await addToTotalPaid(transactionContext, link.businessId, link.customerId, transaction.amount)
-  if (transaction.kind !== 'payment') {
+  if (transaction.kind === 'payment') {
+    await saveLinkChanges(transactionContext, link, { receivedAmount: sql`${paymentLinks.receivedAmount} + ${transaction.amount}` })
+  }
+  else {
     await saveLinkChanges(transactionContext, link, { refundedAmount: sql`${paymentLinks.refundedAmount} - ${transaction.amount}` })
   }
   invalidateResource(transactionContext, getOwnerRoom(link.businessId), 'dashboard')
