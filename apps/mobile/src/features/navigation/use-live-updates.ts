@@ -5,6 +5,7 @@ import { applyMessage } from '@/features/chat/message-cache'
 import { applyConversation, isConversationListKey } from '@/features/inbox/conversation-cache'
 import { synchronizeInbox } from '@/features/inbox/synchronize-inbox'
 import { useNotifications } from '@/features/notifications/use-notifications'
+import { applyPaymentLink } from '@/features/payments/payment-cache'
 import { queryClient } from '@/lib/query-client'
 import type { RealtimeHandlers } from '@/lib/realtime-client'
 import { connectRealtime } from '@/lib/realtime-client'
@@ -14,6 +15,7 @@ const CACHE_HANDLERS: Omit<RealtimeHandlers, 'notification.new'> = {
   'message.new': applyMessage,
   'message.status': applyMessage,
   'conversation.updated': applyConversation,
+  'payment.updated': applyPaymentLink,
   'resource.invalidated': ({ resource }) => queryClient.invalidateQueries({ queryKey: [resource] }),
 }
 

@@ -1,0 +1,1 @@
+export { PaymentProvidersContainer as default } from '@/features/payment-providers/PaymentProvidersContainer'

@@ -1,0 +1,16 @@
+import { PAYMENT_PROVIDERS } from '@recado/contracts/payment-providers'
+import Link from 'lucide-react-native/icons/link'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { ListRow } from '@/components/ui/ListRow'
+import { usePaymentLinkQuery } from '@/features/payments/payment-queries'
+import { useLinkStatus } from '@/features/payments/use-link-status'
+
+export function OrderLinkRow({ linkId, onPress }: { linkId: string, onPress: (linkId: string) => void }): ReactNode {
+  const { t } = useTranslation('payments')
+  const getStatus = useLinkStatus()
+  const { data: link } = usePaymentLinkQuery(linkId)
+  const description = link && `${PAYMENT_PROVIDERS[link.provider].name} · ${getStatus(link).label}`
+  return <ListRow title={t('link')} description={description} icon={Link} onPress={() => onPress(linkId)} />
+}
