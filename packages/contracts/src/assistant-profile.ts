@@ -6,9 +6,9 @@ import { categoryNameSchema } from './conversations.ts'
 export const ASSISTANT_TONES = ['formal', 'friendly', 'neutral'] as const
 export const MAX_GUIDELINES_LENGTH = 4000
 export const MAX_CATEGORY_COUNT = 20
-export const MAX_HANDOFF_KEYWORD_COUNT = 50
+const MAX_HANDOFF_KEYWORD_COUNT = 50
 export const MAX_COLLECT_FIELD_COUNT = 20
-export const MAX_LIST_ENTRY_LENGTH = 40
+const MAX_LIST_ENTRY_LENGTH = 40
 export const STANDARD_COLLECT_FIELDS = ['name', 'email', 'phone'] as const
 
 export function isStandardCollectField(field: string): field is typeof STANDARD_COLLECT_FIELDS[number] {

@@ -18,7 +18,7 @@ const UNANSWERED_QUESTIONS = [
 export async function seedKnowledge(server: TestServer, { owner, whatsApp }: DemoBusiness): Promise<void> {
   const files = {
     'Insurance agreements.pdf': await buildEncryptedPdf(),
-    'Cancellation policy.pdf': await buildPdf(['You can cancel or reschedule for free up to 24 hours before your appointment.']),
+    'Cancellation policy.pdf': await buildPdf(['You can cancel or reschedule for free until the day before your appointment.']),
     'Before your visit.txt': 'Please arrive 10 minutes early, and bring an ID and any recent lab results.',
     'Price list.docx': await buildDocx('Our prices', [['Online consultation', '$800'], ['Follow-up visit', '$600']]),
   }

@@ -20,7 +20,7 @@ export interface FakeResponder extends Responder {
   resetState: () => void
 }
 
-export async function callTool({ tools }: ReplyRequest, name: string, input: object): Promise<unknown> {
+async function callTool({ tools }: ReplyRequest, name: string, input: object): Promise<unknown> {
   const tool = tools.find(candidate => candidate.name === name)
   if (!tool) {
     throw new Error(`The request offers no tool named ${name}`)

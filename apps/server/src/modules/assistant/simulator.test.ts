@@ -14,7 +14,7 @@ function postMessages(owner, ...messages) {
 async function createBusinessAtDailyLimit() {
   server.clock.setTime('2026-01-10T18:00:00Z')
   const { owner } = await createBusiness(server)
-  await Promise.all(Array.from({ length: 100 }).fill(simulateQuestion(owner, 'Hola')))
+  await Promise.all(Array.from({ length: 100 }, () => simulateQuestion(owner, 'Hola')))
   return owner
 }
 
