@@ -1,0 +1,1 @@
+export { AssistantProfileContainer as default } from '@/features/assistant/AssistantProfileContainer'

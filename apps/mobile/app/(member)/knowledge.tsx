@@ -1,0 +1,1 @@
+export { KnowledgeContainer as default } from '@/features/knowledge/KnowledgeContainer'

@@ -1,0 +1,1 @@
+export { SimulatorContainer as default } from '@/features/simulator/SimulatorContainer'
