@@ -13,9 +13,8 @@ const OUTPUT_DIRECTORY = path.join(import.meta.dirname, 'output')
 const LOCALES_DIRECTORY = path.join(import.meta.dirname, '../apps/mobile/src/locales')
 const ANIMATION_DURATION_MS = 700
 const VARIANTS = [
-  { locale: 'en', colorScheme: 'light', width: 390 },
-  { locale: 'en', colorScheme: 'dark', width: 390 },
-  { locale: 'es', colorScheme: 'light', width: 320 },
+  { locale: 'en', width: 390, colorSchemes: ['light', 'dark'] },
+  { locale: 'es', width: 320, colorSchemes: ['light'] },
 ]
 
 async function loadScenes(namePrefixes) {
@@ -39,14 +38,18 @@ async function captureVariant(session, { email = TEST_LOGINS.demoOwner, location
   await page.getByRole('heading').first().waitFor()
   await prepareScene?.({ page, api, t, pressButton, server: session.server })
   await page.getByRole('progressbar', { name: t('common:loading') }).first().waitFor({ state: 'hidden' })
-  await page.waitForTimeout(ANIMATION_DURATION_MS)
-  const image = await page.screenshot()
+  const images = []
+  for (const colorScheme of variant.colorSchemes) {
+    await page.emulateMedia({ colorScheme })
+    await page.waitForTimeout(ANIMATION_DURATION_MS)
+    images.push(await page.screenshot())
+  }
   await page.close()
-  return image
+  return images
 }
 
 async function captureScene(session, scene) {
-  const images = await Promise.all(VARIANTS.map(variant => captureVariant(session, scene, variant)))
+  const images = (await Promise.all(VARIANTS.map(variant => captureVariant(session, scene, variant)))).flat()
   const outputPath = path.join(OUTPUT_DIRECTORY, `${scene.name}.png`)
   await sharp(images, { join: { across: images.length, shim: 16, background: '#d4d4d4' } }).png().toFile(outputPath)
   console.log(outputPath)

@@ -355,6 +355,7 @@ CREATE TABLE "payment_links" (
 	"customer_id" uuid NOT NULL,
 	"provider" text NOT NULL,
 	"amount" numeric(18, 2) NOT NULL,
+	"received_amount" numeric(18, 2) DEFAULT '0' NOT NULL,
 	"refunded_amount" numeric(18, 2) DEFAULT '0' NOT NULL,
 	"currency" text NOT NULL,
 	"description" text NOT NULL,
@@ -400,6 +401,14 @@ CREATE TABLE "socket_io_attachments" (
 	"payload" "bytea"
 );
 --> statement-breakpoint
+CREATE TABLE "invitations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "assistant_profiles" ADD CONSTRAINT "assistant_profiles_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "simulator_usage" ADD CONSTRAINT "simulator_usage_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "auth_accounts" ADD CONSTRAINT "auth_accounts_user_id_auth_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."auth_users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -442,6 +451,7 @@ ALTER TABLE "payment_links" ADD CONSTRAINT "payment_links_business_id_businesses
 ALTER TABLE "payment_links" ADD CONSTRAINT "payment_links_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_transactions" ADD CONSTRAINT "payment_transactions_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_transactions" ADD CONSTRAINT "payment_transactions_payment_link_id_payment_links_id_fk" FOREIGN KEY ("payment_link_id") REFERENCES "public"."payment_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "auth_accounts_user" ON "auth_accounts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "auth_sessions_user" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "auth_verifications_identifier" ON "auth_verifications" USING btree ("identifier");--> statement-breakpoint
@@ -492,4 +502,5 @@ CREATE INDEX "payment_links_flagged" ON "payment_links" USING btree ("business_i
 CREATE INDEX "payment_links_customer" ON "payment_links" USING btree ("customer_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "payment_links_expiry" ON "payment_links" USING btree ("expires_at") WHERE "payment_links"."status" = 'created';--> statement-breakpoint
 CREATE UNIQUE INDEX "payment_transactions_external_id" ON "payment_transactions" USING btree ("payment_link_id","external_id","reversal_id");--> statement-breakpoint
-CREATE INDEX "payment_transactions_list" ON "payment_transactions" USING btree ("business_id","created_at","id");
+CREATE INDEX "payment_transactions_list" ON "payment_transactions" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "invitations_email" ON "invitations" USING btree ("email","business_id");
