@@ -5,16 +5,18 @@ import { getMockContext } from 'expo-router/testing-library'
 
 import { createAppRoot } from '@/app-root'
 import { clearOutbox } from '@/features/outbox/outbox-store'
+import { persistCache } from '@/lib/persisted-cache'
 import { queryClient } from '@/lib/query-client'
 import { useSessionStore } from '@/lib/session-store'
 
 import { createTestServices } from './test-services'
 
 afterEach(async () => {
-  // Clearing before the unmount replaces the snapshot of a throttled cache write that is still pending.
-  queryClient.clear()
   await cleanup()
+  // Saving the empty cache replaces the snapshot of a throttled write that is still pending.
+  const stopPersistingCache = persistCache()
   queryClient.clear()
+  stopPersistingCache()
   clearOutbox()
   useSessionStore.setState(useSessionStore.getInitialState())
   onlineManager.setOnline(true)

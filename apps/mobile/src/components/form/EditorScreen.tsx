@@ -18,6 +18,7 @@ interface EditorScreenProps<Input extends FieldValues, Output, Result> {
   title: string
   form: UseFormReturn<Input, unknown, Output>
   submitLabel?: string
+  isSubmitDisabled?: boolean
   /** The editor stays open, with its input, when this rejects. */
   onSubmit: (values: Output) => Promise<Result>
   /** Navigates after a successful submit. The default goes back. */
@@ -26,7 +27,7 @@ interface EditorScreenProps<Input extends FieldValues, Output, Result> {
 
 /** A modal form. It closes after saving, and asks before it discards changes. */
 export function EditorScreen<Input extends FieldValues, Output, Result>(
-  { title, form, submitLabel, onSubmit, onSaved, children }: PropsWithChildren<EditorScreenProps<Input, Output, Result>>,
+  { title, form, submitLabel, isSubmitDisabled, onSubmit, onSaved, children }: PropsWithChildren<EditorScreenProps<Input, Output, Result>>,
 ): ReactNode {
   const { t } = useTranslation()
   const { requestConfirmation } = useDeviceServices()
@@ -55,7 +56,7 @@ export function EditorScreen<Input extends FieldValues, Output, Result>(
       <ScrollContent>
         {children}
         {Object.keys(errors).length > 0 && <Banner tone="danger" message={t('validation.summary')} />}
-        <SubmitButton form={form} label={submitLabel ?? t('save')} isDisabled={isOffline || pendingExit !== undefined} onSubmit={saveValues} />
+        <SubmitButton form={form} label={submitLabel ?? t('save')} isDisabled={isSubmitDisabled || isOffline || pendingExit !== undefined} onSubmit={saveValues} />
       </ScrollContent>
     </Screen>
   )
