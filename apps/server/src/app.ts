@@ -1,11 +1,12 @@
-import { sql } from 'drizzle-orm'
-
 import { limitRequestBody } from './http/body-limit.ts'
 import { ApiError, createErrorHandler } from './http/errors.ts'
+import { createMonitoringRoutes } from './http/monitoring-routes.ts'
+import { guardPublicPages, limitUploadRate } from './http/request-guards.ts'
 import { logRequests } from './http/request-log.ts'
 import type { Router } from './http/router.ts'
 import { createRouter, serveOpenApiDocument } from './http/router.ts'
 import type { ServerContext } from './infrastructure/context.ts'
+import { createAgendaRoutes } from './modules/agenda/routes.ts'
 import { createAssistantRoutes } from './modules/assistant/routes.ts'
 import { authenticateRequests } from './modules/auth/authentication.ts'
 import { createAuthRoutes } from './modules/auth/routes.ts'
@@ -24,6 +25,8 @@ import { createKnowledgeRoutes } from './modules/knowledge/routes.ts'
 import { createOrderRoutes } from './modules/orders/routes.ts'
 import { createPaymentRoutes } from './modules/payments/routes.ts'
 import { createTeamRoutes } from './modules/team/routes.ts'
+import { createCustomerTagRoutes } from './modules/customers/tag-routes.ts'
+import { createTemplateRoutes } from './modules/templates/routes.ts'
 
 export function createApp(context: ServerContext): Router {
   const app = createRouter()
@@ -31,22 +34,21 @@ export function createApp(context: ServerContext): Router {
   app.notFound((c) => {
     throw new ApiError('not_found', `No route matches ${c.req.method} ${c.req.path}`)
   })
-  app.use(logRequests(context.logger))
+  app.use(logRequests(context))
   app.use(limitRequestBody)
 
   serveOpenApiDocument(app)
-  app.get('/health', async (c) => {
-    await context.database.execute(sql`select 1`)
-    return c.json({ status: 'ok' })
-  })
+  app.route('/', createMonitoringRoutes(context))
 
   // Routes that take no session token.
+  app.use(guardPublicPages(context))
   app.route('/', createAuthRoutes(context))
   app.route('/', createChannelLoginPages(context))
   app.route('/', createIngestionRoutes(context))
   app.route('/', createPublicCheckoutRoutes(context))
 
-  app.use('/api/*', authenticateRequests(context))
+  app.use('/api/*', authenticateRequests(context), limitUploadRate(context))
+  app.route('/', createAgendaRoutes(context))
   app.route('/', createAssistantRoutes(context))
   app.route('/', createBusinessRoutes(context))
   app.route('/', createCatalogRoutes(context))
@@ -54,11 +56,13 @@ export function createApp(context: ServerContext): Router {
   app.route('/', createCheckoutRoutes(context))
   app.route('/', createConversationRoutes(context))
   app.route('/', createCustomerRoutes(context))
+  app.route('/', createCustomerTagRoutes(context))
   app.route('/', createKnowledgeRoutes(context))
   app.route('/', createMediaRoutes(context))
   app.route('/', createOnboardingRoutes(context))
   app.route('/', createOrderRoutes(context))
   app.route('/', createPaymentRoutes(context))
   app.route('/', createTeamRoutes(context))
+  app.route('/', createTemplateRoutes(context))
   return app
 }

@@ -1,4 +1,5 @@
 import type { JobWorker } from './infrastructure/jobs.ts'
+import { AGENDA_JOB_WORKERS } from './modules/agenda/jobs.ts'
 import { ASSISTANT_JOB_WORKERS } from './modules/assistant/jobs.ts'
 import { AUTH_JOB_WORKERS } from './modules/auth/jobs.ts'
 import { CATALOG_JOB_WORKERS } from './modules/catalog/jobs.ts'
@@ -9,8 +10,10 @@ import { KNOWLEDGE_JOB_WORKERS } from './modules/knowledge/jobs.ts'
 import { MEDIA_JOB_WORKERS } from './modules/media/jobs.ts'
 import { NOTIFICATION_JOB_WORKERS } from './modules/notifications/jobs.ts'
 import { PAYMENT_JOB_WORKERS } from './modules/payments/jobs.ts'
+import { TEMPLATE_JOB_WORKERS } from './modules/templates/jobs.ts'
 
 export const JOB_WORKERS: JobWorker[] = [
+  ...AGENDA_JOB_WORKERS,
   ...ASSISTANT_JOB_WORKERS,
   ...AUTH_JOB_WORKERS,
   ...CATALOG_JOB_WORKERS,
@@ -21,4 +24,5 @@ export const JOB_WORKERS: JobWorker[] = [
   ...MEDIA_JOB_WORKERS,
   ...NOTIFICATION_JOB_WORKERS,
   ...PAYMENT_JOB_WORKERS,
+  ...TEMPLATE_JOB_WORKERS,
 ]

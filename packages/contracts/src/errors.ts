@@ -6,6 +6,7 @@ import { CATALOG_ERROR_STATUSES } from './catalog.ts'
 import { CHANNEL_ERROR_STATUSES } from './channels.ts'
 import { IMPORT_ERROR_STATUSES } from './customer-imports.ts'
 import { CUSTOMER_ERROR_STATUSES } from './customers.ts'
+import { EVENT_ERROR_STATUSES } from './events.ts'
 import { MEDIA_ERROR_STATUSES } from './media.ts'
 import { KNOWLEDGE_ERROR_STATUSES } from './knowledge.ts'
 import { MESSAGE_ERROR_STATUSES } from './messages.ts'
@@ -13,6 +14,8 @@ import { ORDER_ERROR_STATUSES } from './orders.ts'
 import { PAYMENT_ERROR_STATUSES } from './payments.ts'
 import { SIMULATOR_ERROR_STATUSES } from './simulator.ts'
 import { TEAM_ERROR_STATUSES } from './team.ts'
+import { CAMPAIGN_ERROR_STATUSES } from './campaigns.ts'
+import { TEMPLATE_ERROR_STATUSES } from './templates.ts'
 
 /** HTTP status of every error code. The app has a translated text for each code. */
 export const ERROR_STATUSES = {
@@ -28,9 +31,11 @@ export const ERROR_STATUSES = {
   provider_unavailable: 503,
   ...AUTH_ERROR_STATUSES,
   ...BUSINESS_ERROR_STATUSES,
+  ...CAMPAIGN_ERROR_STATUSES,
   ...CATALOG_ERROR_STATUSES,
   ...CHANNEL_ERROR_STATUSES,
   ...CUSTOMER_ERROR_STATUSES,
+  ...EVENT_ERROR_STATUSES,
   ...IMPORT_ERROR_STATUSES,
   ...MEDIA_ERROR_STATUSES,
   ...KNOWLEDGE_ERROR_STATUSES,
@@ -39,6 +44,7 @@ export const ERROR_STATUSES = {
   ...PAYMENT_ERROR_STATUSES,
   ...SIMULATOR_ERROR_STATUSES,
   ...TEAM_ERROR_STATUSES,
+  ...TEMPLATE_ERROR_STATUSES,
 } as const
 export type ErrorCode = keyof typeof ERROR_STATUSES
 

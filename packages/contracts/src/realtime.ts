@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
 import { conversationSchema } from './conversations.ts'
+import { eventSchema } from './events.ts'
 import { messageSchema } from './messages.ts'
 import { notificationSchema } from './notifications.ts'
 import { paymentLinkSchema } from './payments.ts'
@@ -31,6 +32,7 @@ export const REALTIME_EVENT_SCHEMAS = {
   'message.new': messageSchema,
   'message.status': messageSchema,
   'conversation.updated': conversationSchema,
+  'event.updated': eventSchema,
   'notification.new': notificationSchema,
   'payment.updated': paymentLinkSchema,
   'resource.invalidated': z.object({ resource: z.string() }),

@@ -2,6 +2,7 @@ import { focusManager } from '@tanstack/react-query'
 import { useEffect, useEffectEvent } from 'react'
 
 import { applyMessage } from '@/features/chat/message-cache'
+import { applyEvent } from '@/features/events/event-cache'
 import { applyConversation, isConversationListKey } from '@/features/inbox/conversation-cache'
 import { synchronizeInbox } from '@/features/inbox/synchronize-inbox'
 import { useNotifications } from '@/features/notifications/use-notifications'
@@ -15,6 +16,7 @@ const CACHE_HANDLERS: Omit<RealtimeHandlers, 'notification.new'> = {
   'message.new': applyMessage,
   'message.status': applyMessage,
   'conversation.updated': applyConversation,
+  'event.updated': applyEvent,
   'payment.updated': applyPaymentLink,
   'resource.invalidated': ({ resource }) => queryClient.invalidateQueries({ queryKey: [resource] }),
 }

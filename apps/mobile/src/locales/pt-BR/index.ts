@@ -1,3 +1,4 @@
+export { default as agenda } from './agenda.json'
 export { default as assistant } from './assistant.json'
 export { default as audio } from './audio.json'
 export { default as auth } from './auth.json'

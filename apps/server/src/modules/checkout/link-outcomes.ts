@@ -7,6 +7,7 @@ import { and, lte, sql } from 'drizzle-orm'
 import { ApiError } from '../../http/errors.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { runInTransaction } from '../../infrastructure/transactions.ts'
+import { updateEventForLink } from '../agenda/event-payments.ts'
 import { updateOrderForLink } from '../orders/order-status.ts'
 import { sendReceipt } from '../payments/link-messages.ts'
 import type { LinkDetails } from '../payments/payment-links.ts'
@@ -19,7 +20,7 @@ const PROCESSING_GRACE_MINUTES = 60
 /** The one place where the outcome of a locked link reaches the row that carries it, the owner and the customer. */
 export async function applyLinkOutcome(transactionContext: ServerContext, link: LinkDetails, outcome: LinkOutcome): Promise<void> {
   const closedLink = await closeLink(transactionContext, link, outcome)
-  const conflict = await updateOrderForLink(transactionContext, closedLink)
+  const conflict = await updateOrderForLink(transactionContext, closedLink) ?? await updateEventForLink(transactionContext, closedLink)
   if (outcome.status !== 'paid') {
     return
   }

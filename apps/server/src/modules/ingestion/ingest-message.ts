@@ -3,12 +3,19 @@ import type { ChannelRow } from '@recado/db/schema'
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { runInTransaction } from '../../infrastructure/transactions.ts'
 import type { InboundMessageEvent } from '../../integrations/meta/channel-events.ts'
+import { findReminderResponse, saveReminderResponse } from '../agenda/reminder-buttons.ts'
 import { handleInboundMessage } from '../assistant/handle-inbound-message.ts'
 import { storeInboundMessage } from '../conversations/store-inbound-message.ts'
 
 export async function ingestMessage(context: ServerContext, channel: ChannelRow, event: InboundMessageEvent): Promise<void> {
   await runInTransaction(context, async (transactionContext) => {
-    const result = await storeInboundMessage(transactionContext, channel, event)
+    const reminderResponse = await findReminderResponse(transactionContext, channel.businessId, event.content.replyPayload)
+    // The agenda answers Confirm itself, so neither the assistant nor a member has to.
+    const expectsReply = event.expectsReply && reminderResponse?.response !== 'confirm'
+    const result = await storeInboundMessage(transactionContext, channel, { ...event, expectsReply })
+    if (result && reminderResponse) {
+      await saveReminderResponse(transactionContext, result.conversation, reminderResponse)
+    }
     if (result) {
       await handleInboundMessage(transactionContext, result.conversation, result.message)
     }
