@@ -1,22 +1,21 @@
 import { defineConfig } from 'vitest/config'
 
+const SERVER_OPTIONS = {
+  globalSetup: 'apps/server/test/global-setup.ts',
+  // The server has no module-level state, so the files of one worker can share loaded modules.
+  isolate: false,
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+  expect: { poll: { timeout: 20_000 } },
+}
+
 export default defineConfig({
   test: {
     // A test server opens up to 15 connections, and PostgreSQL allows 100 by default.
     maxWorkers: 3,
     projects: [
-      {
-        test: {
-          name: 'server',
-          include: ['apps/server/{src,test}/**/*.test.ts'],
-          globalSetup: 'apps/server/test/global-setup.ts',
-          // The server has no module-level state, so the files of one worker can share loaded modules.
-          isolate: false,
-          testTimeout: 60_000,
-          hookTimeout: 60_000,
-          expect: { poll: { timeout: 20_000 } },
-        },
-      },
+      { test: { ...SERVER_OPTIONS, name: 'server', include: ['apps/server/src/**/*.test.ts'] } },
+      { test: { ...SERVER_OPTIONS, name: 'deployment', include: ['apps/server/test/deployment/*.test.ts'], fileParallelism: false } },
       { test: { name: 'contracts', include: ['packages/contracts/src/**/*.test.ts'], isolate: false } },
       { test: { name: 'e2e', include: ['e2e/*.test.ts'], fileParallelism: false, testTimeout: 600_000, hookTimeout: 60_000, expect: { poll: { timeout: 30_000 } } } },
     ],

@@ -1,21 +1,13 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
-import { createServer } from 'node:net'
 import path from 'node:path'
 import { setTimeout } from 'node:timers/promises'
 
-import { listenOnPort } from '../apps/server/src/http/listener.ts'
 import { dropDatabase, getDatabaseUrl } from '../apps/server/test/databases.ts'
+import { findFreePort } from '../apps/server/test/free-port.ts'
 
 const REPOSITORY_DIRECTORY = path.join(import.meta.dirname, '..')
 const POLL_INTERVAL_MS = 200
-
-async function findFreePort() {
-  const server = createServer()
-  const port = await listenOnPort(server, 0)
-  await once(server.close(), 'close')
-  return port
-}
 
 /** Starts a Node script and waits until `url` answers. */
 async function startService(url, scriptArguments, { workspace, environment }) {

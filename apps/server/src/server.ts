@@ -9,6 +9,7 @@ import { createAuth } from './infrastructure/auth.ts'
 import type { ServerContext } from './infrastructure/context.ts'
 import { createDatabase, createPool, prepareDatabase } from './infrastructure/database.ts'
 import { startJobQueue, startJobWorkers } from './infrastructure/job-queue.ts'
+import { createMetrics } from './infrastructure/metrics.ts'
 import { createSocketServer } from './infrastructure/socket-server.ts'
 import { createWorkerPool } from './infrastructure/worker-tasks.ts'
 import { JOB_WORKERS } from './job-workers.ts'
@@ -45,6 +46,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     pool,
     database,
     jobQueue,
+    metrics: createMetrics(jobQueue),
     realtime: socketServer.realtime,
     auth: createAuth(config, database, logger),
     workerPool: createWorkerPool(),

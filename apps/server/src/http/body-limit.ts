@@ -3,6 +3,7 @@ import type { Context, Next } from 'hono'
 import { bodyLimit } from 'hono/body-limit'
 
 import { ApiError } from './errors.ts'
+import { isUploadRequest } from './uploads.ts'
 
 // Meta sends webhooks of up to 3 MB.
 const MAX_BODY_BYTES = 3 * MEGABYTE
@@ -11,7 +12,7 @@ const MAX_MULTIPART_BODY_BYTES = MAX_UPLOAD_BYTES + MEGABYTE
 
 /** `bodyLimit` converts the body to a web stream, which is slow, so it handles only bodies of unknown length. */
 export async function limitRequestBody(c: Context, next: Next): Promise<Response | void> {
-  const isUpload = c.req.path.startsWith('/api/') && c.req.header('Content-Type')?.startsWith('multipart/form-data')
+  const isUpload = c.req.path.startsWith('/api/') && isUploadRequest(c)
   const maxBytes = isUpload ? MAX_MULTIPART_BODY_BYTES : MAX_BODY_BYTES
 
   function rejectBody(): never {

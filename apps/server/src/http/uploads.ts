@@ -1,4 +1,5 @@
 import { describeOversizedFile } from '@recado/contracts/media'
+import type { Context } from 'hono'
 import { z } from 'zod'
 
 import { ApiError } from './errors.ts'
@@ -15,6 +16,10 @@ export const uploadFormSchema = z.object({
 export interface Upload {
   bytes: Buffer
   fileName: string
+}
+
+export function isUploadRequest(c: Context): boolean {
+  return /^multipart\/form-data/i.test(c.req.header('Content-Type') ?? '')
 }
 
 export function describeUploadBody<Schema extends z.ZodType>(schema: Schema): { required: true, content: { 'multipart/form-data': { schema: Schema } } } {

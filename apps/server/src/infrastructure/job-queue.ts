@@ -11,7 +11,8 @@ const DEFAULT_QUEUE_OPTIONS = { notify: true, heartbeatSeconds: 10, retryLimit: 
 
 export async function startJobQueue(databaseUrl: string, workers: JobWorker[], logger: Logger): Promise<PgBoss> {
   const jobQueue = new PgBoss({ connectionString: databaseUrl, max: 4, useListenNotify: true, ...SUPERVISION_OPTIONS })
-  jobQueue.on('error', error => logger.error({ error }, 'Job queue failed'))
+  // pg-boss emits some errors as plain objects, which the error serializer would omit.
+  jobQueue.on('error', ({ message }) => logger.error({ reason: message }, 'Job queue failed'))
   await jobQueue.start()
   for (const worker of workers) {
     const options = { ...DEFAULT_QUEUE_OPTIONS, ...worker.options }
@@ -28,6 +29,7 @@ async function runJob(context: ServerContext, worker: JobWorker, job: JobWithMet
   }
   catch (error) {
     context.logger.error({ error, queueName: worker.queueName, jobId: job.id, retryCount: job.retryCount }, 'Job failed')
+    context.metrics.jobErrors.inc({ queue: worker.queueName })
     // pg-boss stores the thrown error in the job row, and the original can contain a user's text.
     throw new Error(`Job ${job.id} failed; the server log has the cause`)
   }

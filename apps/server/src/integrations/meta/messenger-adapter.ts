@@ -39,8 +39,9 @@ export function createMessengerAdapter(graphClient: GraphClient, downloadMedia: 
     return { appId: app.id, displayName, handle }
   }
 
-  async function sendMessage(access: ChannelAccess, { recipientId, correlationId, text, attachment }: OutboundMessage): Promise<SendResult> {
-    const content = attachment ? { attachment: { type: getAttachmentType(attachment), payload: { attachment_id: attachment.externalId } } } : { text }
+  async function sendMessage(access: ChannelAccess, { recipientId, correlationId, text, attachment, buttons = [] }: OutboundMessage): Promise<SendResult> {
+    const textContent = { text, ...buttons.length > 0 && { quick_replies: buttons.map(button => ({ content_type: 'text', ...button })) } }
+    const content = attachment ? { attachment: { type: getAttachmentType(attachment), payload: { attachment_id: attachment.externalId } } } : textContent
     const request = graphClient.sendRequest({
       method: 'POST',
       path: `/${access.externalAccountId}/messages`,
@@ -55,7 +56,8 @@ export function createMessengerAdapter(graphClient: GraphClient, downloadMedia: 
     const body = new FormData()
     body.set('platform', variant.platform)
     body.set('message', JSON.stringify({ attachment: { type: getAttachmentType(outboundFile), payload: { is_reusable: true } } }))
-    body.set('filedata', outboundFile.file)
+    // The Attachment Upload API does not support file names with non-ASCII characters.
+    body.set('filedata', outboundFile.file, outboundFile.file.name.normalize('NFD').replaceAll(/\P{ASCII}/gu, ''))
     const path = `/${access.externalAccountId}/message_attachments`
     const request = graphClient.sendRequest({ method: 'POST', path, body, access, responseSchema: z.object({ attachment_id: z.string() }) })
     return captureSendResult(request.then(response => response.attachment_id), classifyMessengerError)

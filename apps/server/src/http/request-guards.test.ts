@@ -1,0 +1,42 @@
+import { describe, expect, it } from 'vitest'
+
+import { createBusiness } from '../../test/factories/businesses.ts'
+import { buildUploadForm, uploadMedia } from '../../test/factories/media.ts'
+import { setUpServer } from '../../test/server-fixture.ts'
+
+const server = await setUpServer({ environment: { TRUSTED_PROXY_COUNT: '1' } })
+
+function requestPage(forwardedFor) {
+  return fetch(`${server.url}/pay/unknown`, { headers: { 'X-Forwarded-For': forwardedFor } })
+}
+
+async function exhaustPageLimit(clientAddress) {
+  await Promise.all(Array.from({ length: 120 }, () => requestPage(clientAddress)))
+}
+
+describe('public pages behind a proxy', () => {
+  it('limits a client who prepends another address', async () => {
+    await exhaustPageLimit('203.0.113.1')
+
+    expect((await requestPage('198.51.100.9, 203.0.113.1')).status).toBe(429)
+  })
+
+  it('does not limit another client of the same proxy', async () => {
+    await exhaustPageLimit('203.0.113.2')
+
+    expect((await requestPage('203.0.113.3')).status).toBe(404)
+  })
+
+  it('forbids framing', async () => {
+    expect((await requestPage('203.0.113.4')).headers.get('X-Frame-Options')).toBe('DENY')
+  })
+})
+
+describe('uploads', () => {
+  it('refuses a user\'s 101st upload', async () => {
+    const { owner } = await createBusiness(server)
+    await Promise.all(Array.from({ length: 100 }, () => uploadMedia(owner, 'text')))
+
+    expect(await owner.post('/api/media', buildUploadForm('text', 'note.txt'))).toMatchObject({ status: 429 })
+  })
+})

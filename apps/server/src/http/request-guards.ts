@@ -1,0 +1,49 @@
+import { resolveLocale } from '@recado/contracts/businesses'
+import type { MiddlewareHandler } from 'hono'
+import { html } from 'hono/html'
+
+import type { ServerContext } from '../infrastructure/context.ts'
+import { translateText } from '../infrastructure/i18n.ts'
+import type { RateLimit } from '../infrastructure/rate-limits.ts'
+import { consumeRateLimit, tryConsumeRateLimit } from '../infrastructure/rate-limits.ts'
+import { getClientAddress } from './client-address.ts'
+import { renderPage } from './page-layout.ts'
+import type { RouterEnvironment } from './router.ts'
+import { isUploadRequest } from './uploads.ts'
+
+const UPLOADS_PER_USER: RateLimit = { name: 'uploads', maxCount: 100, windowSeconds: 10 * 60 }
+const PAGE_VIEWS_PER_ADDRESS: RateLimit = { name: 'page-views', maxCount: 120, windowSeconds: 60 }
+
+const NON_PAGE_PATH_PATTERN = /^\/(?:api|webhooks)\//
+
+export function limitUploadRate(context: ServerContext): MiddlewareHandler<RouterEnvironment> {
+  return async (c, next) => {
+    if (isUploadRequest(c)) {
+      await consumeRateLimit(context, UPLOADS_PER_USER, c.var.user.id)
+    }
+    await next()
+  }
+}
+
+/** Applies to every path outside the API and the webhooks, so a new public page is guarded by default. */
+export function guardPublicPages(context: ServerContext): MiddlewareHandler<RouterEnvironment> {
+  return async (c, next) => {
+    if (NON_PAGE_PATH_PATTERN.test(c.req.path)) {
+      return next()
+    }
+    // The URL of a page can hold a token, and its content changes with the state of a payment.
+    c.header('Cache-Control', 'no-store')
+    c.header('Referrer-Policy', 'strict-origin')
+    c.header('X-Content-Type-Options', 'nosniff')
+    c.header('X-Frame-Options', 'DENY')
+
+    const retryAfterSeconds = await tryConsumeRateLimit(context, PAGE_VIEWS_PER_ADDRESS, getClientAddress(c, context.config.TRUSTED_PROXY_COUNT))
+    if (retryAfterSeconds === 0) {
+      return next()
+    }
+    const locale = resolveLocale(c.req.header('Accept-Language'))
+    const title = translateText(locale, 'pages:rateLimitedTitle')
+    const body = html`<h1>${title}</h1><p>${translateText(locale, 'pages:rateLimitedText')}</p>`
+    return c.html(renderPage({ locale, title, body }), 429, { 'Retry-After': String(retryAfterSeconds) })
+  }
+}
