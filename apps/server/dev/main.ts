@@ -12,8 +12,9 @@ import { startFakeServices } from '../test/fakes/fake-services.ts'
 import { consolePushSender } from './console-push-sender.ts'
 import { createDevRouter } from './dev-router.ts'
 import { META_ACCOUNTS, TEST_LOGINS } from './fixtures.ts'
-import { addPaymentAccounts, connectPaymentFakes } from './payment-fakes.ts'
+import { addPaymentAccounts, connectPaymentFakes, DEV_PAYMENT_CREDENTIALS } from './payment-fakes.ts'
 import { seedDatabaseOnce } from './seed/seed-database.ts'
+import { reviewSubmittedTemplates } from './template-fakes.ts'
 
 const port = process.env.PORT || '3000'
 
@@ -34,6 +35,9 @@ await runUntilSignal(async () => {
     ...serverEnvironment,
     ...hasModelEndpoint && modelEnvironment,
     PORT: port,
+    PRO_PRICE: '499',
+    PRO_CURRENCY: 'MXN',
+    OPERATOR_MERCADOPAGO_ACCESS_TOKEN: DEV_PAYMENT_CREDENTIALS.mercadopago.accessToken,
     META_LOGIN_URL: `http://localhost:${port}/dev/meta-login/dialog`,
     META_SDK_URL: `http://localhost:${port}/dev/meta-login/sdk.js`,
     DATABASE_URL: DEVELOPMENT_DATABASE_URL,
@@ -48,6 +52,7 @@ await runUntilSignal(async () => {
     createRootRouter: context => createDevRouter(context, fakes),
   })
   await connectPaymentFakes(server.context, fakes)
+  reviewSubmittedTemplates(server.context, fakes)
 
   console.log(`API          http://localhost:${server.port}`)
   console.log(`Dev console  http://localhost:${server.port}/dev`)

@@ -6,26 +6,33 @@ import { logRequests } from './http/request-log.ts'
 import type { Router } from './http/router.ts'
 import { createRouter, serveOpenApiDocument } from './http/router.ts'
 import type { ServerContext } from './infrastructure/context.ts'
+import { createMetaDeletionRoutes } from './modules/account-deletion/meta-routes.ts'
+import { createDeletionPageRoutes } from './modules/account-deletion/page-routes.ts'
+import { createAccountDeletionRoutes } from './modules/account-deletion/routes.ts'
 import { createAgendaRoutes } from './modules/agenda/routes.ts'
 import { createAssistantRoutes } from './modules/assistant/routes.ts'
 import { authenticateRequests } from './modules/auth/authentication.ts'
 import { createAuthRoutes } from './modules/auth/routes.ts'
+import { createPublicBillingRoutes } from './modules/billing/public-routes.ts'
+import { createBillingRoutes } from './modules/billing/routes.ts'
 import { createBusinessRoutes } from './modules/businesses/routes.ts'
+import { createCampaignRoutes } from './modules/campaigns/routes.ts'
 import { createCatalogRoutes } from './modules/catalog/routes.ts'
 import { createChannelLoginPages } from './modules/channels/login-pages.ts'
 import { createChannelRoutes } from './modules/channels/routes.ts'
 import { createPublicCheckoutRoutes } from './modules/checkout/public-routes.ts'
 import { createCheckoutRoutes } from './modules/checkout/routes.ts'
 import { createConversationRoutes } from './modules/conversations/routes.ts'
+import { createCrmRoutes } from './modules/crm/routes.ts'
 import { createCustomerRoutes } from './modules/customers/routes.ts'
-import { createMediaRoutes } from './modules/media/routes.ts'
-import { createOnboardingRoutes } from './modules/onboarding/routes.ts'
+import { createCustomerTagRoutes } from './modules/customers/tag-routes.ts'
 import { createIngestionRoutes } from './modules/ingestion/routes.ts'
 import { createKnowledgeRoutes } from './modules/knowledge/routes.ts'
+import { createMediaRoutes } from './modules/media/routes.ts'
+import { createOnboardingRoutes } from './modules/onboarding/routes.ts'
 import { createOrderRoutes } from './modules/orders/routes.ts'
 import { createPaymentRoutes } from './modules/payments/routes.ts'
 import { createTeamRoutes } from './modules/team/routes.ts'
-import { createCustomerTagRoutes } from './modules/customers/tag-routes.ts'
 import { createTemplateRoutes } from './modules/templates/routes.ts'
 
 export function createApp(context: ServerContext): Router {
@@ -44,17 +51,24 @@ export function createApp(context: ServerContext): Router {
   app.use(guardPublicPages(context))
   app.route('/', createAuthRoutes(context))
   app.route('/', createChannelLoginPages(context))
+  app.route('/', createDeletionPageRoutes(context))
   app.route('/', createIngestionRoutes(context))
+  app.route('/', createMetaDeletionRoutes(context))
+  app.route('/', createPublicBillingRoutes(context))
   app.route('/', createPublicCheckoutRoutes(context))
 
   app.use('/api/*', authenticateRequests(context), limitUploadRate(context))
+  app.route('/', createAccountDeletionRoutes(context))
   app.route('/', createAgendaRoutes(context))
   app.route('/', createAssistantRoutes(context))
+  app.route('/', createBillingRoutes(context))
   app.route('/', createBusinessRoutes(context))
+  app.route('/', createCampaignRoutes(context))
   app.route('/', createCatalogRoutes(context))
   app.route('/', createChannelRoutes(context))
   app.route('/', createCheckoutRoutes(context))
   app.route('/', createConversationRoutes(context))
+  app.route('/', createCrmRoutes(context))
   app.route('/', createCustomerRoutes(context))
   app.route('/', createCustomerTagRoutes(context))
   app.route('/', createKnowledgeRoutes(context))

@@ -39,6 +39,7 @@ export const DELIVERY_ERROR_CODES = [
   'media_rejected',
   'template_rejected',
   'template_paused',
+  'campaign_cancelled',
   'rate_limited',
   'provider_unavailable',
   'unconfirmed',

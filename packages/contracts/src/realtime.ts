@@ -1,5 +1,6 @@
 import { z } from 'zod'
 
+import { campaignSchema } from './campaigns.ts'
 import { conversationSchema } from './conversations.ts'
 import { eventSchema } from './events.ts'
 import { messageSchema } from './messages.ts'
@@ -35,6 +36,7 @@ export const REALTIME_EVENT_SCHEMAS = {
   'event.updated': eventSchema,
   'notification.new': notificationSchema,
   'payment.updated': paymentLinkSchema,
+  'campaign.progress': campaignSchema,
   'resource.invalidated': z.object({ resource: z.string() }),
 }
 export type RealtimeEventName = keyof typeof REALTIME_EVENT_SCHEMAS

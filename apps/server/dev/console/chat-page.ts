@@ -2,6 +2,7 @@ import type { ChannelKind } from '@recado/contracts/channels'
 import { html } from 'hono/html'
 
 import type { Markup } from '../../src/http/page-layout.ts'
+import type { SentButton } from '../../test/fakes/meta/graph-state.ts'
 import { renderConsolePage } from './console-layout.ts'
 
 const CHANNEL_NAMES: Record<ChannelKind, string> = { whatsapp: 'WhatsApp', instagram: 'Instagram', messenger: 'Messenger' }
@@ -16,6 +17,9 @@ export interface TranscriptEntry extends Omit<ConsoleCustomer, 'name'> {
   author: 'customer' | 'business'
   text: string | null
   file?: { url: string, mime: string }
+  messageId?: string
+  isTemplate?: boolean
+  buttons?: SentButton[]
 }
 
 function renderFile({ url, mime }: NonNullable<TranscriptEntry['file']>): Markup {
@@ -25,11 +29,18 @@ function renderFile({ url, mime }: NonNullable<TranscriptEntry['file']>): Markup
   return mime.startsWith('audio/') ? html`<audio src="${url}" controls style="display: block"></audio>` : html`<a href="${url}" style="display: block">File (${mime})</a>`
 }
 
+function renderEntry({ author, file, text, messageId, isTemplate, buttons = [] }: TranscriptEntry): Markup {
+  const label = isTemplate && html`<small class="muted" style="display: block">Template</small>`
+  const buttonElements = buttons.map(({ title, payload }, index) =>
+    html`<button type="button" data-path="/dev/messages/${encodeURIComponent(messageId ?? '')}/buttons/${index}" ${!payload && 'disabled'}>${title}</button>`)
+  return html`<p class="bubble secondary ${author}">${label}${file && renderFile(file)}${text}${buttonElements}</p>`
+}
+
 export function renderTranscript(entries: TranscriptEntry[]): Markup {
   if (entries.length === 0) {
     return html`<p class="muted">Write to the demo business. Its replies appear here as the customer receives them.</p>`
   }
-  return html`${entries.toReversed().map(({ author, file, text }) => html`<p class="bubble ${author}">${file && renderFile(file)}${text}</p>`)}`
+  return html`${entries.toReversed().map(renderEntry)}`
 }
 
 export function renderChatPage({ channelKind, name, senderId }: ConsoleCustomer): Markup {
@@ -64,6 +75,11 @@ export function renderChatPage({ channelKind, name, senderId }: ConsoleCustomer)
           document.getElementById('transcript').innerHTML = markup
         }
       }
+      document.getElementById('transcript').addEventListener('click', ({ target }) => {
+        if (target.dataset.path) {
+          fetch(target.dataset.path, { method: 'POST' }).then(refreshTranscript)
+        }
+      })
       await refreshTranscript()
       setInterval(refreshTranscript, 1000)
     </script>`)

@@ -7,7 +7,7 @@ import type { ServerContext } from '../../src/infrastructure/context.ts'
 import { VOICE_NOTE_BYTES } from '../../test/factories/media.ts'
 import type { FakeServices } from '../../test/fakes/fake-services.ts'
 import type { CustomerFile } from '../../test/fakes/meta/customer-messages.ts'
-import { buildExternalReplyWebhook, buildReadWebhook, prepareCustomerWebhook } from '../../test/fakes/meta/customer-messages.ts'
+import { buildButtonTapWebhook, buildExternalReplyWebhook, buildReadWebhook, prepareCustomerWebhook } from '../../test/fakes/meta/customer-messages.ts'
 import { postWebhook } from '../../test/fakes/meta/webhook-delivery.ts'
 import { DEMO_ACCOUNTS } from '../fixtures.ts'
 import { drawSamplePhoto } from '../seed/sample-photo.ts'
@@ -37,10 +37,10 @@ export function createChatRoutes(context: ServerContext, { meta }: FakeServices)
   const transcript: TranscriptEntry[] = []
 
   meta.state.onMessageSent = (message) => {
-    const { account, recipientId, text, fileId = '' } = message
+    const { id: messageId, account, recipientId, text, buttons, body, fileId = '' } = message
     const sentFile = meta.state.files.get(fileId)
     const file = sentFile && { url: `${meta.url}/cdn/${fileId}`, mime: sentFile.type }
-    transcript.push({ channelKind: account.kind, senderId: recipientId, author: 'business', text, file })
+    transcript.push({ channelKind: account.kind, senderId: recipientId, author: 'business', text, file, messageId, buttons, isTemplate: body.type === 'template' })
     postWebhook(server, buildReadWebhook(message)).catch(error => context.logger.warn({ error }, 'Posting a stand-in status webhook failed'))
   }
 
@@ -60,6 +60,17 @@ export function createChatRoutes(context: ServerContext, { meta }: FakeServices)
       await postWebhook(server, prepareCustomerWebhook(meta, { channel: DEMO_ACCOUNTS[customer.channelKind], from: customer.senderId, name: customer.name, text, file }))
     }
     return c.redirect(`/dev?${new URLSearchParams(customer)}`)
+  })
+
+  routes.post('/messages/:messageId/buttons/:index', async (c) => {
+    const message = meta.state.sentMessages.find(({ id }) => id === c.req.param('messageId'))
+    const button = message?.buttons?.[Number(c.req.param('index'))]
+    if (!message || !button) {
+      return c.notFound()
+    }
+    transcript.push({ channelKind: message.account.kind, senderId: message.recipientId, author: 'customer', text: button.title })
+    await postWebhook(server, buildButtonTapWebhook(message, button))
+    return c.body(null, 204)
   })
 
   routes.post('/echoes', async (c) => {

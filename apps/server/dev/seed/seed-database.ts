@@ -7,17 +7,24 @@ import type { FakeServices } from '../../test/fakes/fake-services.ts'
 import type { TestServer } from '../../test/test-server.ts'
 import { startServerWithFakes } from '../../test/test-server.ts'
 import { TEST_LOGINS, UNUSED_WHATSAPP_ACCOUNT } from '../fixtures.ts'
+import { restoreGraphTemplates } from '../template-fakes.ts'
+import { seedAgenda } from './seed-agenda.ts'
+import { seedCampaigns } from './seed-campaigns.ts'
 import { seedConversations } from './seed-conversations.ts'
 import { seedDemoBusiness } from './seed-demo-business.ts'
+import { seedHistory } from './seed-history.ts'
 import { seedKnowledge } from './seed-knowledge.ts'
 import { seedChatSales, seedSalesHistory } from './seed-sales.ts'
 
 async function seedDatabase(server: TestServer): Promise<void> {
   const demo = await seedDemoBusiness(server)
+  await seedCampaigns(server, demo)
   await seedSalesHistory(server, demo)
   await seedKnowledge(server, demo)
   await seedConversations(server, demo)
   await seedChatSales(server, demo)
+  await seedAgenda(server, demo)
+  await seedHistory(server, demo)
   await createBusiness(server, { email: TEST_LOGINS.emptyOwner, name: UNUSED_WHATSAPP_ACCOUNT.displayName, ownerName: 'Raúl Ortega' })
 }
 
@@ -31,6 +38,7 @@ export async function seedDatabaseOnce(fakes: FakeServices, environment: Environ
     console.log(`Seeding ${DEVELOPMENT_DATABASE_NAME}`)
     await seedDatabase(server)
   }
+  await restoreGraphTemplates(server.context, fakes)
   await server.stop()
   fakes.resetState()
 }

@@ -1,6 +1,6 @@
 import { CHANNEL_KINDS, CHANNEL_STATUSES } from '@recado/contracts/channels'
 import { sql } from 'drizzle-orm'
-import { pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core'
+import { integer, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core'
 
 import { createBusinessIdColumn } from './businesses.ts'
 import { createIdColumn, createTimestampColumn } from './columns.ts'
@@ -21,6 +21,10 @@ export const channels = pgTable('channels', {
   /** Ciphertext of the secret of the business's own Meta app; null under the operator's app. */
   appSecretRef: text(),
   verifyToken: text(),
+  /** The app-scoped id of the person who granted the token through Meta's login. */
+  metaUserId: text(),
+  /** How many customers Meta lets a WhatsApp number reach with templates in 24 hours; null when unlimited or unknown. */
+  dailyRecipientLimit: integer(),
   createdAt: createTimestampColumn().notNull(),
 }, table => [
   uniqueIndex('channels_business_account').on(table.businessId, table.kind, table.externalAccountId),

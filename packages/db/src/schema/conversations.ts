@@ -1,7 +1,7 @@
 import { CONVERSATION_MODES, CONVERSATION_STATUSES, FLAG_REASONS, HANDOFF_REASONS } from '@recado/contracts/conversations'
 import type { MessagePreview } from '@recado/contracts/messages'
 import { sql } from 'drizzle-orm'
-import { bigint, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import { bigint, boolean, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
 
 import { createBusinessIdColumn } from './businesses.ts'
 import { channels } from './channels.ts'
@@ -18,6 +18,8 @@ export const conversations = pgTable('conversations', {
   status: text({ enum: CONVERSATION_STATUSES }).notNull().default('open'),
   mode: text({ enum: CONVERSATION_MODES }).notNull().default('ai'),
   category: text(),
+  /** False while it holds campaign messages only. The Inbox then shows it only in a search. */
+  isListed: boolean().notNull().default(true),
   unreadCount: integer().notNull().default(0),
   lastMessage: jsonb().$type<MessagePreview>(),
   lastMessageAt: createTimestampColumn().notNull(),
@@ -33,7 +35,7 @@ export const conversations = pgTable('conversations', {
   ...createVersionColumns('conversations'),
 }, table => [
   uniqueIndex('conversations_customer_channel').on(table.customerId, table.channelId),
-  index('conversations_inbox').on(table.businessId, table.lastMessageAt, table.id),
+  index('conversations_inbox').on(table.businessId, table.isListed, table.lastMessageAt, table.id),
   index('conversations_unread').on(table.businessId, table.lastMessageAt, table.id).where(sql`${table.unreadCount} > 0`),
   index('conversations_updated').on(table.businessId, table.updatedAt),
 ])

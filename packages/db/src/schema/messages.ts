@@ -4,6 +4,7 @@ import { PROCESSING_STATUSES } from '@recado/contracts/message-content'
 import type { MessagePreview } from '@recado/contracts/messages'
 import { DELIVERY_ERROR_CODES, MESSAGE_AUTHORS, MESSAGE_DIRECTIONS, MESSAGE_STATUSES, MESSAGE_TYPES } from '@recado/contracts/messages'
 import type { Source } from '@recado/contracts/sources'
+import type { FilledTemplate } from '@recado/contracts/template-content'
 import { sql } from 'drizzle-orm'
 import { bigint, boolean, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
 
@@ -39,6 +40,11 @@ export const messages = pgTable('messages', {
   editedAt: createTimestampColumn(),
   cards: jsonb().$type<MessageCard[]>().notNull().default([]),
   sources: jsonb().$type<Source[]>().notNull().default([]),
+  template: jsonb().$type<FilledTemplate>(),
+  /** The campaign whose rate-limited job sends this message. */
+  campaignId: uuid(),
+  /** Suppresses realtime events, for a campaign message in a conversation that the Inbox does not list. */
+  isSilent: boolean().notNull().default(false),
   externalId: text(),
   clientMessageId: text(),
   status: text({ enum: MESSAGE_STATUSES }).notNull(),
@@ -56,6 +62,7 @@ export const messages = pgTable('messages', {
   uniqueIndex('messages_client_message_id').on(table.conversationId, table.clientMessageId).where(sql`${table.clientMessageId} is not null`),
   index('messages_history').on(table.conversationId, table.createdAt, table.sequence),
   index('messages_business').on(table.businessId, table.createdAt),
+  index('messages_campaign').on(table.campaignId, table.status).where(sql`${table.campaignId} is not null`),
   index('messages_pending').on(table.conversationId, table.sequence).where(sql`${table.status} = 'pending'`),
 ])
 export type MessageRow = typeof messages.$inferSelect

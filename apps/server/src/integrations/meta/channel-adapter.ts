@@ -1,4 +1,6 @@
+import type { ReplyButton } from '@recado/contracts/message-content'
 import type { DeliveryErrorCode, MessageType } from '@recado/contracts/messages'
+import type { FilledTemplate } from '@recado/contracts/template-content'
 
 /** Decrypted credentials of one connected account. */
 export interface ChannelAccess {
@@ -34,6 +36,9 @@ export interface OutboundMessage {
   correlationId: string
   text: string | null
   attachment?: UploadedAttachment
+  buttons?: ReplyButton[]
+  /** WhatsApp only. It replaces `text`, and `attachment` is its header. */
+  template?: FilledTemplate | null
 }
 
 export interface DeliveryFailure {

@@ -1,6 +1,7 @@
 import type { ChannelKind } from '@recado/contracts/channels'
 import type { MessageDetails } from '@recado/contracts/message-content'
 import type { DeliveryErrorCode, MessageStatus, MessageType } from '@recado/contracts/messages'
+import type { Template } from '@recado/contracts/templates'
 
 export interface ChannelContact {
   /** The address for replies. */
@@ -77,6 +78,12 @@ export interface ContactChangeEvent extends ChannelAddress {
   contact: ChannelContact
 }
 
+/** The customer has stopped marketing messages in WhatsApp's own settings. */
+export interface OptOutEvent extends ChannelAddress {
+  type: 'opt-out'
+  contact: ChannelContact
+}
+
 export interface StatusEvent extends ChannelAddress {
   type: 'status'
   externalId: string
@@ -94,12 +101,22 @@ export interface WatermarkEvent extends ChannelAddress {
   watermark: Date
 }
 
-export type ChannelEvent = InboundMessageEvent | EchoEvent | HistoryEvent | RevisionEvent | ReactionEvent | ContactChangeEvent | StatusEvent | WatermarkEvent
+export type ChannelEvent = InboundMessageEvent | EchoEvent | HistoryEvent | RevisionEvent | ReactionEvent | ContactChangeEvent | OptOutEvent | StatusEvent | WatermarkEvent
 
-/** Concerns every number of a WhatsApp Business account. */
-export interface AccountEvent {
+interface RevocationEvent {
   type: 'access-revoked'
   businessAccountId: string
 }
+
+export interface TemplateEvent {
+  type: 'template-change'
+  businessAccountId: string
+  externalId: string
+  /** Null for any other change, such as a deletion or a new category. */
+  review: Pick<Template, 'approval' | 'rejectionReason' | 'reviewNote'> | null
+}
+
+/** Concerns every number of a WhatsApp Business account. */
+export type AccountEvent = RevocationEvent | TemplateEvent
 
 export type WebhookEvent = ChannelEvent | AccountEvent

@@ -63,6 +63,7 @@ interface GraphRequest<Result> extends Pick<FetchOptions, 'method' | 'query' | '
   path: string
   /** Absent only for the requests that obtain a token. */
   access?: GraphAccess
+  headers?: Record<string, string>
   responseSchema: z.ZodType<Result>
 }
 
@@ -75,15 +76,15 @@ export interface GraphClient {
 export function createGraphClient(baseUrl: string): GraphClient {
   const client = ofetch.create({ baseURL: baseUrl, retry: false, ignoreResponseError: true, responseType: 'json' })
 
-  async function sendRequest<Result>({ path, access, responseSchema, method, query, body }: GraphRequest<Result>): Promise<Result> {
+  async function sendRequest<Result>({ path, access, responseSchema, method, query, headers, body }: GraphRequest<Result>): Promise<Result> {
     // Meta refuses a wrong proof, so every request also verifies the app secret.
     const appSecretProof = access && createHmac('sha256', access.appSecret).update(access.accessToken).digest('hex')
     const response = await client.raw<unknown>(path, {
       method,
       body,
       query: { ...query, appsecret_proof: appSecretProof },
-      headers: access && { Authorization: `Bearer ${access.accessToken}` },
-      timeout: body instanceof FormData ? UPLOAD_TIMEOUT_MS : GRAPH_TIMEOUT_MS,
+      headers: access && { Authorization: `Bearer ${access.accessToken}`, ...headers },
+      timeout: body instanceof FormData || body instanceof File ? UPLOAD_TIMEOUT_MS : GRAPH_TIMEOUT_MS,
     }).catch((error: unknown) => {
       // The error of ofetch is not attached as the cause: its message contains the URL with the proof.
       throw new GraphUnavailableError('no response', !connectFailureSchema.safeParse(error).success)

@@ -9,10 +9,13 @@ import { INSTAGRAM_VARIANT, MESSENGER_VARIANT } from './messenger-variants.ts'
 import type { MetaLogin } from './meta-login.ts'
 import { createMetaLogin } from './meta-login.ts'
 import { createWhatsAppAdapter } from './whatsapp-adapter.ts'
+import type { WhatsAppTemplates } from './whatsapp-templates.ts'
+import { createWhatsAppTemplates } from './whatsapp-templates.ts'
 
 export interface MetaIntegrations {
   channelAdapters: Record<ChannelKind, ChannelAdapter>
   metaLogin: MetaLogin
+  whatsAppTemplates: WhatsAppTemplates
 }
 
 export function createMetaIntegrations(config: Config): MetaIntegrations {
@@ -25,5 +28,6 @@ export function createMetaIntegrations(config: Config): MetaIntegrations {
       messenger: createMessengerAdapter(graphClient, downloadMedia, MESSENGER_VARIANT),
     },
     metaLogin: createMetaLogin(graphClient, { appId: config.META_APP_ID, appSecret: config.META_APP_SECRET }),
+    whatsAppTemplates: createWhatsAppTemplates(graphClient),
   }
 }

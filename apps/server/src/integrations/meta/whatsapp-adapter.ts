@@ -1,12 +1,15 @@
 import { getPhoneKey } from '@recado/contracts/phone-key'
 import { z } from 'zod'
 
-import type { AccountProfile, ChannelAccess, ChannelAdapter, OutboundFile, OutboundMessage, SendResult } from './channel-adapter.ts'
+import type { AccountProfile, ChannelAccess, ChannelAdapter, OutboundFile, OutboundMessage, SendResult, UploadedAttachment } from './channel-adapter.ts'
 import type { GraphAccess, GraphClient } from './graph-client.ts'
 import { GraphError, graphNodeSchema, INVALID_PARAMETER_CODE } from './graph-client.ts'
 import type { MediaDownloader } from './media-download.ts'
 import { captureSendResult } from './send-result.ts'
+import { buildSendComponents } from './template-components.ts'
 import { classifyWhatsAppError } from './whatsapp-errors.ts'
+
+const MAX_INTERACTIVE_TEXT_LENGTH = 1024
 
 const phoneNumberSchema = z
   .object({ id: z.string(), display_phone_number: z.string(), verified_name: z.string().optional() })
@@ -32,15 +35,26 @@ function isPhoneNumber(recipientId: string): boolean {
   return /^\d+$/.test(recipientId)
 }
 
-function buildContentFields({ text, attachment }: OutboundMessage): object {
-  if (!attachment) {
-    return { type: 'text', text: { body: text } }
-  }
-  const { type, externalId, fileName, mime } = attachment
+function buildMediaFields({ type, externalId, fileName, mime }: UploadedAttachment, text: string | null): object {
   return {
     type,
     [type]: { id: externalId, ...text && { caption: text }, ...type === 'document' && { filename: fileName }, ...mime.startsWith('audio/ogg') && { voice: true } },
   }
+}
+
+function buildContentFields({ text, attachment, template, buttons = [] }: OutboundMessage): object {
+  if (template) {
+    const components = buildSendComponents(template, attachment && buildMediaFields(attachment, null), buttons)
+    return { type: 'template', template: { name: template.name, language: { code: template.language }, components } }
+  }
+  if (attachment) {
+    return buildMediaFields(attachment, text)
+  }
+  if (buttons.length > 0 && text && text.length <= MAX_INTERACTIVE_TEXT_LENGTH) {
+    const action = { buttons: buttons.map(({ payload, title }) => ({ type: 'reply', reply: { id: payload, title } })) }
+    return { type: 'interactive', interactive: { type: 'button', body: { text }, action } }
+  }
+  return { type: 'text', text: { body: text } }
 }
 
 async function postMessage(graphClient: GraphClient, access: ChannelAccess, message: OutboundMessage): Promise<SendResult> {

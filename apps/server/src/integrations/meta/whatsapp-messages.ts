@@ -35,7 +35,7 @@ export interface MessageEnvelope {
   isHistory: boolean
 }
 
-function buildContact({ wa_id, user_id }: UserIds, profiles: Profile[]): ChannelContact | null {
+export function buildContact({ wa_id, user_id }: UserIds, profiles: Profile[]): ChannelContact | null {
   const recipientId = wa_id ?? user_id
   if (!recipientId) {
     return null

@@ -1,9 +1,10 @@
 import { z } from 'zod'
 
 import type { AccountEvent, ChannelAddress, ChannelEvent, StatusEvent, WebhookEvent } from './channel-events.ts'
+import { convertTemplateChange, templateChangeSchema } from './template-webhook.ts'
 import { createBatchSchema, externalIdSchema, optionalExternalIdSchema, optionalTextSchema } from './webhook-schemas.ts'
 import { classifyWhatsAppError } from './whatsapp-errors.ts'
-import { convertWhatsAppMessage, messageSchema, profileSchema, userIdsSchema } from './whatsapp-messages.ts'
+import { buildContact, convertWhatsAppMessage, messageSchema, profileSchema, userIdsSchema } from './whatsapp-messages.ts'
 
 const UNKNOWN_ERROR_CODE = -1
 
@@ -37,10 +38,16 @@ const revocationChangeSchema = z.object({
   }),
 })
 
-const entriesSchema = createBatchSchema(z.object({
-  id: optionalExternalIdSchema,
-  changes: createBatchSchema(z.discriminatedUnion('field', [messageChangeSchema, revocationChangeSchema])),
-}))
+const preferenceChangeSchema = z.object({
+  field: z.literal('user_preferences'),
+  value: messageChangeSchema.shape.value.pick({ metadata: true, contacts: true }).extend({
+    user_preferences: createBatchSchema(userIdsSchema.extend({ category: z.literal('marketing_messages'), value: z.literal('stop') })),
+  }),
+})
+
+const changeSchema = z.discriminatedUnion('field', [messageChangeSchema, revocationChangeSchema, preferenceChangeSchema, templateChangeSchema])
+
+const entriesSchema = createBatchSchema(z.object({ id: optionalExternalIdSchema, changes: createBatchSchema(changeSchema) }))
 
 function convertStatus(address: ChannelAddress, status: z.infer<typeof statusSchema>): StatusEvent {
   return {
@@ -80,8 +87,26 @@ function convertRevocation(entryId: string | null, { value }: z.infer<typeof rev
   return businessAccountId ? [{ type: 'access-revoked', businessAccountId }] : []
 }
 
+function convertPreferenceChange({ value }: z.infer<typeof preferenceChangeSchema>): ChannelEvent[] {
+  return value.user_preferences
+    .flatMap(userIds => buildContact(userIds, value.contacts) ?? [])
+    .map(contact => ({ type: 'opt-out', channelKind: 'whatsapp', externalAccountId: value.metadata.phone_number_id, contact }))
+}
+
+function convertChange(entryId: string | null, change: z.infer<typeof changeSchema>): WebhookEvent[] {
+  switch (change.field) {
+    case 'account_update':
+      return convertRevocation(entryId, change)
+    case 'user_preferences':
+      return convertPreferenceChange(change)
+    case 'message_template_status_update':
+    case 'template_category_update':
+      return entryId ? [convertTemplateChange(entryId, change)] : []
+    default:
+      return convertMessageChange(change)
+  }
+}
+
 export function parseWhatsAppEntries(entries: unknown): WebhookEvent[] {
-  return entriesSchema.parse(entries).flatMap(entry => entry.changes.flatMap((change): WebhookEvent[] => {
-    return change.field === 'account_update' ? convertRevocation(entry.id, change) : convertMessageChange(change)
-  }))
+  return entriesSchema.parse(entries).flatMap(entry => entry.changes.flatMap(change => convertChange(entry.id, change)))
 }

@@ -1,17 +1,14 @@
 import { channels } from '@recado/db/schema'
 import { eq } from 'drizzle-orm'
-import { z } from 'zod'
 
 import type { ServerContext } from '../../infrastructure/context.ts'
-import { defineQueue, enqueueJob } from '../../infrastructure/jobs.ts'
+import { enqueueJob } from '../../infrastructure/jobs.ts'
 import { isAuthorizationError } from '../../integrations/meta/graph-client.ts'
 import { getChannelAccess } from './channel-secrets.ts'
 import { markChannelError } from './channel-status.ts'
 import { getChannel } from './channels.ts'
-
-const channelJobSchema = z.object({ businessId: z.string(), channelId: z.string() })
-
-export const CHANNEL_CHECK_QUEUE = defineQueue({ name: 'check-channel', payloadSchema: channelJobSchema, getSingletonKey: job => job.channelId })
+import type { ChannelJob } from './queues.ts'
+import { CHANNEL_CHECK_QUEUE } from './queues.ts'
 
 export async function enqueueChannelChecks(context: ServerContext): Promise<void> {
   const jobs = await context.database.select({ businessId: channels.businessId, channelId: channels.id }).from(channels).where(eq(channels.status, 'connected'))
@@ -21,7 +18,7 @@ export async function enqueueChannelChecks(context: ServerContext): Promise<void
 }
 
 /** Finds an expired token on a channel that sends nothing, and renews the subscription that Meta ends after an hour of failed webhooks. */
-export async function checkChannel(context: ServerContext, { businessId, channelId }: z.infer<typeof channelJobSchema>): Promise<void> {
+export async function checkChannel(context: ServerContext, { businessId, channelId }: ChannelJob): Promise<void> {
   const channel = await getChannel(context, businessId, channelId)
   if (channel.status !== 'connected') {
     return

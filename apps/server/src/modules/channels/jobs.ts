@@ -1,7 +1,8 @@
 import type { JobWorker } from '../../infrastructure/jobs.ts'
 import { defineRecurringWorker, defineWorker } from '../../infrastructure/jobs.ts'
 import { deleteExpiredLogins } from './channel-logins.ts'
-import { CHANNEL_CHECK_QUEUE, checkChannel, enqueueChannelChecks } from './check-channels.ts'
+import { checkChannel, enqueueChannelChecks } from './check-channels.ts'
+import { CHANNEL_CHECK_QUEUE } from './queues.ts'
 
 export const CHANNEL_JOB_WORKERS: JobWorker[] = [
   defineWorker(CHANNEL_CHECK_QUEUE, checkChannel),

@@ -1,3 +1,4 @@
+import { recordEscalation } from './escalations.ts'
 import type { Conversation } from '@recado/contracts/conversations'
 import { conversations } from '@recado/db/schema'
 import { and, eq, sql } from 'drizzle-orm'
@@ -45,6 +46,11 @@ export async function saveConversationChanges(
   conversationId: string,
   changes: ConversationChanges,
 ): Promise<Conversation> {
-  await context.database.update(conversations).set(changes).where(and(eq(conversations.businessId, businessId), eq(conversations.id, conversationId)))
+  // The apps add every published conversation to their Inbox.
+  await context.database
+    .update(conversations)
+    .set({ ...changes, isListed: true })
+    .where(and(eq(conversations.businessId, businessId), eq(conversations.id, conversationId)))
+  await recordEscalation(context, businessId, conversationId, changes)
   return publishConversation(context, businessId, conversationId)
 }

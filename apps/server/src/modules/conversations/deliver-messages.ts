@@ -1,3 +1,5 @@
+import { OPT_OUT_TAG } from '@recado/contracts/customer-tags'
+import type { DeliveryErrorCode } from '@recado/contracts/messages'
 import type { ChannelRow, MessageRow } from '@recado/db/schema'
 import { messages } from '@recado/db/schema'
 import { subMinutes } from 'date-fns/subMinutes'
@@ -5,10 +7,11 @@ import { and, asc, eq, isNull, lt, sql } from 'drizzle-orm'
 
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { enqueueJob } from '../../infrastructure/jobs.ts'
-import type { DeliveryFailure } from '../../integrations/meta/channel-adapter.ts'
+import type { DeliveryFailure, UploadedAttachment } from '../../integrations/meta/channel-adapter.ts'
 import { getChannelAccess } from '../channels/channel-secrets.ts'
 import { markChannelError } from '../channels/channel-status.ts'
 import { getChannel } from '../channels/channels.ts'
+import { addOptOutTag } from '../customers/customer-tags.ts'
 import { getConversationDetails } from './conversations.ts'
 import { formatCorrelationId } from './correlation-id.ts'
 import { failPendingMessage, recordAcceptedSend } from './message-statuses.ts'
@@ -22,7 +25,21 @@ const MAX_RETRY_DELAY_MS = 30_000
 const CONFIRMATION_TIMEOUT_MINUTES = 2
 
 const PENDING_CONDITION = sql`${messages.status} = 'pending'`
-const UNSENT_CONDITION = and(PENDING_CONDITION, isNull(messages.sendAttemptedAt))
+export const UNSENT_CONDITION = and(PENDING_CONDITION, isNull(messages.sendAttemptedAt))
+
+interface SendOptions {
+  /** The message's file, when it is already uploaded. */
+  attachment?: UploadedAttachment | null
+  /** Called immediately before the provider request. */
+  onRequestStart?: () => void
+}
+
+interface SendOutcome {
+  /** Set when the provider refused the message for now, and it is still unsent. */
+  retryDelayMs?: number
+  /** Set when the message has failed. */
+  errorCode?: DeliveryErrorCode
+}
 
 /** Meta has no idempotency key. Committing the attempt first prevents a second send after a crash. */
 async function claimMessage(context: ServerContext, messageId: string, attemptedAt: Date): Promise<boolean> {
@@ -34,41 +51,54 @@ async function claimMessage(context: ServerContext, messageId: string, attempted
   return claimedRows.length > 0
 }
 
-async function recordFailedAttempt(context: ServerContext, channel: ChannelRow, message: MessageRow, failure: DeliveryFailure): Promise<{ shouldRetry: boolean }> {
-  if (failure.isRetryable && message.sendAttemptCount + 1 < MAX_SEND_ATTEMPT_COUNT) {
-    await context.database.update(messages).set({ sendAttemptedAt: null }).where(and(eq(messages.id, message.id), PENDING_CONDITION))
-    return { shouldRetry: true }
-  }
-  await failPendingMessage(context, message, failure.errorCode)
-  if (failure.errorCode === 'channel_unauthorized') {
+/** Records what a delivery error says about the channel or the customer. */
+export async function applyDeliveryError(context: ServerContext, channel: ChannelRow, errorCode: DeliveryErrorCode | null, message?: MessageRow): Promise<void> {
+  if (errorCode === 'channel_unauthorized') {
     await markChannelError(context, channel)
   }
-  return { shouldRetry: false }
+  if (errorCode === 'opted_out' && message) {
+    const { customer } = await getConversationDetails(context, message.businessId, message.conversationId)
+    await addOptOutTag(context, message.businessId, customer.id)
+  }
 }
 
-/** The only function that sends a message to a provider. `shouldRetry` means that it was refused for now and is still unsent. */
-async function sendPendingMessage(context: ServerContext, message: MessageRow): Promise<{ shouldRetry: boolean }> {
+async function recordFailedAttempt(context: ServerContext, channel: ChannelRow, message: MessageRow, failure: DeliveryFailure): Promise<SendOutcome> {
+  if (failure.isRetryable && message.sendAttemptCount + 1 < MAX_SEND_ATTEMPT_COUNT) {
+    await context.database.update(messages).set({ sendAttemptedAt: null }).where(and(eq(messages.id, message.id), PENDING_CONDITION))
+    return { retryDelayMs: Math.min(1000 * 2 ** message.sendAttemptCount, MAX_RETRY_DELAY_MS) }
+  }
+  await failPendingMessage(context, message, failure.errorCode)
+  await applyDeliveryError(context, channel, failure.errorCode, message)
+  return { errorCode: failure.errorCode }
+}
+
+/** The only function that sends a message to a provider. */
+export async function sendPendingMessage(context: ServerContext, message: MessageRow, { attachment, onRequestStart }: SendOptions = {}): Promise<SendOutcome> {
   const details = await getConversationDetails(context, message.businessId, message.conversationId)
-  const restriction = getSendRestriction(details, context.clock.now())
+  const hasOptedOut = message.campaignId !== null && details.customer.tags.includes(OPT_OUT_TAG)
+  const restriction = hasOptedOut ? 'opted_out' : getSendRestriction(details, context.clock.now(), message.template)
   if (restriction) {
     await failPendingMessage(context, message, restriction)
-    return { shouldRetry: false }
+    return { errorCode: restriction }
   }
   const channel = await getChannel(context, message.businessId, details.channel.id)
-  const upload = message.mediaKey ? await uploadAttachment(context, channel, message.mediaKey) : undefined
+  const upload = message.mediaKey && !attachment ? await uploadAttachment(context, channel, message.mediaKey) : undefined
   const attemptedAt = context.clock.now()
   if (!await claimMessage(context, message.id, attemptedAt)) {
-    return { shouldRetry: false }
+    return {}
   }
   if (upload?.failure) {
     return recordFailedAttempt(context, channel, message, upload.failure)
   }
 
+  onRequestStart?.()
   const result = await context.integrations.channelAdapters[channel.kind].sendMessage(getChannelAccess(context, channel), {
     recipientId: details.conversation.recipientId,
     correlationId: formatCorrelationId({ messageId: message.id, attemptedAt }),
     text: message.text,
-    attachment: upload?.attachment,
+    attachment: attachment ?? upload?.attachment,
+    buttons: message.details.buttons,
+    template: message.template,
   })
   if (result.outcome === 'rejected') {
     return recordFailedAttempt(context, channel, message, result)
@@ -76,7 +106,7 @@ async function sendPendingMessage(context: ServerContext, message: MessageRow): 
   if (result.outcome === 'accepted') {
     await recordAcceptedSend(context, message, result.externalId)
   }
-  return { shouldRetry: false }
+  return {}
 }
 
 /** Sends a conversation's unsent messages in order. A retry delays the messages after it. */
@@ -84,12 +114,12 @@ export async function deliverMessages(context: ServerContext, job: ConversationJ
   const unsentMessages = await context.database
     .select()
     .from(messages)
-    .where(and(eq(messages.conversationId, job.conversationId), UNSENT_CONDITION))
+    .where(and(eq(messages.conversationId, job.conversationId), isNull(messages.campaignId), UNSENT_CONDITION))
     .orderBy(asc(messages.sequence))
   for (const message of unsentMessages) {
-    const { shouldRetry } = await sendPendingMessage(context, message)
-    if (shouldRetry) {
-      await enqueueJob(context, DELIVERY_QUEUE, job, { delayMs: Math.min(1000 * 2 ** message.sendAttemptCount, MAX_RETRY_DELAY_MS) })
+    const { retryDelayMs } = await sendPendingMessage(context, message)
+    if (retryDelayMs) {
+      await enqueueJob(context, DELIVERY_QUEUE, job, { delayMs: retryDelayMs })
       return
     }
   }

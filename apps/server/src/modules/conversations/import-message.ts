@@ -22,7 +22,7 @@ export async function importMessage(context: ServerContext, channel: ChannelRow,
     }
     const message = await insertChannelMessage(transactionContext, conversation, channelMessage, { createdAt })
     if (message) {
-      await database.update(conversations).set(buildLastMessageChanges(conversation, message)).where(eq(conversations.id, conversation.id))
+      await database.update(conversations).set({ ...buildLastMessageChanges(conversation, message), isListed: true }).where(eq(conversations.id, conversation.id))
     }
   })
 }

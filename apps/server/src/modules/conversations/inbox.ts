@@ -24,6 +24,7 @@ const UNREAD_CONDITION = sql`${conversations.unreadCount} > 0`
 function buildFilterCondition(businessId: string, query: ConversationQuery): SQL | undefined {
   return and(
     eq(conversations.businessId, businessId),
+    query.search || query.customerId ? undefined : eq(conversations.isListed, true),
     query.search ? buildCustomerSearchCondition(businessId, query.search) : undefined,
     query.channel ? eq(channels.kind, query.channel) : undefined,
     query.category ? eq(conversations.category, query.category) : undefined,

@@ -15,6 +15,9 @@ import { getConversationDetails } from './conversations.ts'
 
 export type MessageChanges = PgUpdateSetSource<typeof messages>
 
+/** Makes a failed message unsent again. */
+export const RETRY_CHANGES: MessageChanges = { status: 'pending', errorCode: null, externalId: null, sendAttemptedAt: null, sendAttemptCount: 0 }
+
 const PREVIEW_TEXT_LENGTH = 160
 
 const HISTORY_KEYSET: Keyset<MessageRow> = {
@@ -81,7 +84,7 @@ export async function findMessageByExternalId(context: ServerContext, businessId
 /** Updates the matching messages and emits each new state. */
 export async function updateMessages(context: ServerContext, condition: SQL | undefined, changes: MessageChanges): Promise<MessageRow[]> {
   const rows = await context.database.update(messages).set(changes).where(condition).returning()
-  for (const message of rows) {
+  for (const message of rows.filter(({ isSilent }) => !isSilent)) {
     emitEvent(context, getBusinessRoom(message.businessId), 'message.status', serializeMessage(message))
   }
   return rows

@@ -1,6 +1,8 @@
 import { fitsAsCaption, fitsTextLimit, getAttachmentRefusal } from '@recado/contracts/channel-limits'
 import type { ChannelKind } from '@recado/contracts/channels'
 import type { MessageAuthor } from '@recado/contracts/messages'
+import type { FilledTemplate } from '@recado/contracts/template-content'
+import { renderTemplate } from '@recado/contracts/template-content'
 import type { MessageRow } from '@recado/db/schema'
 
 import { ApiError } from '../../http/errors.ts'
@@ -8,7 +10,19 @@ import type { ServerContext } from '../../infrastructure/context.ts'
 import { getMedia, serializeMedia } from '../media/media.ts'
 import { splitText } from './split-text.ts'
 
-type OutboundContent = Pick<MessageRow, 'type' | 'text'> & Partial<Pick<MessageRow, 'mediaKey' | 'media' | 'mediaStatus'>>
+type OutboundContent = Pick<MessageRow, 'type' | 'text'> & Partial<Pick<MessageRow, 'mediaKey' | 'media' | 'mediaStatus' | 'template' | 'details'>>
+
+/** A template is one provider message, whose file is its header. */
+export async function buildTemplateContent(context: ServerContext, businessId: string, template: FilledTemplate, mediaKey?: string): Promise<OutboundContent> {
+  const renderedContent = renderTemplate(template.content, template.values)
+  const text = [renderedContent.headerText, renderedContent.body, renderedContent.footer].filter(Boolean).join('\n')
+  const content: OutboundContent = { type: 'text', text, template, details: { template: renderedContent } }
+  if (!mediaKey) {
+    return content
+  }
+  const media = serializeMedia(await getMedia(context, businessId, mediaKey))
+  return { ...content, type: media.kind, mediaKey, media, mediaStatus: 'ready' }
+}
 
 /** One item for each provider message that the text and file need. A member can shorten a long text, so only theirs is refused. */
 export async function buildOutboundContents(

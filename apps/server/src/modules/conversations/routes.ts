@@ -2,12 +2,13 @@ import { createRoute } from '@hono/zod-openapi'
 import { idParamsSchema, pageQuerySchema } from '@recado/contracts/common'
 import { conversationPageSchema, conversationQuerySchema, conversationSchema, conversationUpdateSchema, inboxSummarySchema } from '@recado/contracts/conversations'
 import { messageInputSchema, messagePageSchema, messageParamsSchema, messageSchema } from '@recado/contracts/messages'
+import { templateMessageInputSchema } from '@recado/contracts/templates'
 
 import { requirePermission } from '../../http/authorization.ts'
 import type { Router } from '../../http/router.ts'
 import { createRouter, describeJsonBody, describeJsonResponse } from '../../http/router.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
-import { retryMessage, sendAgentMessage } from './agent-messages.ts'
+import { retryMessage, sendAgentMessage, sendTemplateMessage } from './agent-messages.ts'
 import { getConversation } from './conversations.ts'
 import { getInboxSummary, listConversations } from './inbox.ts'
 import { listMessages } from './messages.ts'
@@ -89,6 +90,15 @@ export function createConversationRoutes(context: ServerContext): Router {
     const { id, messageId } = c.req.valid('param')
     return c.json(await retryMessage(context, c.var.member.businessId, id, messageId), 200)
   })
+
+  router.openapi(createRoute({
+    method: 'post',
+    path: '/api/template-messages',
+    summary: 'Send an approved template to a customer',
+    ...requirePermission('templates.send'),
+    request: { body: describeJsonBody(templateMessageInputSchema) },
+    responses: { 201: describeJsonResponse(messageSchema) },
+  }), async c => c.json(await sendTemplateMessage(context, c.var.member, c.req.valid('json')), 201))
 
   return router
 }

@@ -19,6 +19,7 @@ const getConversationUpdateQuery = definePreparedQuery(database => database
   .update(conversations)
   .set({
     status: 'open',
+    isListed: true,
     unreadCount: sql`${conversations.unreadCount} + 1`,
     lastMessage: sql`${sql.placeholder('lastMessage')}`,
     lastMessageAt: sql`${sql.placeholder('lastMessageAt')}`,

@@ -1,9 +1,10 @@
-import type { MessageCard } from '@recado/contracts/message-content'
+import type { MessageCard, ReplyButton } from '@recado/contracts/message-content'
 import type { MessageAuthor } from '@recado/contracts/messages'
 import { isWindowOpen } from '@recado/contracts/messaging-window'
 import type { Source } from '@recado/contracts/sources'
-import type { MessageRow } from '@recado/db/schema'
-import { messages } from '@recado/db/schema'
+import type { FilledTemplate } from '@recado/contracts/template-content'
+import type { ConversationRow, MessageRow } from '@recado/db/schema'
+import { conversations, messages } from '@recado/db/schema'
 import { max } from 'date-fns/max'
 import { and, eq } from 'drizzle-orm'
 
@@ -16,7 +17,7 @@ import { runInTransaction } from '../../infrastructure/transactions.ts'
 import type { ConversationDetails } from './conversation-serialization.ts'
 import { lockConversation, saveConversationChanges } from './conversations.ts'
 import { buildMessagePreview, serializeMessage } from './messages.ts'
-import { buildOutboundContents } from './outbound-contents.ts'
+import { buildOutboundContents, buildTemplateContent } from './outbound-contents.ts'
 import { DELIVERY_QUEUE } from './queues.ts'
 import { buildAnsweredChanges, buildModeChanges } from './update-conversation.ts'
 
@@ -28,22 +29,27 @@ export interface NewOutboundMessage {
   mediaKey?: string
   cards?: MessageCard[]
   sources?: Source[]
+  buttons?: ReplyButton[]
+  /** Replaces `text`, and needs no open window. */
+  template?: FilledTemplate
+  /** The campaign's own job sends the message, and the conversation keeps its position in the Inbox. */
+  campaign?: { id: string, name: string }
   /** Idempotency key within the conversation. */
   clientMessageId?: string
 }
 
 export type SendRestriction = 'channel_not_connected' | 'window_closed'
 
-/** Why a free-form message cannot be sent now, or null when it can. */
-export function getSendRestriction({ conversation, channel }: ConversationDetails, now: Date): SendRestriction | null {
+/** Why `template`, or without it a free-form message, cannot be sent now. Null when it can. */
+export function getSendRestriction({ conversation, channel }: ConversationDetails, now: Date, template?: FilledTemplate | null): SendRestriction | null {
   if (channel.status !== 'connected') {
     return 'channel_not_connected'
   }
-  return isWindowOpen(conversation.lastInboundAt, now) ? null : 'window_closed'
+  return template || isWindowOpen(conversation.lastInboundAt, now) ? null : 'window_closed'
 }
 
-export function assertCanSend(details: ConversationDetails, now: Date): void {
-  const restriction = getSendRestriction(details, now)
+export function assertCanSend(details: ConversationDetails, now: Date, template?: FilledTemplate | null): void {
+  const restriction = getSendRestriction(details, now, template)
   if (restriction) {
     const { conversation, channel } = details
     throw new ApiError(restriction, `Conversation ${conversation.id} has channel status ${channel.status} and lastInboundAt ${conversation.lastInboundAt?.toISOString() ?? null}`)
@@ -56,6 +62,20 @@ async function findMessageByClientId(context: ServerContext, conversationId: str
     .from(messages)
     .where(and(eq(messages.conversationId, conversationId), eq(messages.clientMessageId, clientMessageId)))
   return message
+}
+
+async function recordLastMessage(transactionContext: ServerContext, conversation: ConversationRow, message: MessageRow): Promise<void> {
+  const changes = { lastMessage: buildMessagePreview(message), lastMessageAt: message.createdAt }
+  if (!message.campaignId) {
+    await saveConversationChanges(transactionContext, conversation.businessId, conversation.id, {
+      ...changes,
+      ...message.author !== 'system' && buildAnsweredChanges(conversation),
+      ...message.author === 'agent' && buildModeChanges('human'),
+    })
+  }
+  else if (!conversation.isListed) {
+    await transactionContext.database.update(conversations).set(changes).where(eq(conversations.id, conversation.id))
+  }
 }
 
 /**
@@ -75,17 +95,20 @@ export async function storeOutboundMessage(
       return existingMessage
     }
     const now = context.clock.now()
-    assertCanSend(details, now)
+    const { author, authorName, memberId, mediaKey, sources, cards, buttons, template, campaign, clientMessageId } = newMessage
+    assertCanSend(details, now, template)
 
     // Clock skew between server processes must not sort a reply before its question.
     const createdAt = max([now, details.conversation.lastMessageAt])
-    const contents = await buildOutboundContents(transactionContext, businessId, details.channel.kind, newMessage)
-    const { author, authorName, memberId, sources, cards, clientMessageId } = newMessage
+    const contents = template
+      ? [await buildTemplateContent(transactionContext, businessId, template, mediaKey)]
+      : await buildOutboundContents(transactionContext, businessId, details.channel.kind, newMessage)
     const parts = await transactionContext.database
       .insert(messages)
       .values(contents.map((content, index) => ({
         ...content,
-        ...index === contents.length - 1 && { sources, cards, clientMessageId },
+        ...index === contents.length - 1 && { sources, cards, clientMessageId, details: { ...content.details, buttons, campaignName: campaign?.name } },
+        ...campaign && { campaignId: campaign.id, isSilent: !details.conversation.isListed },
         businessId,
         conversationId,
         author,
@@ -96,18 +119,15 @@ export async function storeOutboundMessage(
         createdAt,
       })))
       .returning()
-    for (const part of parts) {
+    for (const part of parts.filter(({ isSilent }) => !isSilent)) {
       emitEvent(transactionContext, getBusinessRoom(businessId), 'message.new', serializeMessage(part))
     }
 
     const message = getOnlyRow(parts.slice(-1))
-    await saveConversationChanges(transactionContext, businessId, conversationId, {
-      lastMessage: buildMessagePreview(message),
-      lastMessageAt: createdAt,
-      ...message.author !== 'system' && buildAnsweredChanges(details.conversation),
-      ...message.author === 'agent' && buildModeChanges('human'),
-    })
-    await enqueueJob(transactionContext, DELIVERY_QUEUE, { businessId, conversationId })
+    await recordLastMessage(transactionContext, details.conversation, message)
+    if (!campaign) {
+      await enqueueJob(transactionContext, DELIVERY_QUEUE, { businessId, conversationId })
+    }
     return message
   })
 }

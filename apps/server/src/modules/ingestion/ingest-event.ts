@@ -2,14 +2,16 @@ import type { ChannelRow } from '@recado/db/schema'
 
 import type { ServerContext } from '../../infrastructure/context.ts'
 import type { ChannelEvent, ReactionEvent, RevisionEvent, StatusEvent } from '../../integrations/meta/channel-events.ts'
-import { markChannelError } from '../channels/channel-status.ts'
+import { recordMessageOutcome } from '../campaigns/campaign-status.ts'
 import { recordContactChange } from '../conversations/contact-updates.ts'
+import { applyDeliveryError } from '../conversations/deliver-messages.ts'
 import { recordEcho } from '../conversations/echoes.ts'
 import { importMessage } from '../conversations/import-message.ts'
 import { recordStatusEvent, recordWatermark } from '../conversations/message-statuses.ts'
 import { findMessageByExternalId } from '../conversations/messages.ts'
 import { applyDeletion, applyEdit, applyReaction } from '../conversations/revise-message.ts'
 import { ingestMessage } from './ingest-message.ts'
+import { ingestOptOut } from './opt-out.ts'
 
 /** A revision that overtakes its message is stored in that message's place, which turns the original into a duplicate. */
 async function ingestRevision(context: ServerContext, channel: ChannelRow, event: RevisionEvent): Promise<void> {
@@ -38,9 +40,10 @@ async function ingestReaction(context: ServerContext, channel: ChannelRow, event
 }
 
 async function ingestStatus(context: ServerContext, channel: ChannelRow, event: StatusEvent): Promise<void> {
-  await recordStatusEvent(context, channel.businessId, event)
-  if (event.errorCode === 'channel_unauthorized') {
-    await markChannelError(context, channel)
+  const message = await recordStatusEvent(context, channel.businessId, event)
+  await applyDeliveryError(context, channel, event.errorCode, message)
+  if (message) {
+    await recordMessageOutcome(context, message)
   }
 }
 
@@ -60,6 +63,8 @@ export async function ingestEvent(context: ServerContext, channel: ChannelRow, e
       return ingestRevision(context, channel, event)
     case 'reaction':
       return ingestReaction(context, channel, event)
+    case 'opt-out':
+      return ingestOptOut(context, channel, event)
     case 'contact-change':
       return recordContactChange(context, channel, event)
   }

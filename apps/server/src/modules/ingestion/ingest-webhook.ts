@@ -9,6 +9,7 @@ import { hasValidSignature } from '../../integrations/meta/webhook-signature.ts'
 import type { WebhookEndpoint } from '../channels/channel-secrets.ts'
 import { markChannelError } from '../channels/channel-status.ts'
 import { findActiveChannel, listAccountChannels } from '../channels/channels.ts'
+import { recordTemplateEvent } from '../templates/synchronize-templates.ts'
 import { ingestEvent } from './ingest-event.ts'
 
 function parseJsonBody(rawBody: Buffer): unknown {
@@ -34,7 +35,7 @@ async function ingestChannelEvents(context: ServerContext, channel: ChannelRow, 
 async function ingestAccountEvent(context: ServerContext, endpoint: WebhookEndpoint, event: AccountEvent): Promise<void> {
   const channels = await listAccountChannels(context, event.businessAccountId)
   for (const channel of channels.filter(endpoint.canWriteToChannel)) {
-    await markChannelError(context, channel)
+    await (event.type === 'template-change' ? recordTemplateEvent(context, channel, event) : markChannelError(context, channel))
   }
 }
 

@@ -13,7 +13,7 @@ import { createPaymentLink } from './create-link.ts'
 import { sendToPayer } from './payers.ts'
 import { getLinkDetails, isLinkOpen, serializePaymentLink } from './payment-links.ts'
 
-function buildTextValues(business: BusinessRow, link: PaymentLink | PaymentLinkRow): Record<string, string> {
+function buildTextValues(business: BusinessRow, link: PaymentLink | PaymentLinkRow): Record<'description' | 'amount' | 'providerName', string> {
   return {
     description: link.description,
     amount: formatMoney(link.amount, link.currency, getMoneyLocale(business)),
@@ -21,12 +21,14 @@ function buildTextValues(business: BusinessRow, link: PaymentLink | PaymentLinkR
   }
 }
 
-async function sendLinkMessage(context: ServerContext, member: MemberRow, conversationId: string, link: PaymentLink): Promise<void> {
+async function sendLinkMessage(context: ServerContext, member: MemberRow, conversationId: string | undefined, link: PaymentLink): Promise<void> {
   const business = await getBusiness(context, member.businessId)
+  const values = { ...buildTextValues(business, link), url: link.shareUrl }
   await sendToPayer(context, member, {
     customerId: link.customerId,
     conversationId,
-    text: translateText(business.locale, 'payments:linkMessage', { ...buildTextValues(business, link), url: link.shareUrl }),
+    text: translateText(business.locale, 'payments:linkMessage', values),
+    template: { kind: 'paymentLink', values },
     cards: [{ kind: 'paymentLink', id: link.id }],
   })
 }
@@ -40,24 +42,23 @@ export async function createMemberLink(context: ServerContext, member: MemberRow
   })
 }
 
-/** Sends an open link in its customer's most recent conversation. */
+/** Sends an open link in its customer's most recent conversation, or as a WhatsApp template. */
 export async function sendPaymentLink(context: ServerContext, member: MemberRow, linkId: string): Promise<void> {
   const link = await getLinkDetails(context, member.businessId, linkId)
   if (!isLinkOpen(link, context.clock.now())) {
     throw new ApiError('payment_link_closed', `Payment link ${linkId} has status ${link.status} and expiresAt ${link.expiresAt.toISOString()}`)
   }
   const { items: [conversation] } = await listConversations(context, member.businessId, { customerId: link.customerId, limit: 1 })
-  if (!conversation) {
-    throw new ApiError('payer_without_conversation', `Customer ${link.customerId} has no conversation`)
-  }
-  await sendLinkMessage(context, member, conversation.id, serializePaymentLink(context, link))
+  await sendLinkMessage(context, member, conversation?.id, serializePaymentLink(context, link))
 }
 
 export async function sendReceipt(context: ServerContext, link: PaymentLinkRow): Promise<void> {
   const business = await getBusiness(context, link.businessId)
+  const values = buildTextValues(business, link)
   await sendAutomaticMessage(context, business.id, {
     customerId: link.customerId,
-    text: translateText(business.locale, 'payments:receiptMessage', buildTextValues(business, link)),
+    text: translateText(business.locale, 'payments:receiptMessage', values),
+    template: { kind: 'receipt', values },
     clientMessageId: `receipt:${link.id}`,
   })
 }

@@ -1,5 +1,5 @@
 import type { FakeGraphServer } from './graph-server.ts'
-import type { SentMessage } from './graph-state.ts'
+import type { SentButton, SentMessage } from './graph-state.ts'
 import { buildDirectMessageWebhook, buildEchoWebhook, buildMessagingWebhook, DEFAULT_SCOPED_ID } from './messenger-webhooks.ts'
 import type { MessageOptions } from './whatsapp-webhooks.ts'
 import { buildBusinessAppEchoWebhook, buildMessageWebhook, buildStatusWebhook } from './whatsapp-webhooks.ts'
@@ -28,6 +28,18 @@ export function prepareCustomerWebhook(meta: FakeGraphServer, { text, file, ...o
   }
   const attachments = media && [{ type: media.type === 'document' ? 'file' : media.type, payload: { url: media.url } }]
   return buildDirectMessageWebhook(options, { text, attachments })
+}
+
+/** The customer's tap on a button of a message. */
+export function buildButtonTapWebhook({ id, account, recipientId, body }: SentMessage, { title, payload }: SentButton): object {
+  const options = { channel: account, from: recipientId }
+  if (account.kind !== 'whatsapp') {
+    return buildDirectMessageWebhook(options, { text: title, quick_reply: { payload } })
+  }
+  const fields = body.type === 'template'
+    ? { type: 'button', button: { text: title, payload } }
+    : { type: 'interactive', interactive: { type: 'button_reply', button_reply: { id: payload, title } } }
+  return buildMessageWebhook(options, { ...fields, context: { id } })
 }
 
 /** The notice that the customer has read a message. */

@@ -5,6 +5,7 @@ import { buildGraphError, buildMetaAccount, generateGraphId, storeFile } from '.
 import { createLoginRoutes } from './login-routes.ts'
 import { createMessengerRoutes } from './messenger-routes.ts'
 import { createNodeRoutes } from './node-routes.ts'
+import { createTemplateRoutes } from './template-routes.ts'
 import { createWhatsAppRoutes } from './whatsapp-routes.ts'
 
 export interface FakeGraphServer extends FakeHttpServer {
@@ -21,10 +22,11 @@ export interface FakeGraphServer extends FakeHttpServer {
 
 export async function startFakeGraphServer(): Promise<FakeGraphServer> {
   const server = await startFakeHttpServer()
-  const state: GraphState = { accounts: [], sentMessages: [], files: new Map(), profileNames: new Map(), accountsByLoginCode: new Map() }
+  const state: GraphState = { accounts: [], templates: [], sentMessages: [], files: new Map(), profileNames: new Map(), accountsByLoginCode: new Map() }
   server.app.route('/', createLoginRoutes(state))
   server.app.route('/', createMessengerRoutes(state))
   server.app.route('/', createWhatsAppRoutes(state))
+  server.app.route('/', createTemplateRoutes(state))
   server.app.route('/', createNodeRoutes(state))
 
   return {

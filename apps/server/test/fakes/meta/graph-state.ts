@@ -3,6 +3,8 @@ import { createHmac, randomInt, randomUUID } from 'node:crypto'
 import type { ChannelKind } from '@recado/contracts/channels'
 import type { MiddlewareHandler } from 'hono'
 
+import type { JsonBody } from '../../api-client.ts'
+
 export const OPERATOR_META_APP = { appId: '100200300400500', appSecret: 'dev_app_secret' }
 
 export interface MetaAccount {
@@ -17,8 +19,16 @@ export interface MetaAccount {
   username?: string
   /** Whether the WhatsApp number is also used in the WhatsApp Business app. */
   isOnBusinessApp?: boolean
+  /** The tier of a WhatsApp number's daily recipient limit, such as `TIER_250`. */
+  messagingTier?: string
   /** The registration and synchronization requests for a WhatsApp number, oldest first. */
   onboardingSteps: string[]
+}
+
+/** A link or call button has no payload. */
+export interface SentButton {
+  title: string
+  payload?: string
 }
 
 export interface SentMessage {
@@ -29,11 +39,25 @@ export interface SentMessage {
   text: string | null
   /** Key of the attachment in `GraphState.files`. */
   fileId?: string
+  buttons?: SentButton[]
   /** The request body as the adapter sent it. */
   body: Record<string, unknown>
 }
 
+/** A template in the form in which Meta lists it. */
+export interface GraphTemplate {
+  id: string
+  businessAccountId: string
+  name: string
+  language: string
+  category: string
+  status: string
+  rejected_reason?: string
+  components: JsonBody[]
+}
+
 export interface GraphState {
+  templates: GraphTemplate[]
   accounts: MetaAccount[]
   sentMessages: SentMessage[]
   files: Map<string, File>
@@ -41,6 +65,7 @@ export interface GraphState {
   profileNames: Map<string, string>
   accountsByLoginCode: Map<string, MetaAccount[]>
   onMessageSent?: (message: SentMessage) => void
+  onTemplateSubmitted?: (template: GraphTemplate) => void
 }
 
 export interface GraphEnvironment {
@@ -80,9 +105,9 @@ export function buildGraphError(code: number, subcode?: number): object {
 }
 
 /** Checks the bearer token and its `appsecret_proof`, and sets `c.var.account`. */
-export function authenticateGraphRequests(state: GraphState): MiddlewareHandler<GraphEnvironment> {
+export function authenticateGraphRequests(state: GraphState, scheme = 'Bearer'): MiddlewareHandler<GraphEnvironment> {
   return async (c, next) => {
-    const account = state.accounts.find(({ accessToken }) => c.req.header('Authorization') === `Bearer ${accessToken}`)
+    const account = state.accounts.find(({ accessToken }) => c.req.header('Authorization') === `${scheme} ${accessToken}`)
     if (!account) {
       return c.json(buildGraphError(190), 401)
     }

@@ -44,12 +44,12 @@ export function createMessengerRoutes(state: GraphState): Hono<GraphEnvironment>
       return next()
     }
     const body = await c.req.json<JsonBody>()
-    const { text, attachment } = body.message
+    const { text, attachment, quick_replies: buttons } = body.message
     if (c.req.param('accountId') !== account.externalAccountId || isTextTooLong(account, text) || (text && attachment)) {
       return c.json(buildGraphError(100), 400)
     }
     const { responseId, webhookId } = generateMessageIds(account)
-    recordSentMessage(state, { id: webhookId, account, recipientId: body.recipient.id, text: text ?? null, fileId: attachment?.payload.attachment_id, body })
+    recordSentMessage(state, { id: webhookId, account, recipientId: body.recipient.id, text: text ?? null, fileId: attachment?.payload.attachment_id, buttons, body })
     return c.json({ recipient_id: body.recipient.id, message_id: responseId })
   })
 

@@ -17,10 +17,11 @@ export function createNodeRoutes(state: GraphState): Hono<GraphEnvironment> {
   routes.get('/whatsapp-media/:fileId/content', requireToken, c => serveFile(c.req.param('fileId')))
 
   routes.get('/:nodeId', requireToken, (c) => {
-    const { kind, externalAccountId, displayName, username, isOnBusinessApp } = c.var.account
+    const { kind, externalAccountId, displayName, username, isOnBusinessApp, messagingTier = 'TIER_100K' } = c.var.account
     const id = c.req.param('nodeId')
     if (id === externalAccountId) {
-      return c.json(kind === 'whatsapp' ? { id, is_on_biz_app: isOnBusinessApp } : { id, name: displayName, username })
+      const phoneNumber = { id, is_on_biz_app: isOnBusinessApp, whatsapp_business_manager_messaging_limit: messagingTier }
+      return c.json(kind === 'whatsapp' ? phoneNumber : { id, name: displayName, username })
     }
     if (state.files.has(id)) {
       return c.json({ id, messaging_product: 'whatsapp', url: new URL(`/whatsapp-media/${id}/content`, c.req.url).href })

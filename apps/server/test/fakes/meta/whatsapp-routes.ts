@@ -5,9 +5,19 @@ import { Hono } from 'hono'
 import type { JsonBody } from '../../api-client.ts'
 import type { GraphEnvironment, GraphState } from './graph-state.ts'
 import { authenticateGraphRequests, buildGraphError, recordSentMessage, storeFile } from './graph-state.ts'
+import type { ReceivedContent } from './template-messages.ts'
+import { renderTemplateRequest } from './template-messages.ts'
 
 const MAX_TEXT_LENGTH = 4096
 const MEDIA_TYPE_PATTERN = /^(?:image\/(?:jpeg|png)|audio\/(?:aac|amr|mpeg|mp4|ogg)|video\/(?:mp4|3gpp)|text\/plain|application\/(?:pdf|msword|vnd\.))/
+
+function readFreeFormContent(body: JsonBody): ReceivedContent {
+  const content = body[body.type]
+  if (body.type === 'interactive') {
+    return { text: content.body.text, buttons: content.action.buttons.map(({ reply }: JsonBody) => ({ title: reply.title, payload: reply.id })) }
+  }
+  return { text: content.body ?? content.caption ?? null, fileId: content.id }
+}
 
 export function createWhatsAppRoutes(state: GraphState): Hono<GraphEnvironment> {
   const routes = new Hono<GraphEnvironment>()
@@ -33,13 +43,16 @@ export function createWhatsAppRoutes(state: GraphState): Hono<GraphEnvironment> 
   routes.post('/:phoneNumberId/messages', requireToken, async (c) => {
     const { account } = c.var
     const body = await c.req.json<JsonBody>()
-    const text = body.text?.body ?? body[body.type]?.caption ?? null
-    if (c.req.param('phoneNumberId') !== account.externalAccountId || text?.length > MAX_TEXT_LENGTH) {
+    const content = body.type === 'template' ? renderTemplateRequest(state, account, body.template) : readFreeFormContent(body)
+    if ('graphCode' in content) {
+      return c.json(buildGraphError(content.graphCode), 400)
+    }
+    if (c.req.param('phoneNumberId') !== account.externalAccountId || (content.text ?? '').length > MAX_TEXT_LENGTH) {
       return c.json(buildGraphError(100), 400)
     }
     const id = `wamid.${randomUUID()}`
     const recipientId = body.to?.replace('+', '') ?? body.recipient
-    recordSentMessage(state, { id, account, recipientId, text, fileId: body[body.type]?.id, body })
+    recordSentMessage(state, { ...content, id, account, recipientId, body })
     const contact = body.to ? { input: body.to, wa_id: recipientId } : { input: recipientId, user_id: recipientId }
     return c.json({ messaging_product: 'whatsapp', contacts: [contact], messages: [{ id }] })
   })

@@ -1,0 +1,81 @@
+import { createRoute } from '@hono/zod-openapi'
+import { campaignInputSchema, campaignPageSchema, campaignPreviewSchema, campaignSchema, recipientPageSchema, recipientQuerySchema } from '@recado/contracts/campaigns'
+import { idParamsSchema, pageQuerySchema } from '@recado/contracts/common'
+
+import { requirePermission } from '../../http/authorization.ts'
+import type { Router } from '../../http/router.ts'
+import { createRouter, describeJsonBody, describeJsonResponse } from '../../http/router.ts'
+import type { ServerContext } from '../../infrastructure/context.ts'
+import { cancelCampaign, resumeCampaign } from './campaign-status.ts'
+import { getCampaign, listCampaigns } from './campaigns.ts'
+import { createCampaign, previewCampaign } from './create-campaign.ts'
+import { listRecipients } from './recipients.ts'
+
+export function createCampaignRoutes(context: ServerContext): Router {
+  const router = createRouter()
+
+  router.openapi(createRoute({
+    method: 'get',
+    path: '/api/campaigns',
+    summary: 'List campaigns with their counts, newest first',
+    ...requirePermission('campaigns.manage'),
+    request: { query: pageQuerySchema },
+    responses: { 200: describeJsonResponse(campaignPageSchema) },
+  }), async c => c.json(await listCampaigns(context, c.var.member.businessId, c.req.valid('query')), 200))
+
+  router.openapi(createRoute({
+    method: 'post',
+    path: '/api/campaigns',
+    summary: 'Start or schedule a campaign',
+    ...requirePermission('campaigns.manage'),
+    request: { body: describeJsonBody(campaignInputSchema) },
+    responses: { 201: describeJsonResponse(campaignSchema) },
+  }), async c => c.json(await createCampaign(context, c.var.member.businessId, c.req.valid('json')), 201))
+
+  router.openapi(createRoute({
+    method: 'post',
+    path: '/api/campaigns/preview',
+    summary: 'Get the message, recipient count and exclusions of a campaign without creating it',
+    ...requirePermission('campaigns.manage'),
+    request: { body: describeJsonBody(campaignInputSchema) },
+    responses: { 200: describeJsonResponse(campaignPreviewSchema) },
+  }), async c => c.json(await previewCampaign(context, c.var.member.businessId, c.req.valid('json')), 200))
+
+  router.openapi(createRoute({
+    method: 'get',
+    path: '/api/campaigns/{id}',
+    summary: 'Get a campaign',
+    ...requirePermission('campaigns.manage'),
+    request: { params: idParamsSchema },
+    responses: { 200: describeJsonResponse(campaignSchema) },
+  }), async c => c.json(await getCampaign(context, c.var.member.businessId, c.req.valid('param').id), 200))
+
+  router.openapi(createRoute({
+    method: 'get',
+    path: '/api/campaigns/{id}/recipients',
+    summary: 'List the recipients of a campaign with their delivery status',
+    ...requirePermission('campaigns.manage'),
+    request: { params: idParamsSchema, query: recipientQuerySchema },
+    responses: { 200: describeJsonResponse(recipientPageSchema) },
+  }), async c => c.json(await listRecipients(context, c.var.member.businessId, c.req.valid('param').id, c.req.valid('query')), 200))
+
+  router.openapi(createRoute({
+    method: 'post',
+    path: '/api/campaigns/{id}/cancel',
+    summary: 'Cancel the unsent part of a campaign',
+    ...requirePermission('campaigns.manage'),
+    request: { params: idParamsSchema },
+    responses: { 200: describeJsonResponse(campaignSchema) },
+  }), async c => c.json(await cancelCampaign(context, c.var.member.businessId, c.req.valid('param').id), 200))
+
+  router.openapi(createRoute({
+    method: 'post',
+    path: '/api/campaigns/{id}/resume',
+    summary: 'Resume a stopped campaign',
+    ...requirePermission('campaigns.manage'),
+    request: { params: idParamsSchema },
+    responses: { 200: describeJsonResponse(campaignSchema) },
+  }), async c => c.json(await resumeCampaign(context, c.var.member.businessId, c.req.valid('param').id), 200))
+
+  return router
+}

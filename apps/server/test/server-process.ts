@@ -1,0 +1,46 @@
+import { spawn } from 'node:child_process'
+import { once } from 'node:events'
+import path from 'node:path'
+import { createInterface } from 'node:readline'
+
+import type { Environment } from '../src/config.ts'
+import type { TestServer } from './test-server.ts'
+
+const PINO_WARN_LEVEL = 40
+
+export interface ServerProcess {
+  url: string
+  pid?: number
+  /** SIGTERM shuts down gracefully, and SIGKILL simulates a crash. Resolves when the process has exited. */
+  stop: (signal?: NodeJS.Signals) => Promise<void>
+}
+
+/** Starts the production entry point as a child process that shares the database, files and fake providers of `server`. */
+export async function startServerProcess(server: TestServer, environment: Environment = {}): Promise<ServerProcess> {
+  const { DATABASE_URL, STORAGE_DIRECTORY, PUBLIC_URL } = server.context.config
+  const child = spawn(process.execPath, [path.join(import.meta.dirname, '../src/main.ts')], {
+    env: { ...server.environment, DATABASE_URL, STORAGE_DIRECTORY, PUBLIC_URL, PORT: '0', ...environment, LOG_LEVEL: 'info' },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  })
+  const childExited = once(child, 'exit')
+  const startup = Promise.withResolvers<number>()
+  child.once('exit', exitCode => startup.reject(new Error(`The server process exited with code ${exitCode} before it listened`)))
+  createInterface({ input: child.stdout }).on('line', (line) => {
+    const { msg, port, level } = JSON.parse(line)
+    if (msg === 'Server started') {
+      startup.resolve(port)
+    }
+    if (level >= PINO_WARN_LEVEL) {
+      console.error(line)
+    }
+  })
+
+  return {
+    url: `http://127.0.0.1:${await startup.promise}`,
+    pid: child.pid,
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal)
+      await childExited
+    },
+  }
+}
