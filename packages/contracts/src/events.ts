@@ -91,6 +91,11 @@ export const eventFieldsSchema = z.object({
   videoLink: z.httpUrl().max(MAX_VIDEO_LINK_LENGTH).nullish(),
 })
 
+export function hasPayerIfPrepaid({ prepayAmount, customerId }: { prepayAmount?: string | null, customerId?: string | null }): boolean {
+  return !prepayAmount || Boolean(customerId)
+}
+export const MISSING_PAYER_ISSUE = { path: ['customerId'], params: { messageKey: 'prepayWithoutCustomer' } }
+
 export const eventInputSchema = eventFieldsSchema.extend({
   /** Creates a payment link, and holds the time until it is paid or expires. */
   prepayAmount: amountSchema.nullish(),
@@ -99,7 +104,7 @@ export const eventInputSchema = eventFieldsSchema.extend({
   /** The conversation of the customer that is preferred for messages about the event. */
   conversationId: idSchema.optional(),
   idempotencyKey: idempotencyKeySchema.optional(),
-}).refine(input => !input.prepayAmount || Boolean(input.customerId), { path: ['customerId'], params: { messageKey: 'prepayWithoutCustomer' } })
+}).refine(hasPayerIfPrepaid, MISSING_PAYER_ISSUE)
 export type EventInput = z.infer<typeof eventInputSchema>
 
 const requestedStatusSchema = z.enum(['confirmed', 'cancelled', 'done'])

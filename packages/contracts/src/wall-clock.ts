@@ -31,6 +31,11 @@ export function resolveInstant(date: string, minuteOfDay: number, timeZone: stri
   return applyOffset(validOffset ?? offsetBefore)
 }
 
+/** An instant that stands for `date` in a formatter or picker. */
+export function resolveNoon(date: string, timeZone: string): Date {
+  return resolveInstant(date, 12 * 60, timeZone)
+}
+
 /** `time` has the form `HH:mm`. */
 export function parseMinuteOfDay(time: string): number {
   return Date.parse(`1970-01-01T${time}:00Z`) / millisecondsInMinute

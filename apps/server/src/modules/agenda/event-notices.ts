@@ -53,7 +53,8 @@ export async function sendEventNotice(transactionContext: ServerContext, previou
     customerId: event.customerId,
     conversationId: event.conversationId,
     ...await buildNoticeContent(transactionContext, business, event, kind),
-    cards: [{ kind: 'event', id: event.id }],
+    // The message with the payment link already has the live card.
+    cards: previousEvent?.status === 'pending_payment' ? [] : [{ kind: 'event', id: event.id }],
     clientMessageId: `event:${event.id}:${event.rowVersion}`,
   })
   return outcome

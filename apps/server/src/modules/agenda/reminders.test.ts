@@ -1,7 +1,9 @@
 import { beforeEach, describe, expect, it } from 'vitest'
 
 import { bookEvent, BOOKING_TIME, getEvent, patchEvent, runReminders } from '../../../test/factories/agenda.ts'
+import { connectChannel } from '../../../test/factories/channels.ts'
 import { createConversation, listMessages, receiveText } from '../../../test/factories/conversations.ts'
+import { approveAutomaticTemplates } from '../../../test/factories/templates.ts'
 import { postWebhook } from '../../../test/fakes/meta/webhook-delivery.ts'
 import { buildMessageWebhook, buildStatusWebhook } from '../../../test/fakes/meta/whatsapp-webhooks.ts'
 import { setUpServer } from '../../../test/server-fixture.ts'
@@ -114,6 +116,40 @@ describe('the reminder schedule', () => {
     await runReminders(server, HOUR_BEFORE)
 
     expect(await listReminders()).toMatchObject([{ dueAt: '2027-02-11T16:00:00.000Z', status: 'scheduled' }, { dueAt: '2027-02-12T15:00:00.000Z', status: 'scheduled' }])
+  })
+})
+
+describe('after the window has closed', () => {
+  it('sends the approved reminder template with both button payloads', async () => {
+    const booking = await createBooking()
+    await approveAutomaticTemplates(server, booking)
+    const [{ id }] = booking.event.reminders
+
+    await runReminders(server, DAY_BEFORE)
+
+    const buttons = server.meta.state.sentMessages.at(-1).body.template.components.filter(component => component.type === 'button')
+    expect(buttons).toMatchObject([{ parameters: [{ payload: `confirm:${id}` }] }, { parameters: [{ payload: `reschedule:${id}` }] }])
+  })
+
+  it('reminds an Instagram customer who has a phone on WhatsApp', async () => {
+    const { owner, conversation, listReminders } = await createBooking({ channelKind: 'instagram', plan: 'pro' })
+    await approveAutomaticTemplates(server, { owner, channel: await connectChannel(server, owner) })
+    await owner.patch(`/api/customers/${conversation.customer.id}`, { phone: '55 5555 0199' })
+
+    await runReminders(server, DAY_BEFORE)
+
+    expect((await listReminders())[0]).toMatchObject({ status: 'sent', channel: 'whatsapp' })
+  })
+
+  it('announces a cancellation with a template', async () => {
+    const booking = await createBooking()
+    await approveAutomaticTemplates(server, booking)
+    server.clock.setTime(DAY_BEFORE)
+
+    await patchEvent(booking.owner, booking.event, { status: 'cancelled' })
+    await server.runJobs()
+
+    expect(JSON.stringify(server.meta.state.sentMessages.at(-1).body.template)).toContain('Your booking was cancelled')
   })
 })
 
