@@ -1,3 +1,4 @@
+import { amountSchema } from '@recado/contracts/money'
 import { z } from 'zod'
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/$/, ''))
@@ -8,6 +9,7 @@ const configSchema = z.object({
   PUBLIC_URL: httpUrlSchema,
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  METRICS_TOKEN: z.string().min(16).optional(),
 
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
@@ -37,6 +39,15 @@ const configSchema = z.object({
   MERCADOPAGO_API_URL: httpUrlSchema.default('https://api.mercadopago.com'),
   PAYPAL_API_URL: httpUrlSchema.default('https://api-m.paypal.com'),
   PAYPAL_SANDBOX_API_URL: httpUrlSchema.default('https://api-m.sandbox.paypal.com'),
+
+  PRO_PRICE: amountSchema.optional(),
+  PRO_CURRENCY: z.string().regex(/^[A-Z]{3}$/).default('USD'),
+  OPERATOR_EMAIL: z.email().optional(),
+  OPERATOR_MERCADOPAGO_ACCESS_TOKEN: z.string().optional(),
+  OPERATOR_MERCADOPAGO_WEBHOOK_SECRET: z.string().optional(),
+  OPERATOR_PAYPAL_CLIENT_ID: z.string().optional(),
+  OPERATOR_PAYPAL_CLIENT_SECRET: z.string().optional(),
+  OPERATOR_PAYPAL_ENVIRONMENT: z.enum(['live', 'sandbox']).default('live'),
 
   AI_BASE_URL: httpUrlSchema,
   AI_API_KEY: z.string().optional(),

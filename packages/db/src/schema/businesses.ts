@@ -14,6 +14,12 @@ export const businesses = pgTable('businesses', {
   country: text().notNull(),
   locale: text({ enum: LOCALES }).notNull(),
   plan: text({ enum: PLANS }).notNull().default('free'),
+  /** Null on Free, and on Pro without an end. */
+  planExpiresAt: createTimestampColumn(),
+  /** When the owners were warned about the current `planExpiresAt`. */
+  planWarnedAt: createTimestampColumn(),
+  /** The owner's choice of the channel that stays connected on Free. */
+  keptChannelId: uuid(),
   aiRepliesUsed: integer().notNull().default(0),
   periodStart: date().notNull(),
   /** The day of the month on which periods start. Null in the first period, when `periodStart` gives it. */

@@ -27,7 +27,7 @@ export async function reportQuotaUsage(context: ServerContext, { id, name, plan,
 }
 
 /** Returns to AI the conversations that the quota handed off. A member's reply or takeover has replaced that reason. */
-async function resumeQuotaHandoffs(transactionContext: ServerContext, businessId: string): Promise<void> {
+export async function resumeQuotaHandoffs(transactionContext: ServerContext, businessId: string): Promise<void> {
   const pausedConversations = await transactionContext.database
     .select({ id: conversations.id })
     .from(conversations)

@@ -1,0 +1,46 @@
+import { createRoute } from '@hono/zod-openapi'
+import type { Locale } from '@recado/contracts/businesses'
+import { resolveLocale } from '@recado/contracts/businesses'
+import { html } from 'hono/html'
+
+import type { Markup } from '../../http/page-layout.ts'
+import { renderPage } from '../../http/page-layout.ts'
+import type { Router } from '../../http/router.ts'
+import { createRouter } from '../../http/router.ts'
+import type { ServerContext } from '../../infrastructure/context.ts'
+import { translateText } from '../../infrastructure/i18n.ts'
+import { receivePlanNotification } from './receive-plan-notification.ts'
+
+const PLAN_SCREEN_URL = 'recado://plan'
+
+function renderReturnPage(locale: Locale, outcome: string): Markup {
+  const title = translateText(locale, `billing:${outcome}.title`)
+  return renderPage({
+    locale,
+    title,
+    body: html`
+      <h1>${title}</h1>
+      <p>${translateText(locale, `billing:${outcome}.message`)}</p>
+      <a class="button" href="${PLAN_SCREEN_URL}">${translateText(locale, 'billing:openApp')}</a>`,
+  })
+}
+
+export function createPublicBillingRoutes(context: ServerContext): Router {
+  const router = createRouter()
+
+  for (const outcome of ['returned', 'cancelled']) {
+    router.get(`/plan/${outcome}`, c => c.html(renderReturnPage(resolveLocale(c.req.header('Accept-Language')), outcome)))
+  }
+
+  router.openapi(createRoute({
+    method: 'post',
+    path: '/webhooks/plan',
+    summary: 'Receive a notification from the payment provider of the operator',
+    responses: { 200: { description: 'The notification is applied or irrelevant' } },
+  }), async (c) => {
+    await receivePlanNotification(context, c.req.raw)
+    return c.body(null, 200)
+  })
+
+  return router
+}
