@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm'
 import { fromDrizzle } from 'pg-boss'
+
 import type { ServerContext } from './context.ts'
 
 /** Deletes the jobs, in any state, whose payload contains `data`. It joins the caller's transaction. */

@@ -1,5 +1,7 @@
 import type { Environment } from '../../src/config.ts'
 import type { Integrations } from '../../src/integrations/integrations.ts'
+import type { FakeAnalyst } from './analyst.ts'
+import { createFakeAnalyst } from './analyst.ts'
 import type { FakeDescriber, FakeTranscriber } from './media-interpreters.ts'
 import { createFakeDescriber, createFakeTranscriber } from './media-interpreters.ts'
 import type { FakeGraphServer } from './meta/graph-server.ts'
@@ -21,6 +23,7 @@ export interface FakeServices {
   model: FakeModelServer
   paypal: FakePaymentProvider
   smtp: FakeSmtpServer
+  analyst: FakeAnalyst
   describer: FakeDescriber
   responder: FakeResponder
   transcriber: FakeTranscriber
@@ -42,6 +45,7 @@ export async function startFakeServices(): Promise<FakeServices> {
     smtp: await startFakeSmtpServer(),
   }
   const modelIntegrations = {
+    analyst: createFakeAnalyst(),
     describer: createFakeDescriber(),
     responder: createFakeResponder(),
     transcriber: createFakeTranscriber(),

@@ -17,6 +17,8 @@ export const customers = pgTable('customers', {
   data: jsonb().$type<Record<string, string>>().notNull().default({}),
   totalPaid: createMoneyColumn().notNull().default('0'),
   lastContactAt: createTimestampColumn(),
+  /** An erased customer is an anonymous row that only past sales refer to. */
+  erasedAt: createTimestampColumn(),
   searchText: text().notNull().generatedAlwaysAs(sql`normalize_search_text(display_name) || ' ' || coalesce(phone, '') || ' ' || coalesce(phone_key, '')`),
   createdAt: createTimestampColumn().notNull(),
   ...createVersionColumns('customers'),

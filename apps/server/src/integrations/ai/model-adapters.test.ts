@@ -7,7 +7,7 @@ import { createModelAdapters } from './model-adapters.ts'
 const modelServer = await startFakeModelServer()
 afterAll(modelServer.stop)
 
-const { describer, responder, transcriber } = createModelAdapters({
+const { analyst, describer, responder, transcriber } = createModelAdapters({
   AI_BASE_URL: modelServer.url,
   AI_API_KEY: 'model-key',
   AI_CHAT_MODEL: 'chat-model',
@@ -78,5 +78,18 @@ describe('model describer', () => {
     modelServer.queueCompletion('[NO_CONTENT]')
 
     expect(await describer.describeImage(request)).toBe('')
+  })
+})
+
+describe('model analyst', () => {
+  it('sends the language and the aggregates to the chat model', async () => {
+    modelServer.queueCompletion('**As vendas subiram.**')
+
+    await analyst.writeInsight({ locale: 'pt-BR', aggregates: { periodDays: 7 } })
+
+    expect(modelServer.completionRequests.at(-1)).toMatchObject({
+      model: 'chat-model',
+      messages: [{ role: 'system', content: expect.stringContaining('language pt-BR') }, { role: 'user', content: '{"periodDays":7}' }],
+    })
   })
 })

@@ -2,7 +2,9 @@ import { createOpenAI } from '@ai-sdk/openai'
 import { createOpenAICompatible } from '@ai-sdk/openai-compatible'
 
 import type { Config } from '../../config.ts'
+import type { Analyst } from './analyst.ts'
 import type { Describer } from './describer.ts'
+import { createModelAnalyst } from './model-analyst.ts'
 import { createModelDescriber } from './model-describer.ts'
 import { createModelResponder } from './model-responder.ts'
 import { createModelTranscriber } from './model-transcriber.ts'
@@ -10,6 +12,7 @@ import type { Responder } from './responder.ts'
 import type { Transcriber } from './transcriber.ts'
 
 export interface ModelAdapters {
+  analyst: Analyst
   describer: Describer
   responder: Responder
   transcriber: Transcriber
@@ -20,6 +23,7 @@ export function createModelAdapters(config: Config): ModelAdapters {
   // Only this provider implements /audio/transcriptions. Without an apiKey it would read OPENAI_API_KEY.
   const audioProvider = createOpenAI({ baseURL: config.AI_BASE_URL, apiKey: config.AI_API_KEY ?? '' })
   return {
+    analyst: createModelAnalyst(chatProvider.chatModel(config.AI_CHAT_MODEL)),
     describer: createModelDescriber(chatProvider.chatModel(config.AI_VISION_MODEL ?? config.AI_CHAT_MODEL)),
     responder: createModelResponder(chatProvider.chatModel(config.AI_CHAT_MODEL)),
     transcriber: createModelTranscriber(audioProvider.transcription(config.AI_TRANSCRIPTION_MODEL)),

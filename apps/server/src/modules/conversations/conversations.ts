@@ -1,4 +1,3 @@
-import { recordEscalation } from './escalations.ts'
 import type { Conversation } from '@recado/contracts/conversations'
 import { conversations } from '@recado/db/schema'
 import { and, eq, sql } from 'drizzle-orm'
@@ -9,6 +8,7 @@ import { definePreparedQuery, requireRow } from '../../infrastructure/queries.ts
 import { emitEvent, getBusinessRoom } from '../../infrastructure/realtime.ts'
 import type { ConversationDetails } from './conversation-serialization.ts'
 import { selectConversationDetails, serializeConversation } from './conversation-serialization.ts'
+import { recordEscalation } from './escalations.ts'
 
 export type ConversationChanges = PgUpdateSetSource<typeof conversations>
 

@@ -3,7 +3,7 @@ import type { Customer, CustomerQuery } from '@recado/contracts/customers'
 import type { CustomerRow } from '@recado/db/schema'
 import { customers } from '@recado/db/schema'
 import type { SQL } from 'drizzle-orm'
-import { and, arrayContains, eq } from 'drizzle-orm'
+import { and, arrayContains, eq, isNull } from 'drizzle-orm'
 
 import type { Keyset } from '../../http/pagination.ts'
 import { buildCursorCondition, buildPage, buildSortOrder } from '../../http/pagination.ts'
@@ -23,8 +23,12 @@ export function buildCustomerIdCondition(businessId: string, customerId: string)
   return and(eq(customers.businessId, businessId), eq(customers.id, customerId))
 }
 
+export function buildActiveCustomerCondition(businessId: string, customerId: string): SQL | undefined {
+  return and(buildCustomerIdCondition(businessId, customerId), isNull(customers.erasedAt))
+}
+
 export async function getCustomer(context: ServerContext, businessId: string, customerId: string): Promise<Customer> {
-  const rows = await context.database.select(CUSTOMER_COLUMNS).from(customers).where(buildCustomerIdCondition(businessId, customerId))
+  const rows = await context.database.select(CUSTOMER_COLUMNS).from(customers).where(buildActiveCustomerCondition(businessId, customerId))
   return serializeCustomer(requireRow(rows, 'Customer', customerId))
 }
 
@@ -34,6 +38,7 @@ export async function listCustomers(context: ServerContext, businessId: string, 
     .from(customers)
     .where(and(
       eq(customers.businessId, businessId),
+      isNull(customers.erasedAt),
       query.search ? buildCustomerSearchCondition(businessId, query.search) : undefined,
       query.tag ? arrayContains(customers.tags, [query.tag]) : undefined,
       buildCursorCondition(NAME_KEYSET, query.cursor),

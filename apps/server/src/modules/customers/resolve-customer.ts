@@ -4,11 +4,13 @@ import { customerIdentities, customers } from '@recado/db/schema'
 import { and, eq, isNull, notExists, sql } from 'drizzle-orm'
 
 import type { ServerContext } from '../../infrastructure/context.ts'
+import { enqueueJob } from '../../infrastructure/jobs.ts'
 import { definePreparedQuery, getOnlyRow } from '../../infrastructure/queries.ts'
 import { acquireAdvisoryLock } from '../../infrastructure/transactions.ts'
 import type { ChannelContact } from '../../integrations/meta/channel-events.ts'
 import type { CustomerWithIdentities } from './customer-serialization.ts'
 import { CUSTOMER_COLUMNS } from './customer-serialization.ts'
+import { CUSTOMER_MERGE_QUEUE } from './queues.ts'
 
 const getIdentitiesQuery = definePreparedQuery(database => database
   .select({ customerId: customerIdentities.customerId })
@@ -27,7 +29,8 @@ const getContactUpdateQuery = definePreparedQuery(database => database
     lastContactAt: sql`greatest(${customers.lastContactAt}, ${sql.placeholder('contactedAt')})`,
     displayName: sql`coalesce(nullif(${customers.displayName}, ''), ${sql.placeholder('displayName')}, '')`,
   })
-  .where(eq(customers.id, sql.placeholder('customerId')))
+  // After a concurrent erasure no row matches, so the webhook fails and its retry creates a new customer.
+  .where(and(eq(customers.id, sql.placeholder('customerId')), isNull(customers.erasedAt)))
   .returning(CUSTOMER_COLUMNS)
   .prepare('record_customer_contact'))
 
@@ -57,6 +60,19 @@ export async function assignPhone(
     .where(and(eq(customers.id, customerId), notExists(phoneOwners), shouldReplace ? undefined : isNull(customers.phone)))
 }
 
+/** The channel has shown that every one of `matches` is the person behind `customerId`. */
+async function enqueueMerges(context: ServerContext, businessId: string, customerId: string, matches: { customerId: string }[]): Promise<void> {
+  for (const { customerId: duplicateId } of matches) {
+    if (duplicateId !== customerId) {
+      await enqueueJob(context, CUSTOMER_MERGE_QUEUE, { businessId, customerId, duplicateId })
+    }
+  }
+}
+
+async function listPhoneOwners(context: ServerContext, businessId: string, phone: string): Promise<{ customerId: string }[]> {
+  return context.database.select({ customerId: customers.id }).from(customers).where(and(eq(customers.businessId, businessId), eq(customers.phoneKey, getPhoneKey(phone))))
+}
+
 /** Finds or creates the customer behind a channel contact, and records any id or phone that is new. Among several, the most stable id decides. */
 export async function resolveCustomerId(
   transactionContext: ServerContext,
@@ -67,6 +83,7 @@ export async function resolveCustomerId(
   const parameters = { businessId, channelKind, externalIds: contact.externalIds }
   const identities = await getIdentitiesQuery(transactionContext.database).execute(parameters)
   if (identities[0] && identities.length === contact.externalIds.length) {
+    await enqueueMerges(transactionContext, businessId, identities[0].customerId, identities)
     return identities[0].customerId
   }
 
@@ -80,8 +97,10 @@ export async function resolveCustomerId(
     .insert(customerIdentities)
     .values(contact.externalIds.map(externalId => ({ businessId, channelKind, externalId, customerId })))
     .onConflictDoNothing()
+  await enqueueMerges(transactionContext, businessId, customerId, identities)
   if (identity && contact.phone) {
     await assignPhone(transactionContext, businessId, customerId, { phone: contact.phone, shouldReplace: false })
+    await enqueueMerges(transactionContext, businessId, customerId, await listPhoneOwners(transactionContext, businessId, contact.phone))
   }
   return customerId
 }

@@ -12,7 +12,7 @@ import { getOnlyRow } from '../../infrastructure/queries.ts'
 import { getBusinessRoom, invalidateResource } from '../../infrastructure/realtime.ts'
 import { getBusiness } from '../businesses/businesses.ts'
 import { serializeCustomer } from './customer-serialization.ts'
-import { buildCustomerIdCondition, getCustomer } from './customers.ts'
+import { buildActiveCustomerCondition, buildCustomerIdCondition, getCustomer } from './customers.ts'
 import { parsePhone } from './parse-phone.ts'
 
 async function buildPhoneColumns(context: ServerContext, businessId: string, phoneText: string | null): Promise<Pick<CustomerRow, 'phone' | 'phoneKey'>> {
@@ -27,17 +27,21 @@ async function buildPhoneColumns(context: ServerContext, businessId: string, pho
   return { phone, phoneKey: getPhoneKey(phone) }
 }
 
+function publishCustomerChange(context: ServerContext, businessId: string): void {
+  invalidateResource(context, getBusinessRoom(businessId), 'customers')
+  // Conversations embed their customer.
+  invalidateResource(context, getBusinessRoom(businessId), 'conversations')
+}
+
 function rethrowPhoneConflict(error: unknown): never {
   throw isConstraintViolation(error, 'customers_phone_key') ? new ApiError('phone_in_use', 'phone belongs to another customer') : error
 }
 
 async function saveCustomerChanges(context: ServerContext, businessId: string, customerId: string, changes: PgUpdateSetSource<typeof customers>): Promise<Customer> {
   // Drizzle refuses an empty set of changes, so `businessId` is always among them.
-  await context.database.update(customers).set({ ...changes, businessId }).where(buildCustomerIdCondition(businessId, customerId)).catch(rethrowPhoneConflict)
+  await context.database.update(customers).set({ ...changes, businessId }).where(buildActiveCustomerCondition(businessId, customerId)).catch(rethrowPhoneConflict)
   const customer = await getCustomer(context, businessId, customerId)
-  invalidateResource(context, getBusinessRoom(businessId), 'customers')
-  // Conversations embed their customer.
-  invalidateResource(context, getBusinessRoom(businessId), 'conversations')
+  publishCustomerChange(context, businessId)
   return customer
 }
 
@@ -62,7 +66,8 @@ export async function mergeCustomerData(context: ServerContext, businessId: stri
   return saveCustomerChanges(context, businessId, customerId, { data: sql`${customers.data} || ${JSON.stringify(data)}::jsonb` })
 }
 
-/** `amount` is a decimal string, negative for a refund. */
-export async function addToTotalPaid(context: ServerContext, businessId: string, customerId: string, amount: string): Promise<Customer> {
-  return saveCustomerChanges(context, businessId, customerId, { totalPaid: sql`${customers.totalPaid} + ${amount}` })
+/** `amount` is a decimal string, negative for a refund, which can also arrive for an erased customer. */
+export async function addToTotalPaid(context: ServerContext, businessId: string, customerId: string, amount: string): Promise<void> {
+  await context.database.update(customers).set({ totalPaid: sql`${customers.totalPaid} + ${amount}` }).where(buildCustomerIdCondition(businessId, customerId))
+  publishCustomerChange(context, businessId)
 }
