@@ -7,7 +7,7 @@ import type { GraphAccess, GraphClient } from './graph-client.ts'
 import { accountProfileSchema } from './messenger-adapter.ts'
 import { listPhoneNumbers } from './whatsapp-adapter.ts'
 
-export type GrantedAccount = LoginAccount & ChannelCredentials
+export type GrantedAccount = LoginAccount & ChannelCredentials & { metaUserId?: string }
 
 export interface MetaLogin {
   /** Exchanges the code of a finished login for the accounts that the person granted. */
@@ -23,6 +23,7 @@ const pageSchema = tokenSchema.extend({ id: z.string(), name: z.string() })
 const tokenDetailsSchema = z.object({
   data: z.object({ granular_scopes: z.array(z.object({ scope: z.string(), target_ids: z.array(z.string()).default([]) })).default([]) }),
 })
+const tokenUserSchema = z.object({ data: z.object({ user_id: z.string().optional() }) })
 const numberStateSchema = z.object({ is_on_biz_app: z.boolean().default(false), platform_type: z.string().optional() })
 
 export function createMetaLogin(graphClient: GraphClient, { appId, appSecret }: { appId: string, appSecret: string }): MetaLogin {
@@ -63,9 +64,19 @@ export function createMetaLogin(graphClient: GraphClient, { appId, appSecret }: 
     return profiles.map(profile => ({ ...profile, kind: 'instagram', accessToken: access.accessToken }))
   }
 
+  /** Meta's data deletion callback names a person by this id. */
+  async function fetchUserId(accessToken: string): Promise<string | undefined> {
+    const { data } = await graphClient.sendRequest({ path: '/debug_token', query: { input_token: accessToken }, access: appAccess, responseSchema: tokenUserSchema })
+    return data.user_id
+  }
+
   const accountListers = { whatsapp: listWhatsAppAccounts, messenger: listPages, instagram: listInstagramAccounts }
   return {
-    listGrantedAccounts: (kind, code, redirectUri) => accountListers[kind](code, redirectUri),
+    async listGrantedAccounts(kind, code, redirectUri) {
+      const accounts = await accountListers[kind](code, redirectUri)
+      const metaUserId = accounts[0] && await fetchUserId(accounts[0].accessToken)
+      return accounts.map(account => ({ ...account, metaUserId }))
+    },
     async registerNumber({ externalAccountId, accessToken }) {
       const access = { accessToken, appSecret }
       const path = `/${externalAccountId}`

@@ -27,7 +27,7 @@ export function createLoginRoutes(state: GraphState): Hono<GraphEnvironment> {
 
   routes.get('/debug_token', (c) => {
     const targetIds = listGrantedAccounts(c).map(account => account.businessAccountId)
-    return c.json({ data: { is_valid: true, granular_scopes: [{ scope: 'whatsapp_business_management', target_ids: targetIds }] } })
+    return c.json({ data: { is_valid: true, user_id: '5500660077', granular_scopes: [{ scope: 'whatsapp_business_management', target_ids: targetIds }] } })
   })
 
   routes.get('/me/accounts', c => c.json({
