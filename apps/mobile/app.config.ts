@@ -20,6 +20,8 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID },
   android: {
     package: APP_ID,
+    // notifee declares it, and the reminders use inexact alarms.
+    blockedPermissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: { foregroundImage: './assets/mark-light.png', monochromeImage: './assets/mark-light.png', backgroundColor: '#262626' },
   },
   plugins: [

@@ -29,6 +29,8 @@ export function createTestServices(token = null) {
     notifications: {
       requestPermission: jest.fn(async () => true),
       showNotification: jest.fn(async () => {}),
+      scheduleNotification: jest.fn(async () => {}),
+      cancelScheduledNotification: jest.fn(async () => {}),
       cancelAllNotifications: jest.fn(async () => {}),
       subscribeToTaps: jest.fn(() => () => {}),
     },

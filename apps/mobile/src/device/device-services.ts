@@ -75,9 +75,16 @@ export interface OutboxFiles {
   deleteFile: (key: string) => void
 }
 
+export interface ScheduledNotification extends Notification {
+  showAt: Date
+}
+
 export interface LocalNotifications {
   requestPermission: () => Promise<boolean>
   showNotification: (notification: Notification) => Promise<void>
+  /** Replaces a scheduled notification with the same key. */
+  scheduleNotification: (notification: ScheduledNotification) => Promise<void>
+  cancelScheduledNotification: (key: string) => Promise<void>
   cancelAllNotifications: () => Promise<void>
   /** Reports the `path` of each tapped notification, including the one that started the app. */
   subscribeToTaps: (listener: (path: string) => void) => () => void

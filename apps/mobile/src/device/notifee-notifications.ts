@@ -1,5 +1,5 @@
 import type { Event, Notification as NotifeeNotification } from '@notifee/react-native'
-import notifee, { AndroidImportance, AuthorizationStatus, EventType } from '@notifee/react-native'
+import notifee, { AlarmType, AndroidImportance, AuthorizationStatus, EventType, TriggerType } from '@notifee/react-native'
 import type { Notification } from '@recado/contracts/notifications'
 import i18next from 'i18next'
 
@@ -46,6 +46,17 @@ export const notifeeNotifications: LocalNotifications = {
   async showNotification(notification) {
     await notifee.displayNotification(await prepareNotification(notification))
   },
+
+  async scheduleNotification(notification) {
+    await notifee.createTriggerNotification(await prepareNotification(notification), {
+      type: TriggerType.TIMESTAMP,
+      timestamp: notification.showAt.getTime(),
+      // An inexact alarm: it fires in Doze mode and needs no exact-alarm permission.
+      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+    })
+  },
+
+  cancelScheduledNotification: key => notifee.cancelTriggerNotification(key),
 
   cancelAllNotifications: () => notifee.cancelAllNotifications(),
 

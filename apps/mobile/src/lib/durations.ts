@@ -14,3 +14,16 @@ export function useDurationFormatter(): (durationMs: number) => string {
     return t('duration.minutes', { value: Math.max(1, Math.floor(durationMs / millisecondsInMinute)) })
   }
 }
+
+/** Returns a function that writes an exact duration: "45 min", "2 h", "1 h 30 min". */
+export function useMinutesFormatter(): (minuteCount: number) => string {
+  const { t } = useTranslation()
+  return (minuteCount) => {
+    const hours = t('duration.hours', { value: Math.floor(minuteCount / 60) })
+    const minutes = t('duration.minutes', { value: minuteCount % 60 })
+    if (minuteCount < 60) {
+      return minutes
+    }
+    return minuteCount % 60 === 0 ? hours : `${hours} ${minutes}`
+  }
+}

@@ -5,6 +5,7 @@ import { router, usePathname } from 'expo-router'
 import { useEffect } from 'react'
 
 import { useDeviceServices } from '@/device/device-services'
+import { isScheduledLocally } from '@/features/reminders/local-reminders'
 import { requestDevicePermission } from '@/lib/device-permissions'
 
 /** Opens the screen of a tapped notification. Returns the function that shows a notification from the server. */
@@ -16,7 +17,10 @@ export function useNotifications(): (notification: Notification) => Promise<void
 
   return async (notification) => {
     const isAlreadyOnScreen = focusManager.isFocused() && currentPath === notification.path
-    if (!isAlreadyOnScreen && await requestDevicePermission('notifications', notifications.requestPermission)) {
+    if (isAlreadyOnScreen || await isScheduledLocally(notification.key)) {
+      return
+    }
+    if (await requestDevicePermission('notifications', notifications.requestPermission)) {
       await notifications.showNotification(notification)
     }
   }

@@ -11,6 +11,7 @@ import { ListRow } from '@/components/ui/ListRow'
 import { ScrollContent } from '@/components/ui/ScrollContent'
 import { Section } from '@/components/ui/Section'
 import { Text } from '@/components/ui/Text'
+import { AttachedLinkRow } from '@/features/payments/AttachedLinkRow'
 import { SaleHeading } from '@/features/sales/SaleHeading'
 import { getCustomerName } from '@/lib/customer-name'
 import { useDateFormatter } from '@/lib/dates'
@@ -18,7 +19,6 @@ import { useMoneyFormatter } from '@/lib/money'
 
 import type { OrderActionProps } from './OrderActions'
 import { OrderActions } from './OrderActions'
-import { OrderLinkRow } from './OrderLinkRow'
 import { useOrderStatus } from './use-order-status'
 
 interface OrderViewProps extends OrderActionProps {
@@ -52,7 +52,7 @@ export function OrderView({ orderQuery, onOpenLink, ...actionProps }: OrderViewP
                 />
               ))}
             </Section>
-            {order.paymentLinkId !== null && <Section><OrderLinkRow linkId={order.paymentLinkId} onPress={onOpenLink} /></Section>}
+            {order.paymentLinkId !== null && <Section><AttachedLinkRow linkId={order.paymentLinkId} onPress={onOpenLink} /></Section>}
             <OrderActions status={order.status} {...actionProps} />
           </ScrollContent>
         )}

@@ -3,15 +3,15 @@ import { isWindowOpen } from '@recado/contracts/messaging-window'
 import { router } from 'expo-router'
 import Link from 'lucide-react-native/icons/link'
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag'
-import type { ReactNode } from 'react'
+import type { PropsWithChildren, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Chip } from '@/components/ui/Chip'
 import { usePermissionCheck } from '@/lib/account-context'
 import { useIsOffline } from '@/lib/connectivity'
 
-/** Chat's sales actions. When the conversation takes no message, the link or order is created without being sent. */
-export function SalesChips({ conversation }: { conversation: Conversation }): ReactNode {
+/** Chat's two sales actions, with `children` between them. When the conversation takes no message, the link or order is created without being sent. */
+export function SalesChips({ conversation, children }: PropsWithChildren<{ conversation: Conversation }>): ReactNode {
   const { t } = useTranslation(['payments', 'orders'])
   const isPermitted = usePermissionCheck()
   const isOffline = useIsOffline()
@@ -24,6 +24,7 @@ export function SalesChips({ conversation }: { conversation: Conversation }): Re
   return (
     <>
       {isPermitted('paymentLinks.manage') && <Chip label={t('sendLink')} icon={Link} isDisabled={isOffline} onPress={() => openEditor('/payment-link-editor')} />}
+      {children}
       {isPermitted('orders.manage') && <Chip label={t('orders:newOrder')} icon={ShoppingBag} isDisabled={isOffline} onPress={() => openEditor('/order-editor')} />}
     </>
   )

@@ -7,7 +7,8 @@ import { ListRow } from '@/components/ui/ListRow'
 import { usePaymentLinkQuery } from '@/features/payments/payment-queries'
 import { useLinkStatus } from '@/features/payments/use-link-status'
 
-export function OrderLinkRow({ linkId, onPress }: { linkId: string, onPress: (linkId: string) => void }): ReactNode {
+/** The link that an order or event carries. */
+export function AttachedLinkRow({ linkId, onPress }: { linkId: string, onPress: (linkId: string) => void }): ReactNode {
   const { t } = useTranslation('payments')
   const getStatus = useLinkStatus()
   const { data: link } = usePaymentLinkQuery(linkId)

@@ -1,0 +1,1 @@
+export { BusinessHoursContainer as default } from '@/features/business-hours/BusinessHoursContainer'

@@ -1,0 +1,1 @@
+export { AgendaContainer as default } from '@/features/agenda/AgendaContainer'

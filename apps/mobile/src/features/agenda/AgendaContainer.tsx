@@ -1,0 +1,51 @@
+import { formatCalendarDate } from '@recado/contracts/calendar'
+import { addCalendarDays, getMinuteOfDay, getWeekdayIndex, resolveInstant } from '@recado/contracts/wall-clock'
+import { daysInWeek } from 'date-fns/constants'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useState } from 'react'
+
+import { useBusinessHoursQuery } from '@/features/business-hours/hours-queries'
+import { useEventsQuery } from '@/features/events/event-queries'
+import { useAccount } from '@/lib/account-context'
+import { useIsOffline } from '@/lib/connectivity'
+import { useNow } from '@/lib/use-now'
+
+import { buildWeek } from './agenda-days'
+import { AgendaView } from './AgendaView'
+import type { AgendaMode } from './timeline-metrics'
+
+export function AgendaContainer(): ReactNode {
+  const { timezone } = useAccount().business
+  const now = useNow()
+  const isOffline = useIsOffline()
+  const today = formatCalendarDate(now, timezone)
+  const [mode, setMode] = useState<AgendaMode>('day')
+  const [chosenDate, setChosenDate] = useState<string>()
+  const selectedDate = chosenDate ?? today
+  const firstDate = addCalendarDays(selectedDate, -getWeekdayIndex(selectedDate))
+
+  const weekQuery = useEventsQuery({
+    from: resolveInstant(firstDate, 0, timezone).toISOString(),
+    to: resolveInstant(addCalendarDays(firstDate, daysInWeek), 0, timezone).toISOString(),
+  })
+  const flaggedEvents = useEventsQuery({ needsNewTime: 'true' }).data ?? []
+  const hours = useBusinessHoursQuery().data
+
+  return (
+    <AgendaView
+      weekQuery={weekQuery}
+      week={buildWeek(firstDate, weekQuery.data ?? [], hours, timezone)}
+      flaggedEvents={flaggedEvents}
+      mode={mode}
+      selectedDate={selectedDate}
+      today={today}
+      currentMinute={getMinuteOfDay(now, timezone)}
+      isOffline={isOffline}
+      onChangeMode={setMode}
+      onSelectDate={setChosenDate}
+      onOpenEvent={event => router.push(`/events/${event.id}`)}
+      onCreateEvent={(date, minute) => router.push({ pathname: '/event-editor', params: { startAt: resolveInstant(date, minute, timezone).toISOString() } })}
+    />
+  )
+}

@@ -1,0 +1,70 @@
+import type { AgendaEvent, OverlapDetails } from '@recado/contracts/events'
+import { overlapDetailsSchema } from '@recado/contracts/events'
+import { useMutation } from '@tanstack/react-query'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { PendingEditor } from '@/components/form/PendingEditor'
+import { useBusinessHoursQuery } from '@/features/business-hours/hours-queries'
+import { useItemsQuery } from '@/features/catalog/catalog-queries'
+import { useConnectedProvidersQuery } from '@/features/payment-providers/provider-queries'
+import { useProviderOutage } from '@/features/payments/use-provider-outage'
+import { ApiError } from '@/lib/api-error'
+import { showSuccess } from '@/lib/feedback'
+import { listPagedItems } from '@/lib/paged-data'
+import { useIdempotencyKey } from '@/lib/use-idempotency-key'
+import { useNow } from '@/lib/use-now'
+
+import type { EventFormOutput } from './event-form'
+import { buildFormValues } from './event-form'
+import { createEvent, updateEvent } from './event-mutations'
+import { useEventQuery } from './event-queries'
+import { EventEditorView } from './EventEditorView'
+
+/** Without `eventId`, the other values prefill a new event. */
+interface EventEditorProps {
+  eventId?: string
+  startAt?: string
+  customerId?: string
+  conversationId?: string
+}
+
+function getOverlap(error: Error | null): OverlapDetails | undefined {
+  return error instanceof ApiError ? overlapDetailsSchema.safeParse(error.details).data : undefined
+}
+
+export function EventEditorContainer({ eventId, startAt, customerId, conversationId }: EventEditorProps): ReactNode {
+  const { t } = useTranslation('agenda')
+  const now = useNow()
+  const eventQuery = useEventQuery(eventId)
+  const hours = useBusinessHoursQuery().data
+  const services = listPagedItems(useItemsQuery({ kind: 'service', active: true }).data)
+  const providers = useConnectedProvidersQuery().data
+  const addIdempotencyKey = useIdempotencyKey()
+
+  function saveEvent({ prepayAmount, provider, ...fields }: EventFormOutput): Promise<AgendaEvent> {
+    return eventId ? updateEvent(eventId, fields) : createEvent(addIdempotencyKey({ ...fields, prepayAmount, provider, conversationId }))
+  }
+  const saveMutation = useMutation({ mutationFn: saveEvent, onSuccess: () => showSuccess(t('saved')) })
+  const outage = useProviderOutage(saveMutation)
+
+  if (eventId && !eventQuery.data) {
+    return <PendingEditor title={t('editEvent')} query={eventQuery} />
+  }
+  return (
+    <EventEditorView
+      defaultValues={buildFormValues(eventQuery.data ?? { startAt, customerId }, now)}
+      isNew={!eventId}
+      isCustomerFixed={Boolean(customerId ?? eventQuery.data?.paymentLinkId)}
+      hours={hours}
+      services={services}
+      providers={providers}
+      overlap={getOverlap(saveMutation.error)}
+      outage={outage}
+      onSubmit={saveMutation.mutateAsync}
+      // The detail screen explains that the customer was not told.
+      onSaved={event => !eventId && event.hasUnsentNotice ? router.replace(`/events/${event.id}`) : router.back()}
+    />
+  )
+}

@@ -1,0 +1,38 @@
+import type { AgendaEvent } from '@recado/contracts/events'
+import { eventFieldsSchema, hasPayerIfPrepaid, MISSING_PAYER_ISSUE } from '@recado/contracts/events'
+import { amountSchema } from '@recado/contracts/money'
+import { paymentProviderKindSchema } from '@recado/contracts/payment-providers'
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes'
+import type { UseFormReturn } from 'react-hook-form'
+import { z } from 'zod'
+
+const { location, videoLink } = eventFieldsSchema.shape
+const blankAsNullSchema = z.string().transform((text): string | null | undefined => text.trim() || null)
+
+/** `prepayAmount` is null while the prepay switch is off. */
+export const eventFormSchema = eventFieldsSchema
+  .extend({
+    location: blankAsNullSchema.pipe(location),
+    videoLink: blankAsNullSchema.pipe(videoLink),
+    prepayAmount: amountSchema.nullable(),
+    provider: paymentProviderKindSchema.optional(),
+  })
+  .refine(hasPayerIfPrepaid, MISSING_PAYER_ISSUE)
+
+export type EventFormValues = z.input<typeof eventFormSchema>
+export type EventFormOutput = z.output<typeof eventFormSchema>
+export type EventForm = UseFormReturn<EventFormValues, unknown, EventFormOutput>
+
+/** `event` is the event to edit, or what is known of a new one. */
+export function buildFormValues(event: Partial<AgendaEvent>, now: Date): EventFormValues {
+  return {
+    title: event.title ?? '',
+    type: event.type ?? 'appointment',
+    customerId: event.customerId ?? null,
+    startAt: event.startAt ?? roundToNearestMinutes(now, { nearestTo: 30, roundingMethod: 'ceil' }).toISOString(),
+    durationMin: event.durationMin ?? 60,
+    location: event.location ?? '',
+    videoLink: event.videoLink ?? '',
+    prepayAmount: null,
+  }
+}
