@@ -41,6 +41,11 @@ const OFFER_FIELDS: Partial<TemplateFields> = {
   examples: { body_name: 'Ana', body_gift: 'a free shaker' },
 }
 
+/** 10:00 on the day that lies `dayOffset` days from today. */
+function getStartTime(dayOffset: number, timeZone: string): Date {
+  return resolveInstant(formatCalendarDate(addDays(new Date(), dayOffset), timeZone), 10 * 60, timeZone)
+}
+
 /** The last recipient fails with `graphCode`, and the others receive the message. */
 async function deliverCampaign(server: TestServer, { whatsApp }: DemoBusiness, campaign: Campaign, graphCode: number): Promise<void> {
   await server.runJobs(CAMPAIGN_SEND_QUEUE.name)
@@ -65,7 +70,7 @@ export async function seedCampaigns(server: TestServer, demo: DemoBusiness): Pro
   await requireSuccess(owner.post('/api/templates', { name: 'weekend_sale', language: 'en', category: 'utility', body: 'All teas are 20% off this weekend.' }))
   await reviewTemplate(server, templateOwner, 'weekend_sale', { event: 'REJECTED', reason: 'INCORRECT_CATEGORY' })
 
-  server.clock.setTime(addDays(new Date(), -6))
+  server.clock.setTime(getStartTime(-6, business.timezone))
   for (const [index, [displayName, tags]] of Object.entries(TAGS_BY_CUSTOMER_NAME).entries()) {
     await createCustomer(owner, { displayName, tags, phone: `+52555555070${index}` })
   }
@@ -75,7 +80,7 @@ export async function seedCampaigns(server: TestServer, demo: DemoBusiness): Pro
   await deliverCampaign(server, demo, await createCampaign(owner, followUp, { name: 'Workshop follow-up', audience: { tags: ['workshop'] } }), BILLING_ERROR_CODE)
   server.clock.resetState()
 
-  const scheduledAt = resolveInstant(formatCalendarDate(addDays(new Date(), 3), business.timezone), 10 * 60, business.timezone).toISOString()
+  const scheduledAt = getStartTime(3, business.timezone).toISOString()
   await createCampaign(owner, followUp, { name: 'Monthly check-in', audience: { tags: ['newsletter'] }, scheduledAt })
   await server.runJobs()
 }

@@ -56,7 +56,7 @@ export async function seedConversations(server: TestServer, demo: DemoBusiness):
     await seedConversation(server, demo, sample)
   }
   server.clock.resetState()
-  for (const message of server.meta.state.sentMessages) {
+  for (const message of server.meta.state.sentMessages.filter(({ body }) => body.type !== 'template')) {
     await postWebhook(server, buildReadWebhook(message))
   }
 }

@@ -1,6 +1,7 @@
 import type { Conversation, ConversationUpdate } from '@recado/contracts/conversations'
 import { CONVERSATION_STATUSES } from '@recado/contracts/conversations'
 import CircleDot from 'lucide-react-native/icons/circle-dot'
+import LayoutTemplate from 'lucide-react-native/icons/layout-template'
 import Tag from 'lucide-react-native/icons/tag'
 import User from 'lucide-react-native/icons/user'
 import type { ReactNode } from 'react'
@@ -9,24 +10,29 @@ import { useTranslation } from 'react-i18next'
 
 import { Chip, ChipRow } from '@/components/ui/Chip'
 import { OptionSheet } from '@/components/ui/OptionSheet'
+import { BookingChip } from '@/features/events/BookingChip'
 import { SalesChips } from '@/features/sales/SalesChips'
 
 interface ChatActionsProps {
   conversation: Conversation
   categories: string[]
   onUpdate: (update: ConversationUpdate) => void
+  onUseTemplate: () => void
   onOpenCustomer: () => void
 }
 
-export function ChatActions({ conversation, categories, onUpdate, onOpenCustomer }: ChatActionsProps): ReactNode {
-  const { t } = useTranslation(['chat', 'inbox'])
+export function ChatActions({ conversation, categories, onUpdate, onUseTemplate, onOpenCustomer }: ChatActionsProps): ReactNode {
+  const { t } = useTranslation(['chat', 'inbox', 'templates'])
   const [openSheet, setOpenSheet] = useState<'category' | 'status'>()
   return (
     <>
       <ChipRow>
-        <SalesChips conversation={conversation} />
+        <SalesChips conversation={conversation}>
+          <BookingChip conversation={conversation} />
+        </SalesChips>
         <Chip label={t('setCategory')} icon={Tag} onPress={() => setOpenSheet('category')} />
         <Chip label={t('statusChip', { status: t(`inbox:statuses.${conversation.status}`) })} icon={CircleDot} onPress={() => setOpenSheet('status')} />
+        {conversation.channel.kind === 'whatsapp' && <Chip label={t('templates:title')} icon={LayoutTemplate} onPress={onUseTemplate} />}
         <Chip label={t('customerDetails')} icon={User} onPress={onOpenCustomer} />
       </ChipRow>
       <OptionSheet

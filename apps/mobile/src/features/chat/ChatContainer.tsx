@@ -2,7 +2,7 @@ import type { ConversationUpdate } from '@recado/contracts/conversations'
 import { useMutation } from '@tanstack/react-query'
 import * as Haptics from 'expo-haptics'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
+import { useState } from 'react'
 import { useShallow } from 'zustand/react/shallow'
 
 import { useOpenChannels } from '@/features/channels/use-open-channels'
@@ -10,7 +10,7 @@ import { useCategoriesQuery, useConversationQuery } from '@/features/inbox/inbox
 import { useOutboxStore } from '@/features/outbox/outbox-store'
 import type { ComposedMessage } from '@/features/outbox/use-queue-message'
 import { useQueueMessage } from '@/features/outbox/use-queue-message'
-import { showTip } from '@/lib/feedback'
+import { TemplatePicker } from '@/features/templates/TemplatePicker'
 
 import { retryMessage, updateConversation } from './chat-mutations'
 import { useMessagesQuery } from './chat-queries'
@@ -18,7 +18,7 @@ import { ChatView } from './ChatView'
 import { useMarkRead } from './use-mark-read'
 
 export function ChatContainer({ conversationId }: { conversationId: string }): ReactNode {
-  const { t } = useTranslation('chat')
+  const [isPickerOpen, setIsPickerOpen] = useState(false)
   const queueMessage = useQueueMessage(conversationId)
   const openChannels = useOpenChannels()
   const categoriesQuery = useCategoriesQuery()
@@ -30,7 +30,8 @@ export function ChatContainer({ conversationId }: { conversationId: string }): R
     mutationFn: (update: ConversationUpdate) => updateConversation(conversationId, update),
     onSuccess: () => void Haptics.selectionAsync(),
   })
-  useMarkRead(conversationId, conversationQuery.data?.unreadCount ?? 0)
+  const conversation = conversationQuery.data
+  useMarkRead(conversationId, conversation?.unreadCount ?? 0)
 
   async function sendMessage(message: ComposedMessage): Promise<void> {
     await queueMessage(message)
@@ -38,17 +39,20 @@ export function ChatContainer({ conversationId }: { conversationId: string }): R
   }
 
   return (
-    <ChatView
-      conversationQuery={conversationQuery}
-      messagesQuery={messagesQuery}
-      outboxEntries={outboxEntries}
-      categories={categoriesQuery.data ?? []}
-      isUpdating={updateMutation.isPending}
-      onUpdate={updateMutation.mutate}
-      onSend={sendMessage}
-      onUseTemplate={() => showTip(t('window.noApprovedTemplates'))}
-      onOpenChannels={openChannels}
-      onRetryMessage={retryMutation.mutate}
-    />
+    <>
+      <ChatView
+        conversationQuery={conversationQuery}
+        messagesQuery={messagesQuery}
+        outboxEntries={outboxEntries}
+        categories={categoriesQuery.data ?? []}
+        isUpdating={updateMutation.isPending}
+        onUpdate={updateMutation.mutate}
+        onSend={sendMessage}
+        onUseTemplate={() => setIsPickerOpen(true)}
+        onOpenChannels={openChannels}
+        onRetryMessage={retryMutation.mutate}
+      />
+      {conversation && <TemplatePicker customer={conversation.customer} channelId={conversation.channelId} isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)} />}
+    </>
   )
 }

@@ -44,7 +44,7 @@ export function ChatView({ conversationQuery, messagesQuery, outboxEntries, cate
           <KeyboardAvoidingView behavior="padding" style={styles.body}>
             <MessageList query={messagesQuery} outboxEntries={outboxEntries} onRetryMessage={onRetryMessage} />
             <HandoffNotice conversation={conversation} />
-            <ChatActions conversation={conversation} categories={categories} onUpdate={onUpdate} onOpenCustomer={() => setIsPanelOpen(true)} />
+            <ChatActions conversation={conversation} categories={categories} onUpdate={onUpdate} onUseTemplate={replyProps.onUseTemplate} onOpenCustomer={() => setIsPanelOpen(true)} />
             <ReplyArea {...replyProps} conversation={conversation} />
             <CustomerPanel customer={conversation.customer} isOpen={isPanelOpen} onClose={() => setIsPanelOpen(false)} />
           </KeyboardAvoidingView>

@@ -10,7 +10,7 @@ const styles = StyleSheet.create({ actions: { flexDirection: 'row', flexWrap: 'w
 
 interface FailureNoticeProps {
   reason: string
-  onRetry: () => void
+  onRetry?: () => void
   onDiscard?: () => void
 }
 
@@ -21,7 +21,7 @@ export function FailureNotice({ reason, onRetry, onDiscard }: FailureNoticeProps
       <Text size="secondary" color="danger">{reason}</Text>
       <View style={styles.actions}>
         {onDiscard && <Button label={t('discard.confirm')} variant="danger" isCompact onPress={onDiscard} />}
-        <Button label={t('retry')} isCompact onPress={onRetry} />
+        {onRetry && <Button label={t('retry')} isCompact onPress={onRetry} />}
       </View>
     </>
   )

@@ -8,6 +8,7 @@ import { Screen } from '@/components/common/Screen'
 import { TabHeader } from '@/components/common/ScreenHeader'
 import { SearchField } from '@/components/ui/SearchField'
 
+import { ComposeButton } from './ComposeButton'
 import { hasActiveFilter } from './conversation-filters'
 import { ConversationRow } from './ConversationRow'
 import { InboxBanners } from './InboxBanners'
@@ -28,7 +29,7 @@ interface InboxViewProps {
 export function InboxView({ conversationsQuery, summary, categories, filters, onChangeFilters, onOpenChat, onOpenChannels }: InboxViewProps): ReactNode {
   const { t } = useTranslation(['inbox', 'common'])
   return (
-    <Screen header={<TabHeader title={t('common:tabs.inbox')} />}>
+    <Screen header={<TabHeader title={t('common:tabs.inbox')} actions={<ComposeButton onOpenChat={onOpenChat} />} />}>
       <SearchField placeholder={t('common:searchNameOrPhone')} value={filters.search ?? ''} onChange={search => onChangeFilters({ ...filters, search })} />
       <InboxFilters filters={filters} categories={categories} unreadCount={summary?.unreadConversationCount ?? 0} onChange={onChangeFilters} />
       <PagedList

@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query'
 import { useEffect, useEffectEvent } from 'react'
 
+import { applyCampaign } from '@/features/campaigns/campaign-cache'
 import { applyMessage } from '@/features/chat/message-cache'
 import { applyEvent } from '@/features/events/event-cache'
 import { applyConversation, isConversationListKey } from '@/features/inbox/conversation-cache'
@@ -18,6 +19,7 @@ const CACHE_HANDLERS: Omit<RealtimeHandlers, 'notification.new'> = {
   'conversation.updated': applyConversation,
   'event.updated': applyEvent,
   'payment.updated': applyPaymentLink,
+  'campaign.progress': applyCampaign,
   'resource.invalidated': ({ resource }) => queryClient.invalidateQueries({ queryKey: [resource] }),
 }
 

@@ -7,14 +7,16 @@ import { useTranslation } from 'react-i18next'
 
 import { Text } from '@/components/ui/Text'
 
+import { ButtonLabels } from './ButtonLabels'
 import { ContentTile } from './ContentTile'
 import { LinkedText } from './LinkedText'
 import { MediaContent } from './MediaContent'
 import { openLink } from './open-link'
+import { TemplateText } from './TemplateText'
 
 export function MessageContent({ message, onRetry }: { message: Message, onRetry: () => void }): ReactNode {
   const { t } = useTranslation(['chat', 'inbox'])
-  const { type, text, details: { location, contacts } } = message
+  const { type, text, details: { location, contacts, template, buttons } } = message
   const label = t(`inbox:messageTypes.${type}`)
 
   if (type === 'unsupported' || type === 'deleted' || type === 'reaction') {
@@ -38,7 +40,8 @@ export function MessageContent({ message, onRetry }: { message: Message, onRetry
     <>
       {/* The key resets the player and the viewer when the list recycles this row. */}
       {message.mediaStatus && <MediaContent key={message.id} message={message} onRetry={onRetry} />}
-      {text !== null && <LinkedText text={text} />}
+      {template ? <TemplateText content={template} /> : text !== null && <LinkedText text={text} />}
+      {buttons && !template && <ButtonLabels buttons={buttons.map(({ title }) => ({ type: 'quick_reply', text: title }))} />}
     </>
   )
 }

@@ -1,0 +1,1 @@
+export { CampaignEditorContainer as default } from '@/features/campaigns/CampaignEditorContainer'

@@ -1,0 +1,1 @@
+export { TemplatesContainer as default } from '@/features/templates/TemplatesContainer'

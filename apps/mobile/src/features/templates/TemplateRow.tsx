@@ -1,0 +1,25 @@
+import type { Template } from '@recado/contracts/templates'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Text } from '@/components/ui/Text'
+
+import { StatusRow } from './StatusRow'
+import { formatTemplateLanguage, formatTemplateName, useTemplateLabels } from './use-template-labels'
+
+interface TemplateRowProps {
+  template: Template
+  onPress: (template: Template) => void
+}
+
+export function TemplateRow({ template, onPress }: TemplateRowProps): ReactNode {
+  const { t } = useTranslation('templates')
+  const { getApprovalStatus } = useTemplateLabels()
+  const kindLabel = template.isAutomatic ? t('automatic') : t(`categories.${template.category}`)
+  return (
+    <StatusRow title={formatTemplateName(template.name)} status={getApprovalStatus(template.approval)} onPress={() => onPress(template)}>
+      <Text size="secondary" numberOfLines={2}>{template.body}</Text>
+      <Text size="caption" color="textSecondary">{`${kindLabel} · ${formatTemplateLanguage(template.language)}`}</Text>
+    </StatusRow>
+  )
+}
