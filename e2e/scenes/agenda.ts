@@ -25,9 +25,9 @@ export const SCENES = [
     async prepareScene({ page, t, pressButton }) {
       await page.getByRole('button', { name: /11:00$/ }).click({ position: { x: 20, y: 10 } })
       await pressButton('First visit')
-      await pressButton(t('save'))
+      await pressButton(t('common:save'))
       await page.getByText(t('agenda:nearestSlots')).waitFor()
-      await page.getByRole('button', { name: t('save') }).scrollIntoViewIfNeeded()
+      await page.getByRole('button', { name: t('common:save') }).scrollIntoViewIfNeeded()
     },
   },
   { name: 'agenda-hours', location: '/business-hours', prepareScene: ({ t, pressButton }) => pressButton(t('businessHours:addShift', { weekday: t('businessHours:weekdays.monday') })) },

@@ -20,7 +20,6 @@ export const MAX_VIDEO_LINK_LENGTH = 500
 export const MAX_EVENT_DURATION_MIN = minutesInDay
 
 export const EVENT_TYPES = ['appointment', 'consultation', 'other'] as const
-export type EventType = typeof EVENT_TYPES[number]
 
 export const EVENT_STATUSES = ['pending_payment', 'confirmed', 'cancelled', 'done', 'expired'] as const
 export type EventStatus = typeof EVENT_STATUSES[number]
