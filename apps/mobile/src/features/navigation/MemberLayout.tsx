@@ -4,8 +4,11 @@ import type { ReactNode } from 'react'
 
 import { useAccountQuery } from '@/features/auth/account-queries'
 import { useOutboxSender } from '@/features/outbox/use-outbox-sender'
+import { useLocalReminders } from '@/features/reminders/use-local-reminders'
 import { AccountContext } from '@/lib/account-context'
 
+import { ROUTE_PERMISSIONS } from './route-permissions'
+import { RouteGuard } from './RouteGuard'
 import { useLiveUpdates } from './use-live-updates'
 
 // Editors slide up inside the stack. A natively presented modal would cover the sheets and toasts.
@@ -14,7 +17,13 @@ const MODAL_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } 
 function MemberStack(): ReactNode {
   useLiveUpdates()
   useOutboxSender()
-  return <Stack screenOptions={({ route }) => ({ headerShown: false, freezeOnBlur: true, ...route.name.startsWith('(modals)') && MODAL_OPTIONS })} />
+  useLocalReminders()
+  return (
+    <Stack
+      screenOptions={({ route }) => ({ headerShown: false, freezeOnBlur: true, ...route.name.startsWith('(modals)') && MODAL_OPTIONS })}
+      screenLayout={({ route, children }) => <RouteGuard permission={ROUTE_PERMISSIONS[route.name]}>{children}</RouteGuard>}
+    />
+  )
 }
 
 /** The root of every screen that needs a member and a business. */
