@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { useDeviceServices } from '@/device/device-services'
 import { endSession } from '@/features/auth/auth-mutations'
 import { useOutboxStore } from '@/features/outbox/outbox-store'
-import { useAccount } from '@/lib/account-context'
+import { useAccount, usePermission } from '@/lib/account-context'
 import { saveLanguage, useLocale } from '@/lib/i18n'
 
 import { SettingsView } from './SettingsView'
@@ -17,6 +17,7 @@ export function SettingsContainer(): ReactNode {
   const { member, business } = useAccount()
   const locale = useLocale()
   const sections = useSettingsSections()
+  const canDeleteAccount = usePermission('account.delete')
   const unsentCount = useOutboxStore(state => state.entries.length)
 
   async function confirmSignOut(): Promise<void> {
@@ -32,6 +33,7 @@ export function SettingsContainer(): ReactNode {
       business={business}
       sections={sections}
       locale={locale}
+      canDeleteAccount={canDeleteAccount}
       onOpenLink={router.navigate}
       onChangeLocale={saveLanguage}
       onSignOut={confirmSignOut}

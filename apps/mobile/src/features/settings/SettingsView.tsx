@@ -2,6 +2,7 @@ import type { Business, Locale, Member } from '@recado/contracts/businesses'
 import type { Href } from 'expo-router'
 import Languages from 'lucide-react-native/icons/languages'
 import LogOut from 'lucide-react-native/icons/log-out'
+import Trash from 'lucide-react-native/icons/trash'
 import type { ReactNode } from 'react'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -22,13 +23,14 @@ interface SettingsViewProps {
   business: Business
   sections: SettingsSection[]
   locale: Locale
+  canDeleteAccount: boolean
   onOpenLink: (href: Href) => void
   onChangeLocale: (locale: Locale) => void
   onSignOut: () => void
 }
 
-export function SettingsView({ member, business, sections, locale, onOpenLink, onChangeLocale, onSignOut }: SettingsViewProps): ReactNode {
-  const { t } = useTranslation(['settings', 'auth', 'common'])
+export function SettingsView({ member, business, sections, locale, canDeleteAccount, onOpenLink, onChangeLocale, onSignOut }: SettingsViewProps): ReactNode {
+  const { t } = useTranslation(['settings', 'accountDeletion', 'auth', 'common'])
   const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false)
   const languageName = LANGUAGE_OPTIONS.find(option => option.value === locale)?.label
 
@@ -46,6 +48,7 @@ export function SettingsView({ member, business, sections, locale, onOpenLink, o
         <Section title={t('sections.account')}>
           <ListRow title={t('language')} value={languageName} icon={Languages} onPress={() => setIsLanguageSheetOpen(true)} />
           <ListRow title={t('auth:signOut')} icon={LogOut} accessory={false} onPress={onSignOut} />
+          {canDeleteAccount && <ListRow title={t('accountDeletion:title')} icon={Trash} isDestructive onPress={() => onOpenLink('/settings/delete-account')} />}
         </Section>
       </ScrollContent>
       <OptionSheet

@@ -1,0 +1,1 @@
+export { DashboardContainer as default } from '@/features/dashboard/DashboardContainer'

@@ -1,0 +1,1 @@
+export { TransactionsContainer as default } from '@/features/dashboard/TransactionsContainer'

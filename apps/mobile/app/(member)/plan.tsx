@@ -1,0 +1,1 @@
+export { PlanContainer as default } from '@/features/plan/PlanContainer'
