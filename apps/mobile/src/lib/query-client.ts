@@ -1,8 +1,8 @@
 import NetInfo from '@react-native-community/netinfo'
-import { focusManager, MutationCache, onlineManager, QueryClient } from '@tanstack/react-query'
+import { focusManager, MutationCache, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query'
 import { AppState } from 'react-native'
 
-import { isTransientError } from './api-error'
+import { ApiError, isTransientError } from './api-error'
 import { showError } from './feedback'
 
 export const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000
@@ -20,6 +20,14 @@ export const queryClient = new QueryClient({
     // A mutation fails at once when offline, instead of running unexpectedly on reconnect.
     mutations: { networkMode: 'always', gcTime: 0 },
   },
+  queryCache: new QueryCache({
+    // Stale data outlives other errors, but a record that was erased must leave the screen and the persisted cache.
+    onError: (error, query) => {
+      if (error instanceof ApiError && error.code === 'not_found') {
+        query.setState({ data: undefined })
+      }
+    },
+  }),
   mutationCache: new MutationCache({
     // Every failed action is shown, unless its mutation handles the error itself.
     onError: (error, _variables, _result, mutation) => {

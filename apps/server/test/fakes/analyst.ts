@@ -8,9 +8,9 @@ export interface FakeAnalyst extends Analyst {
   resetState: () => void
 }
 
-function describeAggregates({ busyHours: [busiestHour], expiredLinks, unansweredQuestionCount, currency }: BusinessAggregates): string {
+function describeAggregates({ current, expiredLinks, unansweredQuestionCount, currency }: BusinessAggregates): string {
   return [
-    busiestHour && `**${busiestHour.weekday} at ${busiestHour.hour}:00 is your busiest hour,** with ${busiestHour.messageCount} messages. Have someone ready to take over then.`,
+    `**The assistant resolved ${current.aiResolvedCount} of ${current.conversationCount} conversations** without your team.`,
     expiredLinks.linkCount > 1 && `**${expiredLinks.linkCount} payment links expired unpaid,** worth ${formatMoney(expiredLinks.amount, currency, 'en')}. Send them again.`,
     unansweredQuestionCount > 1 && `**${unansweredQuestionCount} questions had no answer.** Add them to Knowledge.`,
   ].filter(Boolean).join('\n\n')

@@ -22,6 +22,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.full,
     backgroundColor: colors.neutralTint,
   },
+  groupedChip: { backgroundColor: colors.controlBackground },
   selectedChip: { backgroundColor: colors.textPrimary },
   row: { flexGrow: 0, flexShrink: 0 },
   rowContent: { gap: 6, paddingHorizontal: SPACING.lg },
@@ -36,14 +37,16 @@ interface ChipProps {
   isSelected?: boolean
   isDisabled?: boolean
   hasMenu?: boolean
+  /** For a screen that has `isGrouped`, whose background equals the default fill. */
+  isGrouped?: boolean
 }
 
-export function Chip({ label, accessibleLabel = label, onPress, icon, isSelected, isDisabled, hasMenu }: ChipProps): ReactNode {
+export function Chip({ label, accessibleLabel = label, onPress, icon, isSelected, isDisabled, hasMenu, isGrouped }: ChipProps): ReactNode {
   const styles = useStyles()
   const color = isSelected ? 'surface' : 'textPrimary'
   return (
     <Touchable aria-label={accessibleLabel} aria-selected={isSelected} disabled={isDisabled} style={styles.target} onPress={() => onPress()}>
-      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+      <View style={[styles.chip, isGrouped && styles.groupedChip, isSelected && styles.selectedChip]}>
         {icon && <Icon icon={icon} size={14} color={color} />}
         <Text size="secondary" color={color}>{label}</Text>
         {hasMenu && <Icon icon={ChevronDown} size={14} color={color} />}

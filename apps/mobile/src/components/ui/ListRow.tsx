@@ -18,6 +18,7 @@ const styles = StyleSheet.create({
 interface ListRowProps {
   title: string
   description?: string
+  descriptionLineCount?: number
   value?: string
   icon?: LucideIcon
   /** Shown before the title, such as an avatar. */
@@ -29,7 +30,7 @@ interface ListRowProps {
   onPress?: () => void
 }
 
-export function ListRow({ title, description, value, icon, leading, accessory, isSelected, isDestructive, onPress }: ListRowProps): ReactNode {
+export function ListRow({ title, description, descriptionLineCount, value, icon, leading, accessory, isSelected, isDestructive, onPress }: ListRowProps): ReactNode {
   const color = isDestructive ? 'danger' : 'textPrimary'
   const content = (
     <>
@@ -37,7 +38,7 @@ export function ListRow({ title, description, value, icon, leading, accessory, i
       {leading}
       <View style={styles.labels}>
         <Text color={color}>{title}</Text>
-        {description !== undefined && <Text size="secondary" color="textSecondary">{description}</Text>}
+        {description !== undefined && <Text size="secondary" color="textSecondary" numberOfLines={descriptionLineCount}>{description}</Text>}
       </View>
       {value !== undefined && <Text color="textSecondary" style={styles.value}>{value}</Text>}
       {accessory ?? (onPress && <Icon icon={ChevronRight} size={16} color="textSecondary" />)}

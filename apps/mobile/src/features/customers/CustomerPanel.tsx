@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/ui/Button'
 import { Sheet } from '@/components/ui/Sheet'
+import { usePermission } from '@/lib/account-context'
 import { getCustomerName } from '@/lib/customer-name'
 import { SPACING } from '@/theme/tokens'
 
@@ -21,11 +22,17 @@ interface CustomerPanelProps {
 }
 
 export function CustomerPanel({ customer, isOpen, onClose }: CustomerPanelProps): ReactNode {
-  const { t } = useTranslation('customers')
+  const { t } = useTranslation(['customers', 'crm'])
+  const canManageCrm = usePermission('crm.manage')
 
   function openEditor(): void {
     onClose()
     router.navigate({ pathname: '/customer-editor', params: { customerId: customer.id } })
+  }
+
+  function openCustomerPage(): void {
+    onClose()
+    router.navigate(`/customers/${customer.id}`)
   }
 
   return (
@@ -33,6 +40,7 @@ export function CustomerPanel({ customer, isOpen, onClose }: CustomerPanelProps)
       <CustomerDetails customer={customer} />
       <View style={styles.actions}>
         <Button label={t('editCustomer')} icon={Pencil} variant="secondary" onPress={openEditor} />
+        {canManageCrm && <Button label={t('crm:openHistory')} variant="secondary" onPress={openCustomerPage} />}
       </View>
     </Sheet>
   )
