@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query'
-import { act, screen } from '@testing-library/react-native'
+import { act, screen, userEvent } from '@testing-library/react-native'
 
 import { setUpRealServer } from '../real-server'
 import { renderApp } from '../render-app'
@@ -18,7 +18,8 @@ async function reviewCampaign() {
   await pressButton('Customer’s first name')
   await fillField('Variable 1: if it’s missing', 'there')
   await pressButton('vip 3')
-  await pressButton('Review campaign')
+  // pressButton awaits the submit handler, which stays pending while the review is open.
+  await userEvent.press(screen.getByRole('button', { name: 'Review campaign' }))
   return business
 }
 
