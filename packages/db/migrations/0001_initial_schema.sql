@@ -1,3 +1,50 @@
+CREATE TABLE "deletion_confirmations" (
+	"business_id" uuid PRIMARY KEY NOT NULL,
+	"email" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "business_hours" (
+	"business_id" uuid PRIMARY KEY NOT NULL,
+	"weekly_shifts" jsonb NOT NULL,
+	"closed_dates" jsonb NOT NULL,
+	"min_notice_min" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "event_reminders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"event_id" uuid NOT NULL,
+	"lead_hours" integer NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"status" text DEFAULT 'scheduled' NOT NULL,
+	"channel" text,
+	"failure_reason" text,
+	"message_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"customer_id" uuid,
+	"conversation_id" uuid,
+	"type" text NOT NULL,
+	"title" text NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"end_at" timestamp (3) with time zone NOT NULL,
+	"location" text,
+	"video_link" text,
+	"status" text NOT NULL,
+	"payment_link_id" uuid,
+	"needs_new_time" boolean DEFAULT false NOT NULL,
+	"has_unsent_notice" boolean DEFAULT false NOT NULL,
+	"customer_response" text,
+	"reminder_sent_at" timestamp (3) with time zone,
+	"idempotency_key" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"row_version" integer DEFAULT 1 NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "assistant_profiles" (
 	"business_id" uuid PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -62,6 +109,18 @@ CREATE TABLE "auth_verifications" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "plan_purchases" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"checkout_id" text NOT NULL,
+	"amount" numeric(18, 2) NOT NULL,
+	"currency" text NOT NULL,
+	"payments" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"reversals" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"month_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "businesses" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -70,6 +129,9 @@ CREATE TABLE "businesses" (
 	"country" text NOT NULL,
 	"locale" text NOT NULL,
 	"plan" text DEFAULT 'free' NOT NULL,
+	"plan_expires_at" timestamp (3) with time zone,
+	"plan_warned_at" timestamp (3) with time zone,
+	"kept_channel_id" uuid,
 	"ai_replies_used" integer DEFAULT 0 NOT NULL,
 	"period_start" date NOT NULL,
 	"period_anchor_day" integer,
@@ -87,6 +149,44 @@ CREATE TABLE "members" (
 	"role" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "members_auth_subject" UNIQUE("auth_subject")
+);
+--> statement-breakpoint
+CREATE TABLE "campaign_recipients" (
+	"business_id" uuid NOT NULL,
+	"campaign_id" uuid NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"message_id" uuid,
+	"status" text DEFAULT 'queued' NOT NULL,
+	"error" text,
+	CONSTRAINT "campaign_recipients_key" PRIMARY KEY("campaign_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "campaign_send_logs" (
+	"channel_id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"request_times_ms" bigint[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "campaigns" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"channel_id" uuid NOT NULL,
+	"template_id" uuid,
+	"name" text NOT NULL,
+	"content" jsonb NOT NULL,
+	"media_key" uuid,
+	"attachment" jsonb,
+	"variables" jsonb NOT NULL,
+	"audience" jsonb NOT NULL,
+	"scheduled_at" timestamp (3) with time zone,
+	"status" text NOT NULL,
+	"stop_reason" text,
+	"is_progress_queued" boolean DEFAULT false NOT NULL,
+	"idempotency_key" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"row_version" integer DEFAULT 1 NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "item_images" (
@@ -135,6 +235,8 @@ CREATE TABLE "channels" (
 	"app_id" text NOT NULL,
 	"app_secret_ref" text,
 	"verify_token" text,
+	"meta_user_id" text,
+	"daily_recipient_limit" integer,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -147,6 +249,7 @@ CREATE TABLE "conversations" (
 	"status" text DEFAULT 'open' NOT NULL,
 	"mode" text DEFAULT 'ai' NOT NULL,
 	"category" text,
+	"is_listed" boolean DEFAULT true NOT NULL,
 	"unread_count" integer DEFAULT 0 NOT NULL,
 	"last_message" jsonb,
 	"last_message_at" timestamp (3) with time zone NOT NULL,
@@ -165,6 +268,14 @@ CREATE TABLE "deleted_conversations" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"business_id" uuid NOT NULL,
 	"deleted_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "insights" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"generated_at" timestamp (3) with time zone NOT NULL,
+	"period_days" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "customer_identities" (
@@ -186,10 +297,18 @@ CREATE TABLE "customers" (
 	"data" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"total_paid" numeric(18, 2) DEFAULT '0' NOT NULL,
 	"last_contact_at" timestamp (3) with time zone,
+	"erased_at" timestamp (3) with time zone,
 	"search_text" text GENERATED ALWAYS AS (normalize_search_text(display_name) || ' ' || coalesce(phone, '') || ' ' || coalesce(phone_key, '')) STORED NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"row_version" integer DEFAULT 1 NOT NULL,
 	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "escalations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "knowledge_chunks" (
@@ -294,6 +413,9 @@ CREATE TABLE "messages" (
 	"edited_at" timestamp (3) with time zone,
 	"cards" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"sources" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"template" jsonb,
+	"campaign_id" uuid,
+	"is_silent" boolean DEFAULT false NOT NULL,
 	"external_id" text,
 	"client_message_id" text,
 	"status" text NOT NULL,
@@ -409,12 +531,47 @@ CREATE TABLE "invitations" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "templates" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"channel_id" uuid NOT NULL,
+	"external_id" text NOT NULL,
+	"name" text NOT NULL,
+	"language" text NOT NULL,
+	"category" text NOT NULL,
+	"content" jsonb NOT NULL,
+	"media_key" uuid,
+	"is_supported" boolean NOT NULL,
+	"approval" text NOT NULL,
+	"rejection_reason" text,
+	"review_note" text,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "deletion_confirmations" ADD CONSTRAINT "deletion_confirmations_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "business_hours" ADD CONSTRAINT "business_hours_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_reminders" ADD CONSTRAINT "event_reminders_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_reminders" ADD CONSTRAINT "event_reminders_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_payment_link_id_payment_links_id_fk" FOREIGN KEY ("payment_link_id") REFERENCES "public"."payment_links"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assistant_profiles" ADD CONSTRAINT "assistant_profiles_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "simulator_usage" ADD CONSTRAINT "simulator_usage_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "auth_accounts" ADD CONSTRAINT "auth_accounts_user_id_auth_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."auth_users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_user_id_auth_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."auth_users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_purchases" ADD CONSTRAINT "plan_purchases_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_auth_subject_auth_users_id_fk" FOREIGN KEY ("auth_subject") REFERENCES "public"."auth_users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaign_recipients" ADD CONSTRAINT "campaign_recipients_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaign_recipients" ADD CONSTRAINT "campaign_recipients_campaign_id_campaigns_id_fk" FOREIGN KEY ("campaign_id") REFERENCES "public"."campaigns"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaign_recipients" ADD CONSTRAINT "campaign_recipients_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaign_recipients" ADD CONSTRAINT "campaign_recipients_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaign_send_logs" ADD CONSTRAINT "campaign_send_logs_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaign_send_logs" ADD CONSTRAINT "campaign_send_logs_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaigns" ADD CONSTRAINT "campaigns_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaigns" ADD CONSTRAINT "campaigns_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaigns" ADD CONSTRAINT "campaigns_template_id_templates_id_fk" FOREIGN KEY ("template_id") REFERENCES "public"."templates"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_images" ADD CONSTRAINT "item_images_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "channel_logins" ADD CONSTRAINT "channel_logins_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -423,9 +580,12 @@ ALTER TABLE "conversations" ADD CONSTRAINT "conversations_business_id_businesses
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_conversations" ADD CONSTRAINT "deleted_conversations_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "insights" ADD CONSTRAINT "insights_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customer_identities" ADD CONSTRAINT "customer_identities_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customer_identities" ADD CONSTRAINT "customer_identities_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "escalations" ADD CONSTRAINT "escalations_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "escalations" ADD CONSTRAINT "escalations_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "knowledge_chunks" ADD CONSTRAINT "knowledge_chunks_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "knowledge_chunks" ADD CONSTRAINT "knowledge_chunks_document_id_knowledge_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."knowledge_documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "knowledge_documents" ADD CONSTRAINT "knowledge_documents_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -452,10 +612,29 @@ ALTER TABLE "payment_links" ADD CONSTRAINT "payment_links_customer_id_customers_
 ALTER TABLE "payment_transactions" ADD CONSTRAINT "payment_transactions_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_transactions" ADD CONSTRAINT "payment_transactions_payment_link_id_payment_links_id_fk" FOREIGN KEY ("payment_link_id") REFERENCES "public"."payment_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "templates" ADD CONSTRAINT "templates_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "templates" ADD CONSTRAINT "templates_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "event_reminders_event" ON "event_reminders" USING btree ("event_id","lead_hours");--> statement-breakpoint
+CREATE INDEX "event_reminders_due" ON "event_reminders" USING btree ("status","due_at");--> statement-breakpoint
+CREATE INDEX "event_reminders_business" ON "event_reminders" USING btree ("business_id");--> statement-breakpoint
+CREATE INDEX "events_start" ON "events" USING btree ("business_id","start_at","id");--> statement-breakpoint
+CREATE INDEX "events_created" ON "events" USING btree ("business_id","created_at");--> statement-breakpoint
+CREATE INDEX "events_customer" ON "events" USING btree ("customer_id","start_at","id");--> statement-breakpoint
+CREATE INDEX "events_conversation" ON "events" USING btree ("conversation_id");--> statement-breakpoint
+CREATE INDEX "events_needs_new_time" ON "events" USING btree ("business_id","start_at","id") WHERE "events"."needs_new_time";--> statement-breakpoint
+CREATE UNIQUE INDEX "events_idempotency_key" ON "events" USING btree ("business_id","idempotency_key");--> statement-breakpoint
+CREATE UNIQUE INDEX "events_payment_link" ON "events" USING btree ("payment_link_id");--> statement-breakpoint
 CREATE INDEX "auth_accounts_user" ON "auth_accounts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "auth_sessions_user" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "auth_verifications_identifier" ON "auth_verifications" USING btree ("identifier");--> statement-breakpoint
+CREATE INDEX "plan_purchases_business" ON "plan_purchases" USING btree ("business_id","created_at");--> statement-breakpoint
 CREATE INDEX "members_business" ON "members" USING btree ("business_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "campaign_recipients_customer" ON "campaign_recipients" USING btree ("customer_id","campaign_id");--> statement-breakpoint
+CREATE INDEX "campaign_recipients_message" ON "campaign_recipients" USING btree ("message_id") WHERE "campaign_recipients"."message_id" is not null;--> statement-breakpoint
+CREATE INDEX "campaign_recipients_unsent" ON "campaign_recipients" USING btree ("campaign_id","status","position") WHERE "campaign_recipients"."message_id" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "campaigns_idempotency_key" ON "campaigns" USING btree ("business_id","idempotency_key");--> statement-breakpoint
+CREATE INDEX "campaigns_history" ON "campaigns" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "campaigns_status" ON "campaigns" USING btree ("status","channel_id");--> statement-breakpoint
 CREATE INDEX "item_images_business" ON "item_images" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "items_list" ON "items" USING btree ("business_id","sort_name","id");--> statement-breakpoint
 CREATE INDEX "items_search" ON "items" USING gin ("business_id","search_text" gin_trgm_ops);--> statement-breakpoint
@@ -463,15 +642,18 @@ CREATE INDEX "items_image_keys" ON "items" USING gin ("image_keys");--> statemen
 CREATE UNIQUE INDEX "channels_business_account" ON "channels" USING btree ("business_id","kind","external_account_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "channels_active_account" ON "channels" USING btree ("kind","external_account_id") WHERE "channels"."status" <> 'disconnected';--> statement-breakpoint
 CREATE UNIQUE INDEX "conversations_customer_channel" ON "conversations" USING btree ("customer_id","channel_id");--> statement-breakpoint
-CREATE INDEX "conversations_inbox" ON "conversations" USING btree ("business_id","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "conversations_inbox" ON "conversations" USING btree ("business_id","is_listed","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "conversations_unread" ON "conversations" USING btree ("business_id","last_message_at","id") WHERE "conversations"."unread_count" > 0;--> statement-breakpoint
 CREATE INDEX "conversations_updated" ON "conversations" USING btree ("business_id","updated_at");--> statement-breakpoint
 CREATE INDEX "deleted_conversations_business" ON "deleted_conversations" USING btree ("business_id","deleted_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "insights_period" ON "insights" USING btree ("business_id","period_days");--> statement-breakpoint
 CREATE INDEX "customer_identities_customer" ON "customer_identities" USING btree ("customer_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "customers_phone_key" ON "customers" USING btree ("business_id","phone_key");--> statement-breakpoint
 CREATE INDEX "customers_name" ON "customers" USING btree ("business_id","search_text","id");--> statement-breakpoint
 CREATE INDEX "customers_tags" ON "customers" USING gin ("business_id","tags");--> statement-breakpoint
 CREATE INDEX "customers_search" ON "customers" USING gin ("business_id","search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "escalations_business" ON "escalations" USING btree ("business_id","created_at");--> statement-breakpoint
+CREATE INDEX "escalations_conversation" ON "escalations" USING btree ("conversation_id");--> statement-breakpoint
 CREATE INDEX "knowledge_chunks_document" ON "knowledge_chunks" USING btree ("document_id");--> statement-breakpoint
 CREATE INDEX "knowledge_chunks_business" ON "knowledge_chunks" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "knowledge_documents_business" ON "knowledge_documents" USING btree ("business_id");--> statement-breakpoint
@@ -488,6 +670,7 @@ CREATE UNIQUE INDEX "messages_external_id" ON "messages" USING btree ("external_
 CREATE UNIQUE INDEX "messages_client_message_id" ON "messages" USING btree ("conversation_id","client_message_id") WHERE "messages"."client_message_id" is not null;--> statement-breakpoint
 CREATE INDEX "messages_history" ON "messages" USING btree ("conversation_id","created_at","sequence");--> statement-breakpoint
 CREATE INDEX "messages_business" ON "messages" USING btree ("business_id","created_at");--> statement-breakpoint
+CREATE INDEX "messages_campaign" ON "messages" USING btree ("campaign_id","status") WHERE "messages"."campaign_id" is not null;--> statement-breakpoint
 CREATE INDEX "messages_pending" ON "messages" USING btree ("conversation_id","sequence") WHERE "messages"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "unmatched_statuses_external_id" ON "unmatched_statuses" USING btree ("business_id","external_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_number" ON "orders" USING btree ("business_id","number");--> statement-breakpoint
@@ -503,4 +686,6 @@ CREATE INDEX "payment_links_customer" ON "payment_links" USING btree ("customer_
 CREATE INDEX "payment_links_expiry" ON "payment_links" USING btree ("expires_at") WHERE "payment_links"."status" = 'created';--> statement-breakpoint
 CREATE UNIQUE INDEX "payment_transactions_external_id" ON "payment_transactions" USING btree ("payment_link_id","external_id","reversal_id");--> statement-breakpoint
 CREATE INDEX "payment_transactions_list" ON "payment_transactions" USING btree ("business_id","created_at","id");--> statement-breakpoint
-CREATE UNIQUE INDEX "invitations_email" ON "invitations" USING btree ("email","business_id");
+CREATE UNIQUE INDEX "invitations_email" ON "invitations" USING btree ("email","business_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "templates_channel_name" ON "templates" USING btree ("channel_id","name","language");--> statement-breakpoint
+CREATE INDEX "templates_business_name" ON "templates" USING btree ("business_id","name","id");
