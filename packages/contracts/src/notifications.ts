@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 /** Each topic is an Android notification channel and has its own email throttle. */
-export const NOTIFICATION_TOPICS = ['chat', 'agenda', 'business'] as const
+const NOTIFICATION_TOPICS = ['chat', 'agenda', 'business'] as const
 
 export const notificationSchema = z.object({
   /** On the phone, a notification replaces an earlier one with the same key. */

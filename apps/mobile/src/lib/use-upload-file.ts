@@ -21,7 +21,7 @@ export interface UploadRequest<Result> {
 export type UploadFile = <Result>(path: string, request: UploadRequest<Result>) => Promise<Result>
 
 /** Raises the error that the server would, before any byte is sent. */
-export function assertFileSize({ sizeBytes = 0 }: LocalFile, maxBytes: number): void {
+function assertFileSize({ sizeBytes = 0 }: LocalFile, maxBytes: number): void {
   if (sizeBytes > maxBytes) {
     throw new ApiError(413, describeOversizedFile(sizeBytes, maxBytes))
   }

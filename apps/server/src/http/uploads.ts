@@ -26,7 +26,7 @@ export function describeUploadBody<Schema extends z.ZodType>(schema: Schema): { 
   return { required: true, content: { 'multipart/form-data': { schema } } }
 }
 
-export function assertFileSize(sizeBytes: number, maxBytes: number): void {
+function assertFileSize(sizeBytes: number, maxBytes: number): void {
   if (sizeBytes > maxBytes) {
     const { code, message, details } = describeOversizedFile(sizeBytes, maxBytes)
     throw new ApiError(code, message, details)

@@ -22,7 +22,7 @@ export interface MediaAnalysis extends Partial<ImageSize> {
 }
 
 /** Text has no signature. HTML and SVG are typed as plain text, so they cannot run as pages. */
-export async function detectMimeType(bytes: Uint8Array): Promise<string> {
+async function detectMimeType(bytes: Uint8Array): Promise<string> {
   const fileType = await fileTypeFromBuffer(bytes)
   return fileType?.mime ?? (isUtf8(bytes) ? 'text/plain' : 'application/octet-stream')
 }
