@@ -14,7 +14,9 @@ export default defineConfig({
     // A test server opens up to 15 connections, and PostgreSQL allows 100 by default.
     maxWorkers: 3,
     projects: [
-      { test: { ...SERVER_OPTIONS, name: 'server', include: ['apps/server/src/**/*.test.ts'] } },
+      { test: { ...SERVER_OPTIONS, name: 'server', include: ['apps/server/src/**/*.test.ts', 'apps/server/test/isolation/*.test.ts'] } },
+      { test: { ...SERVER_OPTIONS, name: 'faults', include: ['apps/server/test/faults/*.test.ts'], fileParallelism: false, testTimeout: 120_000, expect: { poll: { timeout: 60_000, interval: 200 } } } },
+      { test: { ...SERVER_OPTIONS, name: 'scenarios', include: ['apps/server/test/scenarios/*.test.ts'] } },
       { test: { ...SERVER_OPTIONS, name: 'deployment', include: ['apps/server/test/deployment/*.test.ts'], fileParallelism: false } },
       { test: { name: 'contracts', include: ['packages/contracts/src/**/*.test.ts'], isolate: false } },
       { test: { name: 'e2e', include: ['e2e/*.test.ts'], fileParallelism: false, testTimeout: 600_000, hookTimeout: 60_000, expect: { poll: { timeout: 30_000 } } } },

@@ -25,7 +25,19 @@ export const assistantProfileSchema = z.object({
   /** `name`, `email` and `phone` are the customer's own fields; any other entry is the label of a custom field. */
   collectFields: z.array(listEntrySchema).max(MAX_COLLECT_FIELD_COUNT),
   categories: z.array(categoryNameSchema).max(MAX_CATEGORY_COUNT),
+  canBook: z.boolean(),
+  canTakeOrders: z.boolean(),
 })
 export type AssistantProfile = z.infer<typeof assistantProfileSchema>
+
+/** An omitted switch keeps its value. */
+export const assistantProfileInputSchema = assistantProfileSchema.partial({ canBook: true, canTakeOrders: true })
+export type AssistantProfileInput = z.infer<typeof assistantProfileInputSchema>
+
+const requirementSchema = z.enum(['hours', 'service', 'product', 'paymentProvider'])
+export type AssistantRequirement = z.infer<typeof requirementSchema>
+
+export const missingRequirementsSchema = z.object({ booking: z.array(requirementSchema), orders: z.array(requirementSchema) })
+export type MissingRequirements = z.infer<typeof missingRequirementsSchema>
 
 export const categoryPageSchema = createPageSchema(z.string())

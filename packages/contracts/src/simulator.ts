@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { idSchema } from './common.ts'
+import { idSchema, timestampSchema } from './common.ts'
 import { FLAG_REASONS, HANDOFF_REASONS } from './conversations.ts'
 import { MAX_MESSAGE_TEXT_LENGTH } from './messages.ts'
 import { sourceSchema } from './sources.ts'
@@ -33,6 +33,9 @@ export const simulatorRequestSchema = z.object({
 const assistantActionSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('saveCustomerField'), field: z.string(), value: z.string() }),
   z.object({ type: z.literal('setCategory'), category: z.string() }),
+  z.object({ type: z.literal('sendItemImage'), itemName: z.string(), imageKey: idSchema }),
+  z.object({ type: z.literal('createBooking'), title: z.string(), startAt: timestampSchema, prepayAmount: z.string().nullable() }),
+  z.object({ type: z.literal('createOrder'), description: z.string(), total: z.string() }),
   z.object({ type: z.literal('handoff'), reason: z.enum(HANDOFF_REASONS).exclude(['takeover', 'quota', 'reply_loop']) }),
   z.object({ type: z.literal('flag'), reason: z.enum(FLAG_REASONS) }),
 ])

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 export const sourceSchema = z.object({
-  kind: z.enum(['guidelines', 'file', 'note', 'catalog', 'agenda']),
+  kind: z.enum(['guidelines', 'file', 'note', 'catalog', 'agenda', 'sales']),
   title: z.string(),
   excerpt: z.string(),
 })

@@ -33,6 +33,24 @@ describe('assistant profile', () => {
     expect((await owner.get('/api/assistant-profile')).body.collectFields).toEqual(['name', 'email', 'Insurer'])
   })
 
+  it('turns booking off', async () => {
+    const owner = await openScreen('/assistant-profile')
+
+    await fireEvent(await screen.findByLabelText('Book appointments'), 'valueChange', false)
+    await pressButton('Save')
+    await screen.findByText('Assistant profile saved')
+
+    expect((await owner.get('/api/assistant-profile')).body).toMatchObject({ canBook: false, canTakeOrders: true })
+  })
+
+  it('opens the screen of a missing requirement', async () => {
+    await openScreen('/assistant-profile')
+
+    await pressButton('A payment provider')
+
+    expect(await screen.findByText('Connect PayPal')).toBeOnTheScreen()
+  })
+
   it('completes its onboarding step', async () => {
     await openScreen('/')
 

@@ -1,4 +1,4 @@
-import type { AssistantProfile } from '@recado/contracts/assistant-profile'
+import type { AssistantProfile, AssistantRequirement, MissingRequirements } from '@recado/contracts/assistant-profile'
 import { ASSISTANT_TONES, MAX_CATEGORY_COUNT, MAX_GUIDELINES_LENGTH, STANDARD_COLLECT_FIELDS } from '@recado/contracts/assistant-profile'
 import type { ReactNode } from 'react'
 import { useController, useWatch } from 'react-hook-form'
@@ -14,13 +14,16 @@ import { Field } from '@/components/ui/Field'
 import { SegmentedControl } from '@/components/ui/SegmentedControl'
 
 import { buildProfileFormValues, profileFormSchema } from './profile-form'
+import { RequirementLinks } from './RequirementLinks'
 
 interface AssistantProfileViewProps {
   profile: AssistantProfile
+  missingRequirements?: MissingRequirements
+  onOpenRequirement: (requirement: AssistantRequirement) => void
   onSubmit: (profile: AssistantProfile) => Promise<unknown>
 }
 
-export function AssistantProfileView({ profile, onSubmit }: AssistantProfileViewProps): ReactNode {
+export function AssistantProfileView({ profile, missingRequirements, onOpenRequirement, onSubmit }: AssistantProfileViewProps): ReactNode {
   const { t } = useTranslation('assistant')
   const form = useSchemaForm(profileFormSchema, buildProfileFormValues(profile))
   const { control } = form
@@ -42,6 +45,14 @@ export function AssistantProfileView({ profile, onSubmit }: AssistantProfileView
         hint={t('guidelinesHint', { length: guidelines.length, maximum: MAX_GUIDELINES_LENGTH })}
         multiline
       />
+      <View>
+        <FormSwitchField control={control} name="canBook" label={t('canBook')} hint={t('canBookHint')} />
+        <RequirementLinks missingRequirements={missingRequirements?.booking} onOpen={onOpenRequirement} />
+      </View>
+      <View>
+        <FormSwitchField control={control} name="canTakeOrders" label={t('canTakeOrders')} hint={t('canTakeOrdersHint')} />
+        <RequirementLinks missingRequirements={missingRequirements?.orders} onOpen={onOpenRequirement} />
+      </View>
       <FormListField control={control} name="handoffKeywords" label={t('handoffKeywords')} placeholder={t('handoffKeywordsPlaceholder')} hint={t('handoffKeywordsHint')} />
       <Field label={t('collectFields')} hint={t('collectFieldsHint')}>
         <View>

@@ -2,6 +2,7 @@ import type { Source } from '@recado/contracts/sources'
 import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import FileText from 'lucide-react-native/icons/file-text'
 import Pencil from 'lucide-react-native/icons/pencil'
+import Receipt from 'lucide-react-native/icons/receipt'
 import ScrollText from 'lucide-react-native/icons/scroll-text'
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag'
 import StickyNote from 'lucide-react-native/icons/sticky-note'
@@ -16,7 +17,7 @@ import { Text } from '@/components/ui/Text'
 import { createThemedStyles } from '@/theme/theme'
 import { RADIUS, SPACING } from '@/theme/tokens'
 
-const SOURCE_ICONS = { guidelines: ScrollText, file: FileText, note: StickyNote, catalog: ShoppingBag, agenda: CalendarDays }
+const SOURCE_ICONS = { guidelines: ScrollText, file: FileText, note: StickyNote, catalog: ShoppingBag, agenda: CalendarDays, sales: Receipt }
 
 const useStyles = createThemedStyles(colors => ({
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },

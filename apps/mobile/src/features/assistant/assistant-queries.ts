@@ -1,5 +1,5 @@
-import type { AssistantProfile } from '@recado/contracts/assistant-profile'
-import { assistantProfileSchema } from '@recado/contracts/assistant-profile'
+import type { AssistantProfile, MissingRequirements } from '@recado/contracts/assistant-profile'
+import { assistantProfileSchema, missingRequirementsSchema } from '@recado/contracts/assistant-profile'
 import type { UseQueryResult } from '@tanstack/react-query'
 import { useQuery } from '@tanstack/react-query'
 
@@ -13,5 +13,12 @@ export function useAssistantProfileQuery(): UseQueryResult<AssistantProfile> {
     queryFn: ({ signal }) => requestApi('/api/assistant-profile', { schema: assistantProfileSchema, signal }),
     // The editor takes its values once, so a cached copy could overwrite a change from another device.
     gcTime: 0,
+  })
+}
+
+export function useMissingRequirementsQuery(): UseQueryResult<MissingRequirements> {
+  return useQuery({
+    queryKey: [...ASSISTANT_PROFILE_KEY, 'missing-requirements'],
+    queryFn: ({ signal }) => requestApi('/api/assistant-profile/missing-requirements', { schema: missingRequirementsSchema, signal }),
   })
 }

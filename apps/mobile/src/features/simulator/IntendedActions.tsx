@@ -1,8 +1,11 @@
 import { isStandardCollectField } from '@recado/contracts/assistant-profile'
+import { isPositiveAmount } from '@recado/contracts/money'
 import type { AssistantAction } from '@recado/contracts/simulator'
-import type { TFunction } from 'i18next'
-import type { LucideIcon } from 'lucide-react-native'
+import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import Flag from 'lucide-react-native/icons/flag'
+import ImageIcon from 'lucide-react-native/icons/image'
+import Link from 'lucide-react-native/icons/link'
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag'
 import Tag from 'lucide-react-native/icons/tag'
 import User from 'lucide-react-native/icons/user'
 import UserPen from 'lucide-react-native/icons/user-pen'
@@ -12,6 +15,8 @@ import { View } from 'react-native'
 
 import { ListRow } from '@/components/ui/ListRow'
 import { Text } from '@/components/ui/Text'
+import { useDateFormatter } from '@/lib/dates'
+import { useMoneyFormatter } from '@/lib/money'
 import { createThemedStyles } from '@/theme/theme'
 import { RADIUS, SPACING } from '@/theme/tokens'
 
@@ -20,28 +25,56 @@ const useStyles = createThemedStyles(colors => ({
   title: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 }))
 
-function describeAction(t: TFunction<['simulator', 'assistant']>, action: AssistantAction): { icon: LucideIcon, title: string, description?: string } {
+function PaymentLinkRow({ amount }: { amount: string }): ReactNode {
+  const { t } = useTranslation('simulator')
+  const formatAmount = useMoneyFormatter()
+  return <ListRow icon={Link} title={t('actions.sendPaymentLink', { amount: formatAmount(amount) })} />
+}
+
+function ActionRows({ action }: { action: AssistantAction }): ReactNode {
+  const { t } = useTranslation(['simulator', 'assistant'])
+  const { formatDate } = useDateFormatter()
   switch (action.type) {
     case 'saveCustomerField': {
       const field = isStandardCollectField(action.field) ? t(`assistant:fields.${action.field}`) : action.field
-      return { icon: UserPen, title: t('actions.saveCustomerField'), description: `${field}: ${action.value}` }
+      return <ListRow icon={UserPen} title={t('actions.saveCustomerField')} description={`${field}: ${action.value}`} />
     }
     case 'setCategory':
-      return { icon: Tag, title: t('actions.setCategory', { category: action.category }) }
+      return <ListRow icon={Tag} title={t('actions.setCategory', { category: action.category })} />
+    case 'sendItemImage':
+      return <ListRow icon={ImageIcon} title={t('actions.sendItemImage')} description={action.itemName} />
+    case 'createBooking':
+      return (
+        <>
+          <ListRow
+            icon={CalendarDays}
+            title={t(action.prepayAmount ? 'actions.holdBooking' : 'actions.createBooking', { title: action.title })}
+            description={formatDate(action.startAt, 'dateTime')}
+          />
+          {action.prepayAmount !== null && <PaymentLinkRow amount={action.prepayAmount} />}
+        </>
+      )
+    case 'createOrder':
+      return (
+        <>
+          <ListRow icon={ShoppingBag} title={t('actions.createOrder')} description={action.description} />
+          {isPositiveAmount(action.total) && <PaymentLinkRow amount={action.total} />}
+        </>
+      )
     case 'flag':
-      return { icon: Flag, title: t('actions.flag'), description: t(`assistant:reasons.${action.reason}`) }
+      return <ListRow icon={Flag} title={t('actions.flag')} description={t(`assistant:reasons.${action.reason}`)} />
     case 'handoff':
-      return { icon: User, title: t('actions.handoff'), description: t(`assistant:reasons.${action.reason}`) }
+      return <ListRow icon={User} title={t('actions.handoff')} description={t(`assistant:reasons.${action.reason}`)} />
   }
 }
 
 export function IntendedActions({ actions }: { actions: AssistantAction[] }): ReactNode {
-  const { t } = useTranslation(['simulator', 'assistant'])
+  const { t } = useTranslation('simulator')
   const styles = useStyles()
   return (
     <View style={styles.card}>
       <Text size="caption" font="medium" color="textSecondary" style={styles.title}>{t('actions.title')}</Text>
-      {actions.map(action => <ListRow key={JSON.stringify(action)} {...describeAction(t, action)} />)}
+      {actions.map(action => <ActionRows key={JSON.stringify(action)} action={action} />)}
     </View>
   )
 }

@@ -18,7 +18,7 @@ import { SPACING } from '@/theme/tokens'
 import { ExchangeBubbles } from './ExchangeBubbles'
 import type { Exchange } from './exchanges'
 
-const SUGGESTION_KEYS = ['suggestions.hours', 'suggestions.prices', 'suggestions.person'] as const
+const SUGGESTION_KEYS = ['suggestions.hours', 'suggestions.booking', 'suggestions.prices', 'suggestions.person'] as const
 const SCROLL_POSITION_OPTIONS = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 1 }
 
 const styles = StyleSheet.create({

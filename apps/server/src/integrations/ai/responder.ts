@@ -8,6 +8,8 @@ export interface ReferenceSource {
   /** The marker that the model writes to cite this source, such as `S1`. */
   id: string
   kind: Source['kind']
+  /** The id of the item, booking, order or link. It is outside `text`, whose digits count as amounts in the draft check. */
+  recordId?: string
   title: string
   text: string
 }

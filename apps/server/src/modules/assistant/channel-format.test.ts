@@ -3,6 +3,10 @@ import { describe, expect, it } from 'vitest'
 import { formatForChannel } from './channel-format.ts'
 
 describe('formatForChannel', () => {
+  it('writes a bare address once when its host has no dot', () => {
+    expect(formatForChannel('Pay at http://localhost:3000/pay/a', 'whatsapp')).toBe('Pay at http://localhost:3000/pay/a')
+  })
+
   it.each([
     ['**Horario**', '*Horario*'],
     ['## Precios', '*Precios*'],

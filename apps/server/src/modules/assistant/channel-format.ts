@@ -29,6 +29,11 @@ function renderTable(rows: Tokens.TableCell[][], marks: InlineMarks): string {
   return rows.map(cells => cells.map(cell => renderTokens(cell.tokens, marks)).join(' · ')).join('\n')
 }
 
+/** The href of a bare address can have a scheme that its text lacks. */
+function isBareAddress(text: string, href: string): boolean {
+  return href === text || (href.endsWith(text) && text.includes('.'))
+}
+
 function renderToken(token: Token, marks: InlineMarks): string {
   switch (token.type) {
     case 'strong':
@@ -40,8 +45,7 @@ function renderToken(token: Token, marks: InlineMarks): string {
     case 'heading':
       return `${marks.strong}${renderTokens(token.tokens, NO_MARKS)}${marks.strong}\n\n`
     case 'link':
-      // The text of a bare address is the end of its href.
-      return token.href.endsWith(token.text) && token.text.includes('.') ? token.text : `${renderTokens(token.tokens, marks)}: ${token.href}`
+      return isBareAddress(token.text, token.href) ? token.text : `${renderTokens(token.tokens, marks)}: ${token.href}`
     case 'image':
       return token.href
     case 'list':

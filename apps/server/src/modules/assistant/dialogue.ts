@@ -2,7 +2,7 @@ import type { Message } from '@recado/contracts/messages'
 
 import type { ChatTurn } from '../../integrations/ai/responder.ts'
 
-export type DialogueMessage = Pick<Message, 'author' | 'type' | 'text' | 'transcript' | 'transcriptStatus'>
+export type DialogueMessage = Pick<Message, 'author' | 'type' | 'text' | 'transcript' | 'transcriptStatus'> & Partial<Pick<Message, 'cards' | 'status'>>
 
 /** Both lists are oldest first. */
 export interface Dialogue<Item extends DialogueMessage = DialogueMessage> {

@@ -58,6 +58,11 @@ function listSourceAmounts(sourceText: string): Set<string> {
   return new Set(mentions.filter(mention => mention.hasCurrency || !mention.hasOtherUnit).map(mention => mention.value))
 }
 
+/** Whether `text` states the decimal `amount` with a currency mark. */
+export function containsAmount(text: string, amount: string): boolean {
+  return listNumbers(text).some(mention => mention.hasCurrency && new Big(amount).eq(mention.value))
+}
+
 /** Equal for addresses that differ only in scheme, "www.", the case of the host or a final slash. */
 function normalizeUrl(href: string): string {
   return (URL.parse(href)?.href ?? href).replace(/^https?:\/\/(?:www\.)?/, '').replace(/\/$/, '')

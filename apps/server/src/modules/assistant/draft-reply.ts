@@ -1,4 +1,5 @@
 import type { FlagReason } from '@recado/contracts/conversations'
+import type { MessageCard } from '@recado/contracts/message-content'
 import type { AssistantAction } from '@recado/contracts/simulator'
 import type { Source } from '@recado/contracts/sources'
 
@@ -6,9 +7,11 @@ import type { ServerContext } from '../../infrastructure/context.ts'
 import { translateText } from '../../infrastructure/i18n.ts'
 import type { ChatTurn, ReplyDraft } from '../../integrations/ai/responder.ts'
 import { formatForChannel, stripMarkdown } from './channel-format.ts'
+import { hasPaidLink } from './customer-records.ts'
 import type { Dialogue } from './dialogue.ts'
-import { listTurns } from './dialogue.ts'
+import { getCustomerWording, listTurns } from './dialogue.ts'
 import { findUnsupportedClaims } from './draft-check.ts'
+import { containsRefundKeyword } from './handoff-keywords.ts'
 import { buildInstructions } from './prompt.ts'
 import type { ReplySession, ReplySubject } from './reply-session.ts'
 import { createSession, listCitedSources } from './reply-sources.ts'
@@ -21,6 +24,8 @@ export interface ModelReply {
   type: 'reply'
   text: string
   sources: Source[]
+  cards: MessageCard[]
+  images: { itemName: string, imageKey: string }[]
   isAnswerUnknown: boolean
 }
 
@@ -28,19 +33,19 @@ export interface ModelReply {
 export interface FallbackReply {
   type: 'fallback'
   text: string
-  flagReason: FlagReason
+  flagReason?: FlagReason
 }
 
 type ReplyOutcome = ModelReply | FallbackReply | { type: 'handoff', reason: 'requested' | 'assistant_error' | 'unverified_reply' }
 
-/** Returns null when the model asks for a handoff, or fails or returns no text on every request. */
+/** Returns null when a tool has requested a handoff or a summary, or the model fails or returns no text on every request. */
 async function requestDraft(context: ServerContext, session: ReplySession, turns: ChatTurn[], unsupportedClaims: string[]): Promise<ReplyDraft | null> {
   for (let requestIndex = 0; requestIndex < MAX_REQUEST_COUNT; requestIndex++) {
     const instructions = buildInstructions(session, context.clock.now(), unsupportedClaims)
     const draft = await context.integrations.responder
       .generateReply({ instructions, sources: session.sources, turns, tools: createTools(context, session) })
       .catch((error: unknown) => context.logger.warn({ error, businessId: session.business.id }, 'Drafting a reply failed'))
-    if (session.isHandoffRequested) {
+    if (session.isHandoffRequested || session.pendingSummary) {
       return null
     }
     if (draft && stripMarkdown(draft.text)) {
@@ -54,13 +59,20 @@ async function draftCheckedReply(context: ServerContext, session: ReplySession, 
   let unsupportedClaims: string[] = []
   for (let draftIndex = 0; draftIndex < MAX_DRAFT_COUNT; draftIndex++) {
     const draft = await requestDraft(context, session, turns, unsupportedClaims)
+    if (session.isHandoffRequested) {
+      return { type: 'handoff', reason: 'requested' }
+    }
+    if (session.pendingSummary) {
+      return { type: 'fallback', text: session.pendingSummary }
+    }
     if (!draft) {
-      return { type: 'handoff', reason: session.isHandoffRequested ? 'requested' : 'assistant_error' }
+      return { type: 'handoff', reason: 'assistant_error' }
     }
     unsupportedClaims = findUnsupportedClaims(stripMarkdown(draft.text), [session.business.name, ...session.sources.map(source => source.text)])
     if (unsupportedClaims.length === 0) {
       const text = session.details ? formatForChannel(draft.text, session.details.channel.kind) : stripMarkdown(draft.text)
-      return { type: 'reply', text, sources: listCitedSources(session, draft), isAnswerUnknown: draft.isAnswerUnknown ?? false }
+      const images = session.actions.filter(action => action.type === 'sendItemImage')
+      return { type: 'reply', text, images, cards: session.cards, sources: listCitedSources(session, draft), isAnswerUnknown: draft.isAnswerUnknown ?? false }
     }
   }
   return { type: 'handoff', reason: 'unverified_reply' }
@@ -71,6 +83,10 @@ export async function draftReply(context: ServerContext, subject: ReplySubject, 
   if (dialogue.unansweredMessages.some(message => message.transcriptStatus === 'failed')) {
     const text = translateText(subject.business.locale, 'assistant:unreadableMedia')
     return { outcome: { type: 'fallback', text, flagReason: 'unreadable_media' }, actions: [] }
+  }
+  // From a customer who has paid nothing, the keyword is a question about the policy.
+  if (dialogue.unansweredMessages.map(getCustomerWording).some(containsRefundKeyword) && await hasPaidLink(context, subject)) {
+    return { outcome: { type: 'handoff', reason: 'requested' }, actions: [] }
   }
   const session = await createSession(context, subject, dialogue)
   const outcome = await draftCheckedReply(context, session, listTurns(dialogue))

@@ -1,7 +1,13 @@
 import { listWords } from '@recado/contracts/text'
 
+const REFUND_KEYWORDS = ['refund', 'money back', 'reembolso', 'reembolsar', 'devolución', 'estorno', 'estornar', 'devolução', 'dinheiro de volta']
+
 /** Matches whole words and phrases, ignoring case, accents and punctuation. */
 export function containsHandoffKeyword(text: string, keywords: string[]): boolean {
   const paddedText = ` ${listWords(text).join(' ')} `
   return keywords.map(keyword => listWords(keyword).join(' ')).some(phrase => phrase !== '' && paddedText.includes(` ${phrase} `))
+}
+
+export function containsRefundKeyword(text: string): boolean {
+  return containsHandoffKeyword(text, REFUND_KEYWORDS)
 }

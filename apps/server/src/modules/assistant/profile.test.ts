@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest'
 
 import { updateAssistantProfile } from '../../../test/factories/assistant.ts'
 import { createAgent, createBusiness } from '../../../test/factories/businesses.ts'
+import { createItem } from '../../../test/factories/catalog.ts'
 import { setUpServer } from '../../../test/server-fixture.ts'
 
 const server = await setUpServer()
@@ -20,6 +21,28 @@ describe('assistant profile', () => {
     const { owner } = await createBusiness(server)
 
     await expect(updateAssistantProfile(owner, changes)).rejects.toThrow('invalid_request')
+  })
+
+  it('keeps the switches when the body omits them', async () => {
+    const { owner } = await createBusiness(server)
+    await updateAssistantProfile(owner, { canBook: false })
+
+    const { body } = await owner.put('/api/assistant-profile', { name: 'Sol', tone: 'formal', guidelines: '', handoffKeywords: [], collectFields: [], categories: [] })
+
+    expect(body).toMatchObject({ name: 'Sol', canBook: false, canTakeOrders: true })
+  })
+
+  it('lists what a new business lacks for booking and for orders', async () => {
+    const { owner } = await createBusiness(server)
+
+    expect((await owner.get('/api/assistant-profile/missing-requirements')).body).toEqual({ booking: ['hours', 'service'], orders: ['product', 'paymentProvider'] })
+  })
+
+  it('requires a payment provider for booking a prepaid service', async () => {
+    const { owner } = await createBusiness(server)
+    await createItem(owner, { kind: 'service', durationMin: 30, isPrepaid: true })
+
+    expect((await owner.get('/api/assistant-profile/missing-requirements')).body.booking).toEqual(['hours', 'paymentProvider'])
   })
 
   it('refuses a change by an agent', async () => {

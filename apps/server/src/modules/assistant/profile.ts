@@ -1,4 +1,4 @@
-import type { AssistantProfile } from '@recado/contracts/assistant-profile'
+import type { AssistantProfile, AssistantProfileInput } from '@recado/contracts/assistant-profile'
 import type { Locale } from '@recado/contracts/businesses'
 import { assistantProfiles, businesses } from '@recado/db/schema'
 import { eq, sql } from 'drizzle-orm'
@@ -24,6 +24,8 @@ function buildDefaultProfile(locale: Locale): AssistantProfile {
     handoffKeywords: translateText(locale, 'assistant:defaultHandoffKeywords').split(', '),
     collectFields: ['name'],
     categories: translateText(locale, 'assistant:defaultCategories').split(', '),
+    canBook: true,
+    canTakeOrders: true,
   }
 }
 
@@ -32,15 +34,15 @@ export async function getAssistantProfile(context: ServerContext, businessId: st
   if (!row) {
     return buildDefaultProfile(locale)
   }
-  const { name, tone, guidelines, handoffKeywords, collectFields, categories } = row
-  return { name, tone, guidelines, handoffKeywords, collectFields, categories }
+  const { name, tone, guidelines, handoffKeywords, collectFields, categories, canBook, canTakeOrders } = row
+  return { name, tone, guidelines, handoffKeywords, collectFields, categories, canBook, canTakeOrders }
 }
 
-export async function saveAssistantProfile(context: ServerContext, businessId: string, profile: AssistantProfile): Promise<AssistantProfile> {
+export async function saveAssistantProfile(context: ServerContext, businessId: string, profile: AssistantProfileInput): Promise<AssistantProfile> {
   await context.database
     .insert(assistantProfiles)
     .values({ ...profile, businessId })
     .onConflictDoUpdate({ target: assistantProfiles.businessId, set: profile })
   invalidateResource(context, getBusinessRoom(businessId), 'assistant-profile')
-  return profile
+  return getAssistantProfile(context, businessId)
 }

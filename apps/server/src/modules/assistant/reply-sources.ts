@@ -6,19 +6,32 @@ import { translateText } from '../../infrastructure/i18n.ts'
 import type { ReplyDraft } from '../../integrations/ai/responder.ts'
 import { countKnowledgeCharacters, listAllPassages, searchPassages } from '../knowledge/retrieval.ts'
 import { splitText } from '../knowledge/split-text.ts'
+import { getProposalText } from './agreement.ts'
 import type { Dialogue } from './dialogue.ts'
 import { listSearchQueries } from './dialogue.ts'
+import { addRecordSources } from './record-sources.ts'
 import type { ReplySession, ReplySubject } from './reply-session.ts'
 import { addSource } from './reply-session.ts'
+import { getMissingRequirements } from './requirements.ts'
 
 const KNOWLEDGE_BUDGET_CHARACTERS = 12_000
 const EXCERPT_LENGTH = 300
 
-/** Starts a session with the guidelines, and with all knowledge or, past the budget, its best passages. */
+/** Starts a session with the guidelines, the business's records, and all knowledge or, past the budget, its best passages. */
 export async function createSession(context: ServerContext, subject: ReplySubject, dialogue: Dialogue): Promise<ReplySession> {
   const { business, profile } = subject
   const hasAllKnowledge = await countKnowledgeCharacters(context, business.id) <= KNOWLEDGE_BUDGET_CHARACTERS
-  const session: ReplySession = { ...subject, hasAllKnowledge, sources: [], actions: [], isHandoffRequested: false }
+  const session: ReplySession = {
+    ...subject,
+    hasAllKnowledge,
+    missingRequirements: await getMissingRequirements(context, business),
+    proposalText: getProposalText(dialogue),
+    pendingSummary: null,
+    sources: [],
+    actions: [],
+    cards: [],
+    isHandoffRequested: false,
+  }
   if (profile.guidelines) {
     addSource(session, { kind: 'guidelines', title: translateText(business.locale, 'assistant:guidelinesTitle'), text: profile.guidelines })
   }
@@ -28,6 +41,7 @@ export async function createSession(context: ServerContext, subject: ReplySubjec
   for (const passage of passageLists.flat()) {
     addSource(session, passage)
   }
+  await addRecordSources(context, session)
   return session
 }
 

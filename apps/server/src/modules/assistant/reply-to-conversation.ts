@@ -17,6 +17,7 @@ import { handOffToMembers } from './handoff.ts'
 import { getAssistantProfile } from './profile.ts'
 import { hasReachedReplyLimit } from './reply-limits.ts'
 import { storeReply } from './store-reply.ts'
+import { hasUnreportedRecords, sendUnreportedRecords } from './unreported-records.ts'
 
 function isReplyDue(details: ConversationDetails, now: Date): boolean {
   const { mode, lastInboundSequence, answeredSequence } = details.conversation
@@ -30,7 +31,7 @@ async function loadDialogue(context: ServerContext, { id, businessId, answeredSe
   return { earlierMessages: messages.filter(message => !unansweredMessages.includes(message)), unansweredMessages }
 }
 
-export async function replyToConversation(context: ServerContext, { businessId, conversationId }: ConversationJob): Promise<void> {
+async function answerMessages(context: ServerContext, { businessId, conversationId }: ConversationJob): Promise<void> {
   const details = await getConversationDetails(context, businessId, conversationId)
   if (!isReplyDue(details, context.clock.now())) {
     return
@@ -61,4 +62,28 @@ export async function replyToConversation(context: ServerContext, { businessId, 
       await storeReply(transactionContext, subject, dialogue.unansweredMessages, outcome)
     }
   })
+}
+
+/** However the reply ends, the customer learns of each booking or order that a tool stored, and gets its payment link. */
+export async function replyToConversation(context: ServerContext, job: ConversationJob): Promise<void> {
+  try {
+    await answerMessages(context, job)
+  }
+  catch (error) {
+    await sendUnreportedRecords(context, job)
+    throw error
+  }
+  if (await hasUnreportedRecords(context, job)) {
+    const details = await getConversationDetails(context, job.businessId, job.conversationId)
+    // While a reply is still due, the job of the newer message reports them.
+    if (!isReplyDue(details, context.clock.now())) {
+      await sendUnreportedRecords(context, job)
+    }
+  }
+}
+
+/** Runs after the reply job's last attempt has failed. */
+export async function abandonReply(context: ServerContext, job: ConversationJob): Promise<void> {
+  await handOffToMembers(context, job.businessId, job.conversationId, 'assistant_error')
+  await sendUnreportedRecords(context, job)
 }

@@ -1,12 +1,14 @@
 import { createRoute } from '@hono/zod-openapi'
-import { assistantProfileSchema, categoryPageSchema } from '@recado/contracts/assistant-profile'
+import { assistantProfileInputSchema, assistantProfileSchema, categoryPageSchema, missingRequirementsSchema } from '@recado/contracts/assistant-profile'
 import { simulatorReplySchema, simulatorRequestSchema } from '@recado/contracts/simulator'
 
 import { requirePermission } from '../../http/authorization.ts'
 import type { Router } from '../../http/router.ts'
 import { createRouter, describeJsonBody, describeJsonResponse } from '../../http/router.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
+import { getBusiness } from '../businesses/businesses.ts'
 import { getAssistantProfile, saveAssistantProfile } from './profile.ts'
+import { getMissingRequirements } from './requirements.ts'
 import { simulateReply } from './simulator.ts'
 
 export function createAssistantRoutes(context: ServerContext): Router {
@@ -25,9 +27,17 @@ export function createAssistantRoutes(context: ServerContext): Router {
     path: '/api/assistant-profile',
     summary: 'Replace the assistant profile',
     ...requirePermission('assistant.manage'),
-    request: { body: describeJsonBody(assistantProfileSchema) },
+    request: { body: describeJsonBody(assistantProfileInputSchema) },
     responses: { 200: describeJsonResponse(assistantProfileSchema) },
   }), async c => c.json(await saveAssistantProfile(context, c.var.member.businessId, c.req.valid('json')), 200))
+
+  router.openapi(createRoute({
+    method: 'get',
+    path: '/api/assistant-profile/missing-requirements',
+    summary: 'List what the assistant still needs to book and to take orders',
+    ...requirePermission('assistant.manage'),
+    responses: { 200: describeJsonResponse(missingRequirementsSchema) },
+  }), async c => c.json(await getMissingRequirements(context, await getBusiness(context, c.var.member.businessId)), 200))
 
   router.openapi(createRoute({
     method: 'get',

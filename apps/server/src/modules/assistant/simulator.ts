@@ -54,7 +54,7 @@ async function simulateOutcome(context: ServerContext, business: BusinessRow, di
     case 'reply':
       return { text: outcome.text, sources: outcome.sources, actions }
     case 'fallback':
-      return { text: outcome.text, sources: [], actions: [{ type: 'flag', reason: outcome.flagReason }] }
+      return { text: outcome.text, sources: [], actions: outcome.flagReason ? [{ type: 'flag', reason: outcome.flagReason }] : actions.filter(action => action.type !== 'sendItemImage') }
     case 'handoff':
       return { text: null, sources: [], actions: [...actions, outcome] }
   }

@@ -10,7 +10,9 @@ import { getCustomerWording } from './dialogue.ts'
 import type { FallbackReply, ModelReply } from './draft-reply.ts'
 import { handOffToMembers } from './handoff.ts'
 import { reportQuotaUsage } from './quota.ts'
+import { appendPaymentUrls } from './reply-links.ts'
 import type { ReplySubject } from './reply-session.ts'
+import { takeUnreportedRecords } from './unreported-records.ts'
 
 /** A greeting has no source either, so a text counts only if it has a question mark or the model said that it does not know. */
 async function recordQuestionWithoutSource(context: ServerContext, businessId: string, messages: Message[], reply: ModelReply): Promise<void> {
@@ -32,14 +34,22 @@ export async function storeReply(
   const newMessage = { author: 'assistant', authorName: profile.name, text: reply.text } as const
   if (reply.type === 'fallback') {
     await storeOutboundMessage(transactionContext, business.id, conversation.id, newMessage)
-    await saveConversationChanges(transactionContext, business.id, conversation.id, { flagReason: reply.flagReason })
+    if (reply.flagReason) {
+      await saveConversationChanges(transactionContext, business.id, conversation.id, { flagReason: reply.flagReason })
+    }
     return
   }
   const updatedBusiness = await consumeReplyQuota(transactionContext, business)
   if (!updatedBusiness) {
     return handOffToMembers(transactionContext, business.id, conversation.id, 'quota')
   }
-  await storeOutboundMessage(transactionContext, business.id, conversation.id, { ...newMessage, sources: reply.sources })
+  for (const { itemName, imageKey } of reply.images) {
+    await storeOutboundMessage(transactionContext, business.id, conversation.id, { ...newMessage, text: itemName, mediaKey: imageKey })
+  }
+  const recordCards = await takeUnreportedRecords(transactionContext, { businessId: business.id, conversationId: conversation.id })
+  const cards = recordCards.length > 0 ? recordCards : reply.cards
+  const text = await appendPaymentUrls(transactionContext, business, reply.text, cards)
+  await storeOutboundMessage(transactionContext, business.id, conversation.id, { ...newMessage, text, cards, sources: reply.sources })
   await reportQuotaUsage(transactionContext, updatedBusiness)
   await recordQuestionWithoutSource(transactionContext, business.id, messages, reply)
 }

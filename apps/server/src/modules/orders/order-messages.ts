@@ -12,7 +12,7 @@ import type { AutomaticTemplate } from '../templates/automatic-templates.ts'
 import { createOrder } from './create-order.ts'
 
 /** The lines, the total and the address of the payment link, in the business's language. */
-async function buildOrderSummary(context: ServerContext, order: Order): Promise<{ text: string, template?: AutomaticTemplate }> {
+export async function buildOrderSummary(context: ServerContext, order: Order): Promise<{ text: string, template?: AutomaticTemplate }> {
   const business = await getBusiness(context, order.businessId)
   const formatAmount = (amount: string): string => formatMoney(amount, order.currency, getMoneyLocale(business))
   const heading = translateText(business.locale, 'orders:heading', { number: order.number })

@@ -31,8 +31,8 @@ export function prepareCustomerWebhook(meta: FakeGraphServer, { text, file, ...o
 }
 
 /** The customer's tap on a button of a message. */
-export function buildButtonTapWebhook({ id, account, recipientId, body }: SentMessage, { title, payload }: SentButton): object {
-  const options = { channel: account, from: recipientId }
+export function buildButtonTapWebhook({ id, account, recipientId, body }: SentMessage, { title, payload }: SentButton, sentAt = new Date()): object {
+  const options = { channel: account, from: recipientId, sentAt }
   if (account.kind !== 'whatsapp') {
     return buildDirectMessageWebhook(options, { text: title, quick_reply: { payload } })
   }

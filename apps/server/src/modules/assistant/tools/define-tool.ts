@@ -16,18 +16,24 @@ interface ToolDefinition<Input> extends Omit<ResponderTool, 'execute'> {
   execute: (input: Input) => Promise<object>
 }
 
-function assertAiMode({ conversation }: ConversationDetails): void {
+export const SIMULATED_RESULT = { isDone: true, note: 'This is a test chat, so no payment link exists. Reply as usual, without a URL.' }
+
+export function assertAiMode({ conversation }: ConversationDetails): void {
   if (conversation.mode !== 'ai') {
     throw new ApiError('forbidden', `The conversation has mode ${conversation.mode}`)
   }
 }
 
 /** The model receives the code and message of an `ApiError`, and no detail of any other error. */
-export function defineTool<Input>(context: ServerContext, { business, details }: ReplySession, definition: ToolDefinition<Input>): ResponderTool {
+export function defineTool<Input>(context: ServerContext, session: ReplySession, definition: ToolDefinition<Input>): ResponderTool {
+  const { business, details } = session
   return {
     ...definition,
     async execute(input) {
       try {
+        if (session.isHandoffRequested) {
+          throw new ApiError('forbidden', 'The conversation is being handed off')
+        }
         if (details) {
           assertAiMode(await getConversationDetails(context, business.id, details.conversation.id))
         }
@@ -44,17 +50,28 @@ export function defineTool<Input>(context: ServerContext, { business, details }:
   }
 }
 
+function hasAction({ actions }: ReplySession, action: AssistantAction): boolean {
+  return actions.some(earlierAction => isDeepStrictEqual(earlierAction, action))
+}
+
+export function recordAction(session: ReplySession, action: AssistantAction): void {
+  if (!hasAction(session, action)) {
+    session.actions.push(action)
+  }
+}
+
 /**
- * The only way for a tool to write. It records `action` and runs `writeChanges` in a transaction,
+ * For a write that is safe to repeat in a later job. It records `action` and runs `writeChanges` in a transaction,
  * unless this session has already performed the same action or belongs to the Simulator.
  */
 export async function performAction(
   context: ServerContext,
-  { business, details, actions }: ReplySession,
+  session: ReplySession,
   action: AssistantAction,
   writeChanges: (transactionContext: ServerContext, details: ConversationDetails) => Promise<unknown>,
 ): Promise<void> {
-  if (actions.some(earlierAction => isDeepStrictEqual(earlierAction, action))) {
+  const { business, details, actions } = session
+  if (hasAction(session, action)) {
     return
   }
   if (details) {
