@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
 import { idSchema } from './common.ts'
+import { paymentProviderKindSchema } from './payment-providers.ts'
 import { templateContentSchema } from './template-content.ts'
 
 /** The state of background work on a message: its download, or its transcript. */
@@ -20,6 +21,10 @@ const cartLineSchema = z.object({ productId: z.string(), quantity: z.number(), u
 const replyButtonSchema = z.object({ payload: z.string(), title: z.string() })
 export type ReplyButton = z.infer<typeof replyButtonSchema>
 
+/** With `isBookingConfirmed`, the automatic message before the receipt is the booking's confirmation. */
+const receiptSchema = z.object({ provider: paymentProviderKindSchema, isBookingConfirmed: z.boolean() })
+export type Receipt = z.infer<typeof receiptSchema>
+
 /** Structured content. For a location, contact cards, a cart and a template, the message's `text` describes it in plain text. */
 export const messageDetailsSchema = z.object({
   location: locationSchema.optional(),
@@ -28,6 +33,7 @@ export const messageDetailsSchema = z.object({
   /** A template with its values filled in. */
   template: templateContentSchema.optional(),
   buttons: z.array(replyButtonSchema).optional(),
+  receipt: receiptSchema.optional(),
   campaignName: z.string().optional(),
   /** What the message came from, when the customer did not simply write it. */
   origin: z.enum(['forwarded', 'story_reply', 'story_mention', 'ad']).optional(),

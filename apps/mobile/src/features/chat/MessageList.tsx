@@ -10,7 +10,7 @@ import { QueryContent } from '@/components/common/QueryContent'
 import { Spinner } from '@/components/ui/Spinner'
 import type { OutboxEntry } from '@/features/outbox/outbox-store'
 import { useAccount } from '@/lib/account-context'
-import { listPagedItems } from '@/lib/paged-data'
+import { getNextPageLoader, listPagedItems } from '@/lib/paged-data'
 import { SPACING } from '@/theme/tokens'
 
 import type { ChatRow } from './chat-rows'
@@ -19,6 +19,7 @@ import { DaySeparator } from './DaySeparator'
 import { MessageActionSheet } from './MessageActionSheet'
 import { MessageBubble } from './MessageBubble'
 import { OutboxBubble } from './OutboxBubble'
+import { ReceiptNotice } from './ReceiptNotice'
 import { useEndAnchor } from './use-end-anchor'
 
 // The list starts at the newest message, and follows new ones while the member is near the end.
@@ -59,6 +60,12 @@ export function MessageList({ query, outboxEntries, onRetryMessage }: MessageLis
         return <DaySeparator time={item.time} />
       case 'message':
         return <MessageBubble message={item.message} onRetry={onRetryMessage} onShowActions={showActions} />
+      case 'receipt':
+        return (
+          <ReceiptNotice key={item.key} receipt={item.receipt}>
+            {item.messages.map(message => <MessageBubble key={message.id} message={message} onRetry={onRetryMessage} onShowActions={showActions} />)}
+          </ReceiptNotice>
+        )
       case 'outbox':
         return <OutboxBubble entry={item.entry} />
     }
@@ -77,7 +84,7 @@ export function MessageList({ query, outboxEntries, onRetryMessage }: MessageLis
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={query.isFetchingNextPage ? <Spinner /> : null}
-      onStartReached={query.hasNextPage && !query.isFetchingNextPage ? () => query.fetchNextPage() : undefined}
+      onStartReached={getNextPageLoader(query)}
     />
   )
   return (

@@ -28,10 +28,15 @@ async function getPaidOutcome(context: ServerContext, event: AgendaEvent): Promi
   return canTakePlace ? { status: 'confirmed', needsNewTime: false } : { status: 'expired', needsNewTime: true }
 }
 
+export async function findLinkEvent(context: ServerContext, link: PaymentLinkRow): Promise<AgendaEvent | undefined> {
+  const [event] = await selectEvents(context, link.businessId, eq(events.paymentLinkId, link.id))
+  return event
+}
+
 /** Follows the new status of a locked link, if an event carries it. Returns the reason when the owner must step in. */
 export async function updateEventForLink(transactionContext: ServerContext, link: PaymentLinkRow): Promise<PaymentFlagReason | null> {
   const { businessId } = link
-  const [event] = await selectEvents(transactionContext, businessId, eq(events.paymentLinkId, link.id))
+  const event = await findLinkEvent(transactionContext, link)
   if (!event) {
     return null
   }

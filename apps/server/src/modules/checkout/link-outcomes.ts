@@ -7,7 +7,7 @@ import { and, lte, sql } from 'drizzle-orm'
 import { ApiError } from '../../http/errors.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { runInTransaction } from '../../infrastructure/transactions.ts'
-import { updateEventForLink } from '../agenda/event-payments.ts'
+import { findLinkEvent, updateEventForLink } from '../agenda/event-payments.ts'
 import { updateOrderForLink } from '../orders/order-status.ts'
 import { sendReceipt } from '../payments/link-messages.ts'
 import type { LinkDetails } from '../payments/payment-links.ts'
@@ -27,7 +27,8 @@ export async function applyLinkOutcome(transactionContext: ServerContext, link: 
   if (conflict || link.status !== 'created') {
     await flagLink(transactionContext, closedLink, conflict ?? 'late_payment')
   }
-  await sendReceipt(transactionContext, closedLink)
+  const event = await findLinkEvent(transactionContext, closedLink)
+  await sendReceipt(transactionContext, closedLink, { isBookingConfirmed: event?.status === 'confirmed' })
 }
 
 /** Repeating a cancellation has no effect. */

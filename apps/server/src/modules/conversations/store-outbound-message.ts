@@ -1,4 +1,4 @@
-import type { MessageCard, ReplyButton } from '@recado/contracts/message-content'
+import type { MessageCard, Receipt, ReplyButton } from '@recado/contracts/message-content'
 import type { MessageAuthor } from '@recado/contracts/messages'
 import { isWindowOpen } from '@recado/contracts/messaging-window'
 import type { Source } from '@recado/contracts/sources'
@@ -30,6 +30,7 @@ export interface NewOutboundMessage {
   cards?: MessageCard[]
   sources?: Source[]
   buttons?: ReplyButton[]
+  receipt?: Receipt
   /** Replaces `text`, and needs no open window. */
   template?: FilledTemplate
   /** The campaign's own job sends the message, and the conversation keeps its position in the Inbox. */
@@ -95,7 +96,7 @@ export async function storeOutboundMessage(
       return existingMessage
     }
     const now = context.clock.now()
-    const { author, authorName, memberId, mediaKey, sources, cards, buttons, template, campaign, clientMessageId } = newMessage
+    const { author, authorName, memberId, mediaKey, sources, cards, buttons, receipt, template, campaign, clientMessageId } = newMessage
     assertCanSend(details, now, template)
 
     // Clock skew between server processes must not sort a reply before its question.
@@ -107,7 +108,7 @@ export async function storeOutboundMessage(
       .insert(messages)
       .values(contents.map((content, index) => ({
         ...content,
-        ...index === contents.length - 1 && { sources, cards, clientMessageId, details: { ...content.details, buttons, campaignName: campaign?.name } },
+        ...index === contents.length - 1 && { sources, cards, clientMessageId, details: { ...content.details, buttons, receipt, campaignName: campaign?.name } },
         ...campaign && { campaignId: campaign.id, isSilent: !details.conversation.isListed },
         businessId,
         conversationId,

@@ -52,13 +52,14 @@ export async function sendPaymentLink(context: ServerContext, member: MemberRow,
   await sendLinkMessage(context, member, conversation?.id, serializePaymentLink(context, link))
 }
 
-export async function sendReceipt(context: ServerContext, link: PaymentLinkRow): Promise<void> {
+export async function sendReceipt(context: ServerContext, link: PaymentLinkRow, { isBookingConfirmed }: { isBookingConfirmed: boolean }): Promise<void> {
   const business = await getBusiness(context, link.businessId)
   const values = buildTextValues(business, link)
   await sendAutomaticMessage(context, business.id, {
     customerId: link.customerId,
     text: translateText(business.locale, 'payments:receiptMessage', values),
     template: { kind: 'receipt', values },
+    receipt: { provider: link.provider, isBookingConfirmed },
     clientMessageId: `receipt:${link.id}`,
   })
 }

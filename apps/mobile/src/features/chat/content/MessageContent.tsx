@@ -14,9 +14,17 @@ import { MediaContent } from './MediaContent'
 import { openLink } from './open-link'
 import { TemplateText } from './TemplateText'
 
+const FINAL_PAYMENT_URL_PATTERN = /\shttps?:\/\/[^\s/]+\/pay\/[\w-]+$/
+
+/** In the assistant's message, the card below the text stands for the payment link that ends it. */
+function getDisplayText({ author, cards, text }: Message): string | null {
+  return text && author === 'assistant' && cards.length > 0 ? text.replace(FINAL_PAYMENT_URL_PATTERN, '') : text
+}
+
 export function MessageContent({ message, onRetry }: { message: Message, onRetry: () => void }): ReactNode {
   const { t } = useTranslation(['chat', 'inbox'])
-  const { type, text, details: { location, contacts, template, buttons } } = message
+  const { type, details: { location, contacts, template, buttons } } = message
+  const text = getDisplayText(message)
   const label = t(`inbox:messageTypes.${type}`)
 
   if (type === 'unsupported' || type === 'deleted' || type === 'reaction') {
