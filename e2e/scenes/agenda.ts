@@ -8,7 +8,7 @@ export const SCENES = [
   { name: 'agenda-day', location: '/agenda' },
   { name: 'agenda-week', location: '/agenda', prepareScene: ({ page, t }) => page.getByRole('tab', { name: t('agenda:modes.week') }).click() },
   { name: 'agenda-empty', location: '/agenda', email: TEST_LOGINS.emptyOwner },
-  { name: 'agenda-event', location: '/agenda', prepareScene: openEvent('Lucía Ferrer') },
+  { name: 'agenda-event', location: '/agenda', prepareScene: openEvent('Renata Cruz') },
   { name: 'agenda-event-pending', location: '/agenda', prepareScene: openEvent('Iván Soto') },
   {
     name: 'agenda-editor',

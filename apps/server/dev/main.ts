@@ -13,6 +13,7 @@ import { consolePushSender } from './console-push-sender.ts'
 import { createDevRouter } from './dev-router.ts'
 import { META_ACCOUNTS, TEST_LOGINS } from './fixtures.ts'
 import { addPaymentAccounts, connectPaymentFakes, DEV_PAYMENT_CREDENTIALS } from './payment-fakes.ts'
+import { standInResponder } from './responder/stand-in-responder.ts'
 import { seedDatabaseOnce } from './seed/seed-database.ts'
 import { reviewSubmittedTemplates } from './template-fakes.ts'
 
@@ -48,7 +49,7 @@ await runUntilSignal(async () => {
     config,
     clock: systemClock,
     logger: createLogger(config.LOG_LEVEL, pinoPretty()),
-    integrations: { ...await createIntegrations(config), pushSender: consolePushSender, ...!hasModelEndpoint && fakes.modelIntegrations },
+    integrations: { ...await createIntegrations(config), pushSender: consolePushSender, ...!hasModelEndpoint && { ...fakes.modelIntegrations, responder: standInResponder } },
     createRootRouter: context => createDevRouter(context, fakes),
   })
   await connectPaymentFakes(server.context, fakes)

@@ -3,6 +3,7 @@ import { html } from 'hono/html'
 
 import type { Markup } from '../../src/http/page-layout.ts'
 import type { SentButton } from '../../test/fakes/meta/graph-state.ts'
+import { SUGGESTED_PHRASES } from '../responder/stand-in-responder.ts'
 import { renderConsolePage } from './console-layout.ts'
 
 const CHANNEL_NAMES: Record<ChannelKind, string> = { whatsapp: 'WhatsApp', instagram: 'Instagram', messenger: 'Messenger' }
@@ -29,11 +30,15 @@ function renderFile({ url, mime }: NonNullable<TranscriptEntry['file']>): Markup
   return mime.startsWith('audio/') ? html`<audio src="${url}" controls style="display: block"></audio>` : html`<a href="${url}" style="display: block">File (${mime})</a>`
 }
 
+function renderLinkedText(text: string): Markup {
+  return html`${text.split(/(https?:\/\/\S+)/).map(part => /^https?:\/\//.test(part) ? html`<a href="${part}" target="_blank">${part}</a>` : part)}`
+}
+
 function renderEntry({ author, file, text, messageId, isTemplate, buttons = [] }: TranscriptEntry): Markup {
   const label = isTemplate && html`<small class="muted" style="display: block">Template</small>`
   const buttonElements = buttons.map(({ title, payload }, index) =>
     html`<button type="button" data-path="/dev/messages/${encodeURIComponent(messageId ?? '')}/buttons/${index}" ${!payload && 'disabled'}>${title}</button>`)
-  return html`<p class="bubble secondary ${author}">${label}${file && renderFile(file)}${text}${buttonElements}</p>`
+  return html`<p class="bubble secondary ${author}">${label}${file && renderFile(file)}${text && renderLinkedText(text)}${buttonElements}</p>`
 }
 
 export function renderTranscript(entries: TranscriptEntry[]): Markup {
@@ -43,10 +48,20 @@ export function renderTranscript(entries: TranscriptEntry[]): Markup {
   return html`${entries.toReversed().map(renderEntry)}`
 }
 
-export function renderChatPage({ channelKind, name, senderId }: ConsoleCustomer): Markup {
+function renderStandInNotice(): Markup {
+  return html`
+    <p class="muted"><strong>The assistant is a stand-in, not a model.</strong> It calls the real tools on a few keywords, and hears every voice note as the sample one. Try:</p>
+    <div class="secondary phrases">${SUGGESTED_PHRASES.map(phrase => html`<button name="phrase" value="${phrase}">${phrase}</button>`)}</div>`
+}
+
+export function renderChatPage({ channelKind, name, senderId }: ConsoleCustomer, { hasStandIn }: { hasStandIn: boolean }): Markup {
   const channelOptions = Object.entries(CHANNEL_NAMES).map(([kind, label]) => html`<option value="${kind}" ${kind === channelKind && 'selected'}>${label}</option>`)
   return renderConsolePage('Customer chat', html`
-    <style>.secondary button { margin-top: 8px; padding: 8px; background: var(--control); color: inherit; font-size: 13px }</style>
+    <style>
+      .phrases { display: flex; flex-wrap: wrap; column-gap: 8px }
+      .phrases button { width: auto }
+      .secondary button { margin-top: 8px; padding: 8px; background: var(--control); color: inherit; font-size: 13px }
+    </style>
     <div class="transcript" id="transcript"></div>
     <form method="post" action="/dev/messages" enctype="multipart/form-data">
       <div class="fields">
@@ -64,6 +79,7 @@ export function renderChatPage({ channelKind, name, senderId }: ConsoleCustomer)
         <button name="sample" value="image">Send a sample photo</button>
         <button formaction="/dev/echoes">Reply from Meta’s own app</button>
       </div>
+      ${hasStandIn && renderStandInNotice()}
     </form>
     <script type="module">
       let currentMarkup = ''

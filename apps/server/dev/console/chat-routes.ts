@@ -10,6 +10,7 @@ import type { CustomerFile } from '../../test/fakes/meta/customer-messages.ts'
 import { buildButtonTapWebhook, buildExternalReplyWebhook, buildReadWebhook, prepareCustomerWebhook } from '../../test/fakes/meta/customer-messages.ts'
 import { postWebhook } from '../../test/fakes/meta/webhook-delivery.ts'
 import { DEMO_ACCOUNTS } from '../fixtures.ts'
+import { standInResponder } from '../responder/stand-in-responder.ts'
 import { drawSamplePhoto } from '../seed/sample-photo.ts'
 import type { TranscriptEntry } from './chat-page.ts'
 import { renderChatPage, renderTranscript } from './chat-page.ts'
@@ -20,7 +21,11 @@ const customerSchema = z.object({
   senderId: z.string().default('5215555550199'),
 })
 const textFormSchema = customerSchema.extend({ text: z.string().default('') })
-const messageFormSchema = textFormSchema.extend({ file: z.file().min(1).optional().catch(undefined), sample: z.enum(['audio', 'image']).optional() })
+const messageFormSchema = textFormSchema.extend({
+  file: z.file().min(1).optional().catch(undefined),
+  sample: z.enum(['audio', 'image']).optional(),
+  phrase: z.string().optional(),
+})
 
 async function createSampleFile(sample: 'audio' | 'image'): Promise<File> {
   return sample === 'audio' ? new File([VOICE_NOTE_BYTES], 'note.ogg', { type: 'audio/ogg' }) : new File([await drawSamplePhoto()], 'photo.jpg', { type: 'image/jpeg' })
@@ -44,7 +49,7 @@ export function createChatRoutes(context: ServerContext, { meta }: FakeServices)
     postWebhook(server, buildReadWebhook(message)).catch(error => context.logger.warn({ error }, 'Posting a stand-in status webhook failed'))
   }
 
-  routes.get('/', c => c.html(renderChatPage(customerSchema.parse(c.req.query()))))
+  routes.get('/', c => c.html(renderChatPage(customerSchema.parse(c.req.query()), { hasStandIn: context.integrations.responder === standInResponder })))
 
   routes.get('/transcript', (c) => {
     const { channelKind, senderId } = customerSchema.parse(c.req.query())
@@ -52,7 +57,8 @@ export function createChatRoutes(context: ServerContext, { meta }: FakeServices)
   })
 
   routes.post('/messages', async (c) => {
-    const { text, file: uploadedFile, sample, ...customer } = messageFormSchema.parse(await c.req.parseBody())
+    const { text: typedText, phrase, file: uploadedFile, sample, ...customer } = messageFormSchema.parse(await c.req.parseBody())
+    const text = phrase ?? typedText
     const attachment = sample ? await createSampleFile(sample) : uploadedFile
     const file = attachment && await readCustomerFile(attachment)
     if (text || file) {

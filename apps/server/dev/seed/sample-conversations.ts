@@ -5,6 +5,8 @@ export interface SampleExchange {
   customerText: string
   media?: 'audio' | 'image'
   assistantText?: string
+  /** The stand-in responder writes the reply, with the real tools. */
+  usesTools?: boolean
   agentText?: string
 }
 
@@ -63,17 +65,6 @@ export const SAMPLE_CONVERSATIONS: SampleConversation[] = [
     ageMinutes: 33,
     isRead: false,
     exchanges: [{ customerText: 'I bought this one last month', media: 'image' }, { customerText: 'Do you still have the large one in green?' }],
-  },
-  {
-    name: 'Lucía Ferrer',
-    senderId: '5215555550104',
-    category: 'Booking',
-    ageMinutes: 16,
-    isRead: true,
-    exchanges: [
-      { customerText: 'Hi! Is there an online consultation on Thursday afternoon?', media: 'audio', assistantText: 'Yes! An online consultation takes 45 minutes and costs $800.' },
-      { customerText: 'Until what time?', assistantText: 'We open 9–18, Monday to Friday.' },
-    ],
   },
   {
     name: 'Marta Ríos',

@@ -9,7 +9,6 @@ import { createEvent } from '../../src/modules/agenda/create-event.ts'
 import { requireSuccess } from '../../test/api-client.ts'
 import { patchEvent, saveBusinessHours } from '../../test/factories/agenda.ts'
 import { BUSINESS_SETUP } from '../../test/factories/businesses.ts'
-import { getLink, payLink } from '../../test/factories/payments.ts'
 import type { TestServer } from '../../test/test-server.ts'
 import type { DemoBusiness } from './seed-demo-business.ts'
 
@@ -18,8 +17,6 @@ type SampleEvent = [time: string, fields: Omit<EventInput, 'startAt'>, customerN
 const PAST_DAY_COUNT = 42
 const FUTURE_DAY_COUNT = 6
 const TIME_ZONE = BUSINESS_SETUP.timezone
-/** The other sample conversations get no booking messages. */
-const NOTIFIED_CUSTOMER_NAME = 'Lucía Ferrer'
 const ADDRESS = 'Calle Colima 142, Roma Norte'
 
 const FIRST_VISIT = { title: 'First visit', type: 'appointment', durationMin: 60, location: ADDRESS } as const
@@ -28,7 +25,7 @@ const CONSULTATION = { title: 'Online consultation', type: 'consultation', durat
 const PREPAID_CONSULTATION = { ...CONSULTATION, prepayAmount: '800', provider: 'mercadopago' } as const
 const LUNCH = { title: 'Lunch', type: 'other', durationMin: 60 } as const
 
-const TODAY_EVENTS: SampleEvent[] = [['10:00', FIRST_VISIT, 'Teo Vidal'], ['13:00', LUNCH]]
+const TODAY_EVENTS: SampleEvent[] = [['10:00', FIRST_VISIT, 'Teo Vidal'], ['13:00', LUNCH], ['16:00', CONSULTATION, 'Renata Cruz']]
 
 /** Monday first. */
 const WEEKDAY_EVENTS: SampleEvent[][] = [
@@ -45,7 +42,7 @@ async function bookSample(server: TestServer, { owner, business }: DemoBusiness,
   server.clock.setTime(min([bookedAt, subMinutes(startAt, 30)]))
   const page = customerName ? await requireSuccess(owner.get(`/api/customers?search=${customerName}`)) : undefined
   const input = { ...fields, startAt: startAt.toISOString(), customerId: page?.items[0].id }
-  return createEvent(server.context, business.id, input, { shouldNotifyCustomer: customerName === NOTIFIED_CUSTOMER_NAME })
+  return createEvent(server.context, business.id, input, { shouldNotifyCustomer: false })
 }
 
 async function seedWeeks(server: TestServer, demo: DemoBusiness, today: string): Promise<void> {
@@ -68,9 +65,5 @@ export async function seedAgenda(server: TestServer, demo: DemoBusiness): Promis
   await seedWeeks(server, demo, today)
 
   await bookSample(server, demo, today, ['11:30', PREPAID_CONSULTATION, 'Iván Soto'], subMinutes(now, 50))
-  const paidEvent = await bookSample(server, demo, today, ['16:00', PREPAID_CONSULTATION, NOTIFIED_CUSTOMER_NAME], subMinutes(now, 13))
-  server.clock.advanceTime({ minutes: 3 })
-  await payLink(server, await getLink(demo.owner, { id: paidEvent.paymentLinkId }))
-  await server.runJobs()
   server.clock.resetState()
 }

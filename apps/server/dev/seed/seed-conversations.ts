@@ -5,9 +5,11 @@ import { requireSuccess } from '../../test/api-client.ts'
 import { receiveMedia, receiveText, sendText } from '../../test/factories/conversations.ts'
 import { VOICE_NOTE_BYTES } from '../../test/factories/media.ts'
 import { buildReadWebhook } from '../../test/fakes/meta/customer-messages.ts'
+import type { SentMessage } from '../../test/fakes/meta/graph-state.ts'
 import { postWebhook } from '../../test/fakes/meta/webhook-delivery.ts'
 import type { TestServer } from '../../test/test-server.ts'
 import { DEMO_ACCOUNTS } from '../fixtures.ts'
+import { standInResponder } from '../responder/stand-in-responder.ts'
 import type { SampleConversation, SampleExchange } from './sample-conversations.ts'
 import { SAMPLE_CONVERSATIONS } from './sample-conversations.ts'
 import { drawSamplePhoto } from './sample-photo.ts'
@@ -29,16 +31,19 @@ async function receiveSample(server: TestServer, { name, senderId, channelKind =
   await server.runJobs(PROFILE_QUEUE.name)
 }
 
-async function seedConversation(server: TestServer, { owner }: DemoBusiness, sample: SampleConversation): Promise<void> {
+export async function seedConversation(server: TestServer, { owner }: DemoBusiness, sample: SampleConversation): Promise<void> {
   server.clock.setTime(subMinutes(new Date(), sample.ageMinutes))
   for (const exchange of sample.exchanges) {
-    const { assistantText, agentText } = exchange
+    const { assistantText, agentText, usesTools } = exchange
     await receiveSample(server, sample, exchange)
     const { items: [conversation] } = await requireSuccess(owner.get(`/api/conversations?search=${sample.name}`))
     const path = `/api/conversations/${conversation.id}`
-    await requireSuccess(owner.patch(path, { category: sample.category, mode: assistantText ? 'ai' : 'human' }))
+    await requireSuccess(owner.patch(path, { category: sample.category, mode: assistantText || usesTools ? 'ai' : 'human' }))
     if (assistantText) {
       server.responder.scriptNextReply(async () => ({ text: assistantText, citedSourceIds: ['S1'] }))
+    }
+    if (usesTools) {
+      server.responder.scriptNextReply(standInResponder.generateReply)
     }
     if (agentText) {
       await sendText(owner, conversation, agentText)
@@ -51,12 +56,16 @@ async function seedConversation(server: TestServer, { owner }: DemoBusiness, sam
   }
 }
 
+export async function markMessagesRead(server: TestServer, messages: SentMessage[]): Promise<void> {
+  for (const message of messages.filter(({ body }) => body.type !== 'template')) {
+    await postWebhook(server, buildReadWebhook(message))
+  }
+}
+
 export async function seedConversations(server: TestServer, demo: DemoBusiness): Promise<void> {
   for (const sample of SAMPLE_CONVERSATIONS) {
     await seedConversation(server, demo, sample)
   }
   server.clock.resetState()
-  for (const message of server.meta.state.sentMessages.filter(({ body }) => body.type !== 'template')) {
-    await postWebhook(server, buildReadWebhook(message))
-  }
+  await markMessagesRead(server, server.meta.state.sentMessages)
 }

@@ -9,6 +9,7 @@ import { startServerWithFakes } from '../../test/test-server.ts'
 import { TEST_LOGINS, UNUSED_WHATSAPP_ACCOUNT } from '../fixtures.ts'
 import { restoreGraphTemplates } from '../template-fakes.ts'
 import { seedAgenda } from './seed-agenda.ts'
+import { seedAssistantBooking } from './seed-assistant-booking.ts'
 import { seedCampaigns } from './seed-campaigns.ts'
 import { seedConversations } from './seed-conversations.ts'
 import { seedDemoBusiness } from './seed-demo-business.ts'
@@ -24,6 +25,7 @@ async function seedDatabase(server: TestServer): Promise<void> {
   await seedConversations(server, demo)
   await seedChatSales(server, demo)
   await seedAgenda(server, demo)
+  await seedAssistantBooking(server, demo)
   await seedHistory(server, demo)
   await createBusiness(server, { email: TEST_LOGINS.emptyOwner, name: UNUSED_WHATSAPP_ACCOUNT.displayName, ownerName: 'Raúl Ortega' })
 }

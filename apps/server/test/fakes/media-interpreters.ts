@@ -35,7 +35,7 @@ function createFakeInterpreter<Request>(defaultText: string): FakeInterpreter<Re
 }
 
 export function createFakeTranscriber(): FakeTranscriber {
-  const { handleRequest, ...controls } = createFakeInterpreter<Uint8Array>('Hi! What are your opening hours?')
+  const { handleRequest, ...controls } = createFakeInterpreter<Uint8Array>('Hi! Is there an online consultation on Thursday afternoon?')
   return { ...controls, transcribeAudio: handleRequest }
 }
 

@@ -20,7 +20,7 @@ export interface FakeResponder extends Responder {
   resetState: () => void
 }
 
-async function callTool({ tools }: ReplyRequest, name: string, input: object): Promise<unknown> {
+export async function callTool({ tools }: ReplyRequest, name: string, input: object): Promise<unknown> {
   const tool = tools.find(candidate => candidate.name === name)
   if (!tool) {
     throw new Error(`The request offers no tool named ${name}`)
@@ -29,7 +29,7 @@ async function callTool({ tools }: ReplyRequest, name: string, input: object): P
 }
 
 /** Quotes the source that shares most keywords with the last turn. The guidelines come first, so they win a tie. */
-function quoteSource({ sources, turns }: ReplyRequest): ReplyDraft {
+export function quoteSource({ sources, turns }: ReplyRequest): ReplyDraft {
   const keywords = listWords(turns.at(-1)?.text ?? '').filter(word => word.length >= MIN_KEYWORD_LENGTH)
 
   function countMatches({ title, text }: ReferenceSource): number {
