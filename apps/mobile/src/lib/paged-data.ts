@@ -23,6 +23,18 @@ export const CURSOR_PAGINATION = {
   structuralSharing: false,
 }
 
+export interface PagingState {
+  hasNextPage: boolean
+  isFetching: boolean
+  isFetchingNextPage: boolean
+  fetchNextPage: () => Promise<unknown>
+}
+
+/** Absent during a refetch: `fetchNextPage` would cancel it and mark the stale pages as fresh. */
+export function getNextPageLoader(query: PagingState): (() => void) | undefined {
+  return query.hasNextPage && !query.isFetching ? () => query.fetchNextPage() : undefined
+}
+
 export function listPagedItems<Item>(data: PagedData<Item> | undefined): Item[] {
   return data?.pages.flatMap(page => page.items) ?? []
 }

@@ -5,17 +5,13 @@ import { useState } from 'react'
 
 import { Spinner } from '@/components/ui/Spinner'
 import { useIsOffline } from '@/lib/connectivity'
-import type { PagedData } from '@/lib/paged-data'
-import { listPagedItems } from '@/lib/paged-data'
+import type { PagedData, PagingState } from '@/lib/paged-data'
+import { getNextPageLoader, listPagedItems } from '@/lib/paged-data'
 
 import type { QueryState } from './QueryContent'
 import { QueryContent } from './QueryContent'
 
-export interface PagedQueryState<Item> extends QueryState<PagedData<Item>> {
-  hasNextPage: boolean
-  isFetchingNextPage: boolean
-  fetchNextPage: () => Promise<unknown>
-}
+export type PagedQueryState<Item> = QueryState<PagedData<Item>> & PagingState
 
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   query: PagedQueryState<Item>
@@ -47,7 +43,7 @@ export function PagedList<Item extends { id: string }>({ query, emptyState, ...l
           ListEmptyComponent={emptyState}
           ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
           onRefresh={refreshList}
-          onEndReached={query.hasNextPage && !query.isFetchingNextPage ? () => query.fetchNextPage() : undefined}
+          onEndReached={getNextPageLoader(query)}
           {...listProps}
         />
       )}

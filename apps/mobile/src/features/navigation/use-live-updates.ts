@@ -8,7 +8,7 @@ import { applyConversation, isConversationListKey } from '@/features/inbox/conve
 import { synchronizeInbox } from '@/features/inbox/synchronize-inbox'
 import { useNotifications } from '@/features/notifications/use-notifications'
 import { applyPaymentLink } from '@/features/payments/payment-cache'
-import { queryClient } from '@/lib/query-client'
+import { invalidateCache } from '@/lib/cache-invalidation'
 import type { RealtimeHandlers } from '@/lib/realtime-client'
 import { connectRealtime } from '@/lib/realtime-client'
 import { useSessionStore } from '@/lib/session-store'
@@ -20,13 +20,13 @@ const CACHE_HANDLERS: Omit<RealtimeHandlers, 'notification.new'> = {
   'event.updated': applyEvent,
   'payment.updated': applyPaymentLink,
   'campaign.progress': applyCampaign,
-  'resource.invalidated': ({ resource }) => queryClient.invalidateQueries({ queryKey: [resource] }),
+  'resource.invalidated': ({ resource }) => invalidateCache({ queryKey: [resource] }),
 }
 
 /** Fetches what changed while no events could arrive. */
 function synchronizeCache(): void {
   void synchronizeInbox()
-  void queryClient.invalidateQueries({ predicate: query => !isConversationListKey(query.queryKey) })
+  invalidateCache({ predicate: query => !isConversationListKey(query.queryKey) })
 }
 
 /** Keeps the query cache current through realtime events, reconnects and returns to the foreground. */
