@@ -21,15 +21,14 @@ describe('chat notifications', () => {
     expect(await listNotifications()).toMatchObject([{ title: 'Lucía Ferrer needs a person', path: `/chat/${conversation.id}` }])
   })
 
-  it('announces only the first unread message in human mode', async () => {
+  it('announces every message in human mode', async () => {
     const { owner, channel, conversation } = await createConversation(server)
     await owner.patch(`/api/conversations/${conversation.id}`, { mode: 'human' })
-    await owner.post(`/api/conversations/${conversation.id}/read`)
 
     await receiveText(server, { channel, text: 'Uno' })
     await receiveText(server, { channel, text: 'Dos' })
 
-    expect(await listNotifications()).toMatchObject([{ title: 'Lucía Ferrer', body: 'Uno' }])
+    expect((await listNotifications()).map(({ body }) => body).toSorted()).toEqual(['Dos', 'Uno'])
   })
 
   it('announces nothing that the assistant answers', async () => {

@@ -25,6 +25,8 @@ const getConversationUpdateQuery = definePreparedQuery(database => database
     lastMessageAt: sql`${sql.placeholder('lastMessageAt')}`,
     lastInboundAt: sql`greatest(${conversations.lastInboundAt}, ${sql.placeholder('sentAt')})`,
     lastInboundSequence: sql`coalesce(${sql.placeholder('sequence')}, ${conversations.lastInboundSequence})`,
+    // With nothing waiting, the earlier messages expected no reply: imported history, an opt-out or a confirmation.
+    answeredSequence: sql`case when ${conversations.unansweredSince} is null then coalesce(${sql.placeholder('sequence')}::bigint - 1, ${conversations.answeredSequence}) else ${conversations.answeredSequence} end`,
     unansweredSince: sql`coalesce(${conversations.unansweredSince}, ${sql.placeholder('unansweredSince')})`,
   })
   .where(eq(conversations.id, sql.placeholder('conversationId')))
@@ -62,7 +64,7 @@ export async function storeInboundMessage(
   emitEvent(transactionContext, getBusinessRoom(businessId), 'conversation.updated', conversation)
 
   await requestMissingName(transactionContext, conversation)
-  if (conversation.mode === 'human' && previousState.unreadCount === 0) {
+  if (conversation.mode === 'human') {
     await notifyAboutMessage(transactionContext, conversation)
   }
   return { conversation, message }

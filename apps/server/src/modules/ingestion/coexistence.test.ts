@@ -118,6 +118,16 @@ describe('history from the WhatsApp Business app', () => {
     expect(server.responder.requests).toEqual([])
   })
 
+  it('is not answered again with the customer\'s next message', async () => {
+    const answer = { from: '525555550100', id: 'wamid.2', timestamp: timestamp + 60, type: 'text', text: { body: 'Sí' } }
+    const { channel } = await importHistory([question, answer])
+
+    await receiveText(server, { channel, from: '5215555550142', text: '¿Y mañana?' })
+    await server.runJobs()
+
+    expect(server.responder.requests[0].turns.map(({ text }) => text)).toEqual(['¿Abren hoy?', 'Sí', '¿Y mañana?'])
+  })
+
   it('replaces a placeholder with the media that follows', async () => {
     const { owner, channel, conversation } = await importHistory([{ ...question, type: 'media_placeholder' }])
     const { id } = server.meta.addFile(await buildImageBytes())
