@@ -29,6 +29,12 @@ describe('connectRealtime', () => {
     await waitFor(() => expect(onInvalidation.mock.calls).toEqual([[{ resource: 'channels' }]]))
   })
 
+  it('acknowledges an event with the result of its handler', async () => {
+    onInvalidation.mockResolvedValueOnce(true)
+
+    expect(await api.io.timeout(20_000).emitWithAck('resource.invalidated', { resource: 'channels' })).toEqual([true])
+  })
+
   it('reports an interruption when the server stops', async () => {
     await api.stop()
 

@@ -9,7 +9,8 @@ import { setSessionToken } from './session-store'
 
 const RECONNECT_DELAY_MS = 1000
 
-export type RealtimeHandlers = { [Name in RealtimeEventName]: (payload: RealtimePayload<Name>) => void }
+/** A handler's result is sent back when the server asks for an acknowledgement. */
+export type RealtimeHandlers = { [Name in RealtimeEventName]: (payload: RealtimePayload<Name>) => unknown }
 
 const EVENT_SCHEMAS: { [Name in RealtimeEventName]: z.ZodType<RealtimePayload<Name>> } = REALTIME_EVENT_SCHEMAS
 
@@ -24,11 +25,9 @@ function isEventName(name: string): name is RealtimeEventName {
   return name in EVENT_SCHEMAS
 }
 
-function dispatchEvent<Name extends RealtimeEventName>(handlers: RealtimeHandlers, name: Name, payload: unknown): void {
+function dispatchEvent<Name extends RealtimeEventName>(handlers: RealtimeHandlers, name: Name, payload: unknown): unknown {
   const result = EVENT_SCHEMAS[name].safeParse(payload)
-  if (result.success) {
-    handlers[name](result.data)
-  }
+  return result.success && handlers[name](result.data)
 }
 
 /** Keeps a socket connected, with backoff, until the returned function is called. */
@@ -51,9 +50,10 @@ export function connectRealtime({ token, handlers, onConnect }: RealtimeOptions)
   })
   socket.on('connect_error', error => error.message === 'unauthorized' ? setSessionToken(null) : handleInterruption())
   socket.on('disconnect', handleInterruption)
-  socket.onAny((name: string, payload: unknown) => {
+  socket.onAny(async (name: string, payload: unknown, acknowledge?: (result: unknown) => void) => {
     if (isEventName(name)) {
-      dispatchEvent(handlers, name, payload)
+      const result = await dispatchEvent(handlers, name, payload)
+      acknowledge?.(result)
     }
   })
 

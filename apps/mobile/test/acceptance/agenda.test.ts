@@ -136,10 +136,10 @@ describe('reminders on the phone', () => {
   it('shows the server\'s notification only for a reminder that the phone has not scheduled', async () => {
     const { event, notifications } = await renderWithReminders()
     const room = `business:${event.businessId}`
-    await waitFor(async () => expect(await server.callMethod('context.realtime.countSockets', room)).toBe(1))
 
     for (const key of [`reminder:${event.reminders[0].id}`, 'reminder:unscheduled']) {
-      await server.callMethod('context.realtime.emit', { room, name: 'notification.new', payload: { key, topic: 'agenda', title: 'Reminder', body: '', path: '/' } })
+      const push = { room, name: 'notification.new', payload: { key, topic: 'agenda', title: 'Reminder', body: '', path: '/' } }
+      await waitFor(async () => expect(await server.callMethod('context.realtime.emitWithAcknowledgements', push, 20_000)).toEqual([true]))
     }
 
     await waitFor(() => expect(notifications.showNotification.mock.calls.flat()).toMatchObject([{ key: 'reminder:unscheduled' }]))

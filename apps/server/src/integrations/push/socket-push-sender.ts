@@ -4,9 +4,10 @@ import type { ServerContext } from '../../infrastructure/context.ts'
 import { translateText } from '../../infrastructure/i18n.ts'
 import type { RateLimit } from '../../infrastructure/rate-limits.ts'
 import { resetRateLimit, tryConsumeRateLimit } from '../../infrastructure/rate-limits.ts'
-import { emitEvent, getMemberRoom } from '../../infrastructure/realtime.ts'
+import { getMemberRoom } from '../../infrastructure/realtime.ts'
 import type { PushRecipient, PushSender } from './push-sender.ts'
 
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 3000
 const EMAILS_PER_TOPIC: RateLimit = { name: 'notification-emails', maxCount: 1, windowSeconds: 15 * 60 }
 
 async function sendThrottledEmail(context: ServerContext, { memberId, email, locale }: PushRecipient, { topic, title, body }: Notification): Promise<void> {
@@ -25,14 +26,13 @@ async function sendThrottledEmail(context: ServerContext, { memberId, email, loc
   }
 }
 
-/** Needs no push vendor: a connected app shows the notification, and a member without one gets an email. */
+/** Needs no push vendor: a member gets an email unless one of their apps confirms that it has shown the notification. */
 export const socketPushSender: PushSender = {
   async sendPush(context, recipient, notification) {
-    const room = getMemberRoom(recipient.memberId)
-    if (await context.realtime.countSockets(room) > 0) {
-      emitEvent(context, room, 'notification.new', notification)
-    }
-    else {
+    // An open socket is not enough: the app can be suspended, or lack the notification permission.
+    const event = { room: getMemberRoom(recipient.memberId), name: 'notification.new', payload: notification }
+    const responses = await context.realtime.emitWithAcknowledgements(event, ACKNOWLEDGEMENT_TIMEOUT_MS)
+    if (!responses.includes(true)) {
       await sendThrottledEmail(context, recipient, notification)
     }
   },

@@ -13,14 +13,41 @@ async function sendPush(business) {
   await server.runJobs()
 }
 
+async function connectApp(member, { isShown }) {
+  const connection = await connectSocket(server, member)
+  connection.socket.on('notification.new', (_notification, acknowledge) => acknowledge(isShown))
+  return connection
+}
+
 describe('notifications', () => {
   it('emits a push to a connected member', async () => {
     const { owner, business } = await createBusiness(server)
-    const { listPayloads } = await connectSocket(server, owner)
+    const { listPayloads } = await connectApp(owner, { isShown: true })
 
     await sendPush(business)
 
     await expect.poll(() => listPayloads('notification.new')).toEqual([notification])
+  })
+
+  it.each([
+    { isShown: true, emailCount: 0 },
+    { isShown: false, emailCount: 1 },
+  ])('sends $emailCount emails when the app acknowledges with $isShown', async ({ isShown, emailCount }) => {
+    const { owner, business } = await createBusiness(server)
+    await connectApp(owner, { isShown })
+
+    await sendPush(business)
+
+    expect(server.smtp.listEmails(owner.email)).toHaveLength(emailCount)
+  })
+
+  it('sends an email when a suspended app leaves its socket open', async () => {
+    const { owner, business } = await createBusiness(server)
+    await connectSocket(server, owner)
+
+    await sendPush(business)
+
+    expect(server.smtp.listEmails(owner.email)).toMatchObject([{ subject: 'Marta Ríos' }])
   })
 
   it('sends one email for two pushes to a member who is not connected', async () => {
