@@ -6,6 +6,7 @@ import i18next from 'i18next'
 import type { LocalNotifications } from './device-services'
 
 let tapListener: ((path: string) => void) | undefined
+let permissionPrompt: Promise<unknown> | undefined
 
 function reportTap(notification: NotifeeNotification | undefined): void {
   const path = notification?.data?.path
@@ -39,7 +40,10 @@ async function prepareNotification({ key, topic, title, body, path }: Notificati
 
 export const notifeeNotifications: LocalNotifications = {
   async requestPermission() {
-    const { authorizationStatus } = await notifee.requestPermission()
+    // On Android every request pauses the activity, and returning to the foreground would cause the next request.
+    permissionPrompt ??= notifee.requestPermission()
+    await permissionPrompt
+    const { authorizationStatus } = await notifee.getNotificationSettings()
     return authorizationStatus >= AuthorizationStatus.AUTHORIZED
   },
 

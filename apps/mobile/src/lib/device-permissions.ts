@@ -1,12 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
 import { focusManager } from '@tanstack/react-query'
 import i18next from 'i18next'
 import { create } from 'zustand'
+import { createJSONStorage, persist } from 'zustand/middleware'
 
 import { showTip } from './feedback'
 
 type DevicePermission = 'photos' | 'microphone' | 'notifications'
+type Refusals = Partial<Record<DevicePermission, boolean>>
 
-const useRefusalStore = create<Partial<Record<DevicePermission, boolean>>>(() => ({}))
+const useRefusalStore = create<Refusals>()(persist((): Refusals => ({}), {
+  name: 'permission-refusals',
+  storage: createJSONStorage(() => AsyncStorage),
+  // Notifications are requested at every start, which must not repeat the tip.
+  partialize: ({ notifications }) => ({ notifications }),
+}))
 
 // A member who leaves the app may grant the permission in the phone's settings.
 focusManager.subscribe((isForeground) => {
