@@ -51,7 +51,14 @@ export type Template = z.infer<typeof templateSchema>
 
 export const templatePageSchema = createPageSchema(templateSchema)
 
-export const templateQuerySchema = pageQuerySchema.extend({ sendable: z.stringbool().optional(), channelId: idSchema.optional() })
+export const AUTOMATIC_TEMPLATE_NAMES = {
+  reminder: 'recado_reminder',
+  bookingUpdate: 'recado_booking_update',
+  paymentLink: 'recado_payment_link',
+  receipt: 'recado_receipt',
+}
+
+export const templateQuerySchema = pageQuerySchema.extend({ sendable: z.stringbool().optional(), channelId: idSchema.optional(), name: z.string().max(512).optional() })
 export type TemplateQuery = z.infer<typeof templateQuerySchema>
 
 const lineSchema = z.string().trim().max(MAX_TEMPLATE_LINE_LENGTH).default('')

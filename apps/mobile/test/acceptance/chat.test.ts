@@ -10,6 +10,7 @@ import * as DocumentPicker from 'expo-document-picker'
 import { Socket } from 'socket.io-client'
 
 import { useOutboxStore } from '@/features/outbox/outbox-store'
+import { queryClient } from '@/lib/query-client'
 
 import { setUpRealServer } from '../real-server'
 import { renderApp } from '../render-app'
@@ -51,6 +52,20 @@ describe('the 24 h window', () => {
 
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled()
     expect(screen.getByRole('button', { name: 'Use a template' })).toBeOnTheScreen()
+  })
+
+  it('sends a payment link as a template', async () => {
+    const { owner, channel } = await openChat({ ageHours: 25 })
+    await server.runFactory('approveAutomaticTemplates', { owner, channel })
+    await server.runFactory('connectPaymentProviders', owner)
+    await waitFor(() => expect(JSON.stringify(queryClient.getQueriesData({ queryKey: ['templates'] }))).toContain('recado_payment_link'))
+
+    await pressButton('Send payment link')
+    await fillField(/^Amount/, '50')
+    await fillField('Description', 'Meal plan')
+    await pressButton('Create and send')
+
+    await expectSentMessages(channel, [{ body: { template: { name: 'recado_payment_link' } } }])
   })
 
   it('says that Instagram has no templates', async () => {

@@ -2,7 +2,7 @@ import type { Locale } from '@recado/contracts/businesses'
 import type { FilledTemplate, TemplateContent, TemplateValues } from '@recado/contracts/template-content'
 import { collapseWhitespace, listTextVariables, MAX_TEMPLATE_BODY_LENGTH, renderTemplate } from '@recado/contracts/template-content'
 import type { TemplateInput } from '@recado/contracts/templates'
-import { getTemplateLanguage, templateInputSchema } from '@recado/contracts/templates'
+import { AUTOMATIC_TEMPLATE_NAMES, getTemplateLanguage, templateInputSchema } from '@recado/contracts/templates'
 import type { ChannelRow } from '@recado/db/schema'
 import { channels, templates } from '@recado/db/schema'
 import { and, asc, desc, eq, getTableColumns } from 'drizzle-orm'
@@ -13,7 +13,7 @@ import { isGraphRefusal } from '../../integrations/meta/graph-client.ts'
 import { getBusiness } from '../businesses/businesses.ts'
 import { fillTemplate, getValuesRefusal } from './fill-template.ts'
 import { hasTemplate, submitTemplate } from './save-template.ts'
-import { AUTOMATIC_TEMPLATE_NAMES, SENDABLE_CONDITION } from './templates.ts'
+import { SENDABLE_CONDITION } from './templates.ts'
 
 /** Each template also has the variable `business`, which is the business's name. */
 export type AutomaticTemplate

@@ -1,6 +1,7 @@
 import type { Page } from '@recado/contracts/common'
 import { listTemplateVariables } from '@recado/contracts/template-content'
 import type { Template, TemplateQuery } from '@recado/contracts/templates'
+import { AUTOMATIC_TEMPLATE_NAMES } from '@recado/contracts/templates'
 import type { TemplateRow } from '@recado/db/schema'
 import { channels, templates } from '@recado/db/schema'
 import { and, eq, getTableColumns, ne } from 'drizzle-orm'
@@ -12,13 +13,6 @@ import type { ServerContext } from '../../infrastructure/context.ts'
 import { requireRow } from '../../infrastructure/queries.ts'
 import { getChannel } from '../channels/channels.ts'
 import { CONNECTED_NUMBER_CONDITION } from '../channels/whatsapp-numbers.ts'
-
-export const AUTOMATIC_TEMPLATE_NAMES = {
-  reminder: 'recado_reminder',
-  bookingUpdate: 'recado_booking_update',
-  paymentLink: 'recado_payment_link',
-  receipt: 'recado_receipt',
-}
 
 /** For a query that joins `channels`. */
 export const SENDABLE_CONDITION = and(eq(templates.approval, 'approved'), eq(templates.isSupported, true), CONNECTED_NUMBER_CONDITION)
@@ -62,6 +56,7 @@ export async function listTemplates(context: ServerContext, businessId: string, 
       eq(templates.businessId, businessId),
       query.sendable ? SENDABLE_CONDITION : ne(channels.status, 'disconnected'),
       channel && eq(templates.channelId, channel.id),
+      query.name ? eq(templates.name, query.name) : undefined,
       buildCursorCondition(NAME_KEYSET, query.cursor),
     ))
     .orderBy(...buildSortOrder(NAME_KEYSET))
