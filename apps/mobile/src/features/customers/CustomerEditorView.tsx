@@ -26,7 +26,7 @@ export function CustomerEditorView({ customer, onCreate, onUpdate }: CustomerEdi
     <EditorScreen
       title={t(initialCustomer ? 'editCustomer' : 'newCustomer')}
       form={form}
-      onSubmit={input => initialCustomer ? onUpdate(getCustomerChanges(initialCustomer, input)) : onCreate(input)}
+      onSubmit={input => initialCustomer ? onUpdate(getCustomerChanges(initialCustomer, input, customer)) : onCreate(input)}
     >
       <ContactFields control={form.control} />
       <FormListField control={form.control} name="tags" label={t('tags')} placeholder={t('addTag')} />

@@ -8,4 +8,10 @@ describe('getCustomerChanges', () => {
 
     expect(getCustomerChanges(customer, input)).toEqual({ email: 'teo@example.test' })
   })
+
+  it('keeps an opt-out that arrived while the tags were edited', () => {
+    const input = customerFormSchema.parse({ ...buildCustomerFormValues(customer), tags: ['regular'] })
+
+    expect(getCustomerChanges(customer, input, { ...customer, tags: ['vip', 'optout'] })).toEqual({ tags: ['regular', 'optout'] })
+  })
 })

@@ -21,9 +21,11 @@ export function buildCustomerFormValues(customer: Partial<Customer> = {}): Custo
   }
 }
 
-/** Only the edited fields are sent, so that an opt-out or a detail saved in the meantime is not overwritten. */
-export function getCustomerChanges(customer: Customer, input: CustomerInput): CustomerUpdate {
+/** Only the edited fields, with the tags that were added since `initialCustomer`, so that an opt-out in the meantime is not overwritten. */
+export function getCustomerChanges(initialCustomer: Customer, input: CustomerInput, currentCustomer = initialCustomer): CustomerUpdate {
   const fieldNames = customerInputSchema.keyof().options
-  const changedNames = fieldNames.filter(name => JSON.stringify(input[name]) !== JSON.stringify(customer[name]))
-  return Object.fromEntries(changedNames.map(name => [name, input[name]]))
+  const changedNames = fieldNames.filter(name => JSON.stringify(input[name]) !== JSON.stringify(initialCustomer[name]))
+  const changes: CustomerUpdate = Object.fromEntries(changedNames.map(name => [name, input[name]]))
+  const addedTags = currentCustomer.tags.filter(tag => !initialCustomer.tags.includes(tag))
+  return changes.tags ? { ...changes, tags: [...new Set([...changes.tags, ...addedTags])] } : changes
 }
