@@ -16,10 +16,17 @@ describe('reading a CSV file', () => {
     ['a title and empty rows', 'Clientes, janeiro\n\nNOMBRE;TELÉFONO\n;\nInês Prado;(21) 98555-0142\n\n'],
     ['separate name columns', 'First Name,Last Name,Phone 1 - Label,Phone 1 - Value\nInês,Prado,Mobile,021 98555 0142'],
     ['a landline before the mobile', 'Cliente\tTelefone fixo\tNº de celular\nInês Prado\t2135550100\t21985550142'],
+    ['several values in a Google Contacts cell', 'Name,Phone 1 - Value,E-mail 1 - Value\nInês Prado,21985550142 ::: 21985550143,a@example.test ::: b@example.test'],
     ['a country code column', 'Name,Country code,Phone\nInês Prado,55,21985550142'],
     ['a number saved with decimals', 'name,phone\nInês Prado,21985550142.0'],
   ])('reads %s', async (_description, content) => {
     expect(await parseContent(content)).toMatchObject({ contacts: EXPECTED_CONTACTS, rejectedRows: [] })
+  })
+
+  it.each(['044 55 5555 0101', '(045) 55-5555-0101', '015555550101'])('reads the Mexican number %s without its former dialing prefix', async (phone) => {
+    const result = await parseFile({ bytes: Buffer.from(`name,phone\nTeo,${phone}`), defaultCountry: 'MX' })
+
+    expect(result).toMatchObject({ contacts: [{ phone: '+525555550101' }] })
   })
 
   it.each([

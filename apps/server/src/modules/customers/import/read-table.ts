@@ -9,6 +9,11 @@ function unescapeCell(cell: string): string {
   return cell.trim().replace(/^'(?=[=+\-@\d])/, '').replace(/^="(.*)"$/, '$1')
 }
 
+/** Google Contacts joins the phones or emails of one label with " ::: ". */
+function getFirstEntry(cell = ''): string {
+  return cell.replace(/ ::: .*/s, '')
+}
+
 function buildRecord(header: TableHeader, cells: string[], rowNumber: number): ContactRecord {
   function listValues(field: ContactField): string[] {
     return cells.filter((_cell, columnIndex) => header.fields[columnIndex] === field).map(unescapeCell).filter(Boolean)
@@ -17,13 +22,13 @@ function buildRecord(header: TableHeader, cells: string[], rowNumber: number): C
   // "Nombre" is a first name beside "Apellido", and a full name in an export that has both forms.
   const name = listValues('name')[0] ?? listValues('firstName')[0] ?? ''
   const lastName = listValues('lastName').join(' ')
-  const phone = listValues('mobile')[0] ?? listValues('phone')[0] ?? ''
+  const phone = getFirstEntry(listValues('mobile')[0] ?? listValues('phone')[0])
   const countryCode = listValues('countryCode')[0]?.match(/^\+?(\d{1,3})$/)?.[1]
   return {
     rowNumber,
     displayName: name.endsWith(` ${lastName}`) ? name : `${name} ${lastName}`,
     phone: countryCode && /^[\d(]/.test(phone) ? `+${countryCode} ${phone}` : phone,
-    email: listValues('email')[0] ?? '',
+    email: getFirstEntry(listValues('email')[0]),
     tags: listValues('tags').flatMap(cell => cell.split(/[,;|]/)),
   }
 }
