@@ -15,7 +15,7 @@ export interface QueueDefinition<Payload extends JobPayload> {
   payloadSchema: z.ZodType<Payload>
   /** Jobs with one key never run concurrently, and enqueueing replaces the waiting job of that key. */
   getSingletonKey?: (payload: Payload) => string
-  /** Jobs that one process runs at once. */
+  /** Jobs that one process runs at once. One business runs at most half as many, in all processes together. */
   concurrency?: number
   options?: QueueOptions
 }
@@ -32,6 +32,7 @@ export interface JobWorker {
   options?: QueueOptions
   cronExpression?: string
   handleJob: (context: ServerContext, payload: unknown, attempt: JobAttempt) => Promise<void>
+  handleDeadLetter?: (context: ServerContext, payload: unknown) => Promise<void>
 }
 
 /** Declare a queue in the lowest module that enqueues on it. */
@@ -39,10 +40,14 @@ export function defineQueue<Payload extends JobPayload>(definition: QueueDefinit
   return definition
 }
 
-/** A job runs at least once, so `handleJob` must be idempotent. */
+/**
+ * A job runs at least once, so both handlers must be idempotent. `handleDeadLetter` runs after the last
+ * attempt has thrown or its process has died, and moves the job's rows out of their pending state.
+ */
 export function defineWorker<Payload extends JobPayload>(
   queue: QueueDefinition<Payload>,
   handleJob: (context: ServerContext, payload: Payload, attempt: JobAttempt) => Promise<void>,
+  handleDeadLetter?: (context: ServerContext, payload: Payload) => Promise<void>,
 ): JobWorker {
   return {
     queueName: queue.name,
@@ -50,6 +55,7 @@ export function defineWorker<Payload extends JobPayload>(
     concurrency: queue.concurrency ?? 2,
     options: queue.options,
     handleJob: (context, payload, attempt) => handleJob(context, queue.payloadSchema.parse(payload), attempt),
+    handleDeadLetter: handleDeadLetter && ((context, payload) => handleDeadLetter(context, queue.payloadSchema.parse(payload))),
   }
 }
 

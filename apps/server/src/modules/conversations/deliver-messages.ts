@@ -109,19 +109,28 @@ export async function sendPendingMessage(context: ServerContext, message: Messag
   return {}
 }
 
-/** Sends a conversation's unsent messages in order. A retry delays the messages after it. */
-export async function deliverMessages(context: ServerContext, job: ConversationJob): Promise<void> {
-  const unsentMessages = await context.database
+async function listUnsentMessages(context: ServerContext, job: ConversationJob): Promise<MessageRow[]> {
+  return context.database
     .select()
     .from(messages)
     .where(and(eq(messages.conversationId, job.conversationId), isNull(messages.campaignId), UNSENT_CONDITION))
     .orderBy(asc(messages.sequence))
-  for (const message of unsentMessages) {
+}
+
+/** Sends a conversation's unsent messages in order. A retry delays the messages after it. */
+export async function deliverMessages(context: ServerContext, job: ConversationJob): Promise<void> {
+  for (const message of await listUnsentMessages(context, job)) {
     const { retryDelayMs } = await sendPendingMessage(context, message)
     if (retryDelayMs) {
       await enqueueJob(context, DELIVERY_QUEUE, job, { delayMs: retryDelayMs })
       return
     }
+  }
+}
+
+export async function failUnsentMessages(context: ServerContext, job: ConversationJob): Promise<void> {
+  for (const message of await listUnsentMessages(context, job)) {
+    await failPendingMessage(context, message, 'provider_unavailable')
   }
 }
 

@@ -21,6 +21,11 @@ import { saveTranscript } from './transcripts.ts'
 
 const DOWNLOAD_PENDING_CONDITION = eq(messages.mediaStatus, 'pending')
 
+async function findPendingDownload(context: ServerContext, job: MessageJob): Promise<MessageRow | undefined> {
+  const [message] = await context.database.select().from(messages).where(and(eq(messages.id, job.messageId), DOWNLOAD_PENDING_CONDITION))
+  return message
+}
+
 async function fetchMedia(context: ServerContext, { businessId, conversationId }: MessageJob, source: NonNullable<MessageRow['mediaSource']>): Promise<MediaRow> {
   const { conversation } = await getConversationDetails(context, businessId, conversationId)
   const channel = await getChannel(context, businessId, conversation.channelId)
@@ -56,7 +61,7 @@ async function finishDownload(transactionContext: ServerContext, job: MessageJob
 }
 
 export async function downloadMessageMedia(context: ServerContext, job: MessageJob, { isLastAttempt }: JobAttempt): Promise<void> {
-  const [message] = await context.database.select().from(messages).where(and(eq(messages.id, job.messageId), DOWNLOAD_PENDING_CONDITION))
+  const message = await findPendingDownload(context, job)
   if (!message?.mediaSource) {
     return
   }
@@ -68,4 +73,11 @@ export async function downloadMessageMedia(context: ServerContext, job: MessageJ
     return null
   })
   await runInTransaction(context, transactionContext => finishDownload(transactionContext, job, message, media))
+}
+
+export async function failDownload(context: ServerContext, job: MessageJob): Promise<void> {
+  const message = await findPendingDownload(context, job)
+  if (message) {
+    await runInTransaction(context, transactionContext => finishDownload(transactionContext, job, message, null))
+  }
 }

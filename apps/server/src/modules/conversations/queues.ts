@@ -12,7 +12,7 @@ export const DELIVERY_QUEUE = defineQueue({
   name: 'deliver-messages',
   payloadSchema: conversationJobSchema,
   getSingletonKey: job => job.conversationId,
-  concurrency: 10,
+  concurrency: 64,
 })
 
 /** The assistant module handles these jobs. */
@@ -20,12 +20,12 @@ export const REPLY_QUEUE = defineQueue({
   name: 'reply-to-conversation',
   payloadSchema: conversationJobSchema,
   getSingletonKey: job => job.conversationId,
-  concurrency: 20,
+  concurrency: 200,
 })
 
 /** The assistant module transcribes the audio or describes the image, and calls `saveTranscript`. */
-export const INTERPRETATION_QUEUE = defineQueue({ name: 'interpret-media', payloadSchema: messageJobSchema, concurrency: 10 })
+export const INTERPRETATION_QUEUE = defineQueue({ name: 'interpret-media', payloadSchema: messageJobSchema, concurrency: 20 })
 
-export const DOWNLOAD_QUEUE = defineQueue({ name: 'download-media', payloadSchema: messageJobSchema, concurrency: 4 })
+export const DOWNLOAD_QUEUE = defineQueue({ name: 'download-media', payloadSchema: messageJobSchema, concurrency: 6 })
 
 export const PROFILE_QUEUE = defineQueue({ name: 'fetch-customer-name', payloadSchema: conversationJobSchema, getSingletonKey: job => job.conversationId })

@@ -24,6 +24,8 @@ export async function uploadAttachment(context: ServerContext, channel: ChannelR
     if (error instanceof ApiError) {
       return { failure: { errorCode: 'media_rejected', isRetryable: false } }
     }
-    throw error
+    // A storage error counts against this message's attempts, so that the messages after it are still sent.
+    context.logger.warn({ error, mediaId: mediaKey }, 'Reading an attachment failed')
+    return { failure: { errorCode: 'provider_unavailable', isRetryable: true } }
   }
 }

@@ -6,4 +6,4 @@ const notificationJobSchema = z.object({ businessId: z.string(), notificationId:
 export type NotificationJob = z.infer<typeof notificationJobSchema>
 
 // The retries outlast an SMTP outage of several hours.
-export const NOTIFICATION_QUEUE = defineQueue({ name: 'send-notification', payloadSchema: notificationJobSchema, concurrency: 4, options: { retryLimit: 14 } })
+export const NOTIFICATION_QUEUE = defineQueue({ name: 'send-notification', payloadSchema: notificationJobSchema, concurrency: 10, options: { retryLimit: 14 } })
