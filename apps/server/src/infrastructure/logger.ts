@@ -16,6 +16,11 @@ function serializeError(error: unknown): object {
     const message = error.code?.startsWith('22') ? undefined : error.message
     return { type: 'DatabaseError', code: error.code, constraint: error.constraint, message }
   }
+  // The message and stack of an AI SDK error can quote a prompt or a completion, and those of a JSON syntax error its input.
+  if (error instanceof Error && (error.name.startsWith('AI_') || error instanceof SyntaxError)) {
+    const statusCode = 'statusCode' in error ? error.statusCode : undefined
+    return { type: error.name, statusCode, cause: error.cause && serializeError(error.cause) }
+  }
   if (error instanceof Error) {
     return { type: error.name, message: error.message, stack: error.stack, cause: error.cause && serializeError(error.cause) }
   }
