@@ -13,6 +13,7 @@ import { isUploadRequest } from './uploads.ts'
 
 const UPLOADS_PER_USER: RateLimit = { name: 'uploads', maxCount: 100, windowSeconds: 10 * 60 }
 const PAGE_VIEWS_PER_ADDRESS: RateLimit = { name: 'page-views', maxCount: 120, windowSeconds: 60 }
+const PAYMENT_NOTIFICATIONS_PER_SENDER: RateLimit = { name: 'payment-notifications', maxCount: 120, windowSeconds: 60 }
 
 const NON_PAGE_PATH_PATTERN = /^\/(?:api|webhooks)\//
 
@@ -21,6 +22,16 @@ export function limitUploadRate(context: ServerContext): MiddlewareHandler<Route
     if (isUploadRequest(c)) {
       await consumeRateLimit(context, UPLOADS_PER_USER, c.var.user.id)
     }
+    await next()
+  }
+}
+
+/** Verifying a notification takes a request to the provider. Counting by address keeps a forger from using up the provider's own limit. */
+export function limitPaymentNotificationRate(context: ServerContext): MiddlewareHandler<RouterEnvironment> {
+  return async (c, next) => {
+    const clientAddress = getClientAddress(c, context.config.TRUSTED_PROXY_COUNT)
+    // The business id in the path matches in any letter case.
+    await consumeRateLimit(context, PAYMENT_NOTIFICATIONS_PER_SENDER, `${clientAddress} ${c.req.path.toLowerCase()}`)
     await next()
   }
 }

@@ -5,6 +5,7 @@ import { html } from 'hono/html'
 
 import type { Markup } from '../../http/page-layout.ts'
 import { renderPage } from '../../http/page-layout.ts'
+import { limitPaymentNotificationRate } from '../../http/request-guards.ts'
 import type { Router } from '../../http/router.ts'
 import { createRouter } from '../../http/router.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
@@ -36,6 +37,7 @@ export function createPublicBillingRoutes(context: ServerContext): Router {
     method: 'post',
     path: '/webhooks/plan',
     summary: 'Receive a notification from the payment provider of the operator',
+    middleware: limitPaymentNotificationRate(context),
     responses: { 200: { description: 'The notification is applied or irrelevant' } },
   }), async (c) => {
     await receivePlanNotification(context, c.req.raw)

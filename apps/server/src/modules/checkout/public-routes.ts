@@ -6,6 +6,7 @@ import type { BusinessRow, PaymentLinkRow } from '@recado/db/schema'
 import { Hono } from 'hono'
 import { z } from 'zod'
 
+import { limitPaymentNotificationRate } from '../../http/request-guards.ts'
 import type { Router } from '../../http/router.ts'
 import { createRouter } from '../../http/router.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
@@ -71,6 +72,7 @@ export function createPublicCheckoutRoutes(context: ServerContext): Router {
     method: 'post',
     path: '/webhooks/payments/{provider}/{businessId}',
     summary: 'Receive a notification from the payment provider of a business',
+    middleware: limitPaymentNotificationRate(context),
     request: { params: z.object({ provider: paymentProviderKindSchema, businessId: idSchema }) },
     responses: { 200: { description: 'The notification is applied or irrelevant' } },
   }), async (c) => {

@@ -3,7 +3,7 @@ import * as fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 
 import { createConversation, listMessages } from '../../../test/factories/conversations.ts'
-import { createCustomer, getCustomer } from '../../../test/factories/customers.ts'
+import { getCustomer } from '../../../test/factories/customers.ts'
 import {
   connectPaymentProviders,
   createLink,
@@ -139,12 +139,11 @@ describe.each(['paypal', 'mercadopago'])('notifications from %s', (provider) => 
   })
 
   it('keeps totalPaid equal to the sum of transactions under duplicated and reordered notifications', async () => {
-    const { owner } = await createMerchant(server)
     // Indexes of the notifications of one payment and two refunds: each arrives twice, two at a time.
     const deliveryOrders = fc.shuffledSubarray([0, 0, 1, 1, 2, 2, 3, 3], { minLength: 8 })
 
     await fc.assert(fc.asyncProperty(deliveryOrders, async (indexes) => {
-      const customer = await createCustomer(owner)
+      const { owner, customer } = await createMerchant(server)
       const link = await createLink(owner, customer, { provider })
       const notifications = await payWithoutNotifying(link)
       server[provider].reversePayment(link.externalId, 'refund', '10.10')
