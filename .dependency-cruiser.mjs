@@ -9,7 +9,7 @@ const MODULE_LAYERS = [
   ['agenda', 'orders', 'campaigns'],
   ['assistant'],
   ['ingestion', 'checkout'],
-  ['billing', 'crm', 'onboarding', 'account-deletion'],
+  ['billing', 'crm', 'onboarding', 'account-deletion', 'retention'],
 ]
 
 const layerRules = MODULE_LAYERS.map((moduleNames, layerIndex) => ({

@@ -14,6 +14,7 @@ import { KNOWLEDGE_JOB_WORKERS } from './modules/knowledge/jobs.ts'
 import { MEDIA_JOB_WORKERS } from './modules/media/jobs.ts'
 import { NOTIFICATION_JOB_WORKERS } from './modules/notifications/jobs.ts'
 import { PAYMENT_JOB_WORKERS } from './modules/payments/jobs.ts'
+import { RETENTION_JOB_WORKERS } from './modules/retention/jobs.ts'
 import { TEMPLATE_JOB_WORKERS } from './modules/templates/jobs.ts'
 
 export const JOB_WORKERS: JobWorker[] = [
@@ -32,5 +33,6 @@ export const JOB_WORKERS: JobWorker[] = [
   ...MEDIA_JOB_WORKERS,
   ...NOTIFICATION_JOB_WORKERS,
   ...PAYMENT_JOB_WORKERS,
+  ...RETENTION_JOB_WORKERS,
   ...TEMPLATE_JOB_WORKERS,
 ]

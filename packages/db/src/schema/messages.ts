@@ -63,6 +63,7 @@ export const messages = pgTable('messages', {
   index('messages_history').on(table.conversationId, table.createdAt, table.sequence),
   index('messages_business').on(table.businessId, table.createdAt),
   index('messages_campaign').on(table.campaignId, table.status).where(sql`${table.campaignId} is not null`),
+  index('messages_media').on(table.mediaKey).where(sql`${table.mediaKey} is not null`),
   index('messages_pending').on(table.conversationId, table.sequence).where(sql`${table.status} = 'pending'`),
 ])
 export type MessageRow = typeof messages.$inferSelect
