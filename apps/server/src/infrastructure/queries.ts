@@ -1,5 +1,6 @@
 import type { SQL, SQLWrapper } from 'drizzle-orm'
-import { sql } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core'
 
 import { ApiError } from '../http/errors.ts'
 import type { Database } from './database.ts'
@@ -20,6 +21,13 @@ export function requireRow<Row>(rows: Row[], entityName: string, id: string): Ro
     throw new ApiError('not_found', `${entityName} ${id} does not exist`)
   }
   return row
+}
+
+/** Gives 404 for a list filter whose id is unknown or belongs to another business, instead of an empty list. */
+export async function assertFilterId(database: Database, table: PgTable & { id: PgColumn, businessId: PgColumn }, businessId: string, filterId?: string): Promise<void> {
+  if (filterId) {
+    requireRow(await database.select({ id: table.id }).from(table).where(and(eq(table.businessId, businessId), eq(table.id, filterId))), 'Filter id', filterId)
+  }
 }
 
 /** Matches a column built with `normalize_search_text`. LIKE wildcards in `searchTerm` stay literal. */

@@ -2,11 +2,13 @@ import { createRoute } from '@hono/zod-openapi'
 import { businessHoursSchema } from '@recado/contracts/business-hours'
 import { idParamsSchema } from '@recado/contracts/common'
 import { availabilityQuerySchema, eventInputSchema, eventPageSchema, eventQuerySchema, eventSchema, eventUpdateSchema, slotPageSchema } from '@recado/contracts/events'
+import { customers } from '@recado/db/schema'
 
 import { requirePermission } from '../../http/authorization.ts'
 import type { Router } from '../../http/router.ts'
 import { createRouter, describeJsonBody, describeJsonResponse } from '../../http/router.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
+import { assertFilterId } from '../../infrastructure/queries.ts'
 import { listAvailableSlots } from './availability.ts'
 import { getBusinessHours, saveBusinessHours } from './business-hours.ts'
 import { createEvent } from './create-event.ts'
@@ -23,7 +25,11 @@ export function createAgendaRoutes(context: ServerContext): Router {
     ...requirePermission('agenda.manage'),
     request: { query: eventQuerySchema },
     responses: { 200: describeJsonResponse(eventPageSchema) },
-  }), async c => c.json(await listEvents(context, c.var.member.businessId, c.req.valid('query')), 200))
+  }), async (c) => {
+    const query = c.req.valid('query')
+    await assertFilterId(context.database, customers, c.var.member.businessId, query.customerId)
+    return c.json(await listEvents(context, c.var.member.businessId, query), 200)
+  })
 
   router.openapi(createRoute({
     method: 'post',

@@ -3,11 +3,13 @@ import { idParamsSchema, pageQuerySchema } from '@recado/contracts/common'
 import { conversationPageSchema, conversationQuerySchema, conversationSchema, conversationUpdateSchema, inboxSummarySchema } from '@recado/contracts/conversations'
 import { messageInputSchema, messagePageSchema, messageParamsSchema, messageSchema } from '@recado/contracts/messages'
 import { templateMessageInputSchema } from '@recado/contracts/templates'
+import { customers } from '@recado/db/schema'
 
 import { requirePermission } from '../../http/authorization.ts'
 import type { Router } from '../../http/router.ts'
 import { createRouter, describeJsonBody, describeJsonResponse } from '../../http/router.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
+import { assertFilterId } from '../../infrastructure/queries.ts'
 import { retryMessage, sendAgentMessage, sendTemplateMessage } from './agent-messages.ts'
 import { getConversation } from './conversations.ts'
 import { getInboxSummary, listConversations } from './inbox.ts'
@@ -32,7 +34,11 @@ export function createConversationRoutes(context: ServerContext): Router {
     ...requirePermission('conversations.manage'),
     request: { query: conversationQuerySchema },
     responses: { 200: describeJsonResponse(conversationPageSchema) },
-  }), async c => c.json(await listConversations(context, c.var.member.businessId, c.req.valid('query')), 200))
+  }), async (c) => {
+    const query = c.req.valid('query')
+    await assertFilterId(context.database, customers, c.var.member.businessId, query.customerId)
+    return c.json(await listConversations(context, c.var.member.businessId, query), 200)
+  })
 
   router.openapi(createRoute({
     method: 'get',

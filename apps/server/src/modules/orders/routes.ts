@@ -2,11 +2,13 @@ import { createRoute } from '@hono/zod-openapi'
 import { idParamsSchema } from '@recado/contracts/common'
 import { orderInputSchema, orderPageSchema, orderPaymentInputSchema, orderQuerySchema, orderSchema, orderUpdateSchema } from '@recado/contracts/orders'
 import { paymentLinkSchema } from '@recado/contracts/payments'
+import { customers } from '@recado/db/schema'
 
 import { requirePermission } from '../../http/authorization.ts'
 import type { Router } from '../../http/router.ts'
 import { createRouter, describeJsonBody, describeJsonResponse } from '../../http/router.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
+import { assertFilterId } from '../../infrastructure/queries.ts'
 import { createMemberOrder } from './order-messages.ts'
 import { changeOrderStatus, requestOrderPayment } from './order-status.ts'
 import { getOrder, listOrders } from './orders.ts'
@@ -21,7 +23,11 @@ export function createOrderRoutes(context: ServerContext): Router {
     ...requirePermission('orders.read'),
     request: { query: orderQuerySchema },
     responses: { 200: describeJsonResponse(orderPageSchema) },
-  }), async c => c.json(await listOrders(context, c.var.member.businessId, c.req.valid('query')), 200))
+  }), async (c) => {
+    const query = c.req.valid('query')
+    await assertFilterId(context.database, customers, c.var.member.businessId, query.customerId)
+    return c.json(await listOrders(context, c.var.member.businessId, query), 200)
+  })
 
   router.openapi(createRoute({
     method: 'post',

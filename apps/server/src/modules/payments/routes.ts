@@ -2,12 +2,14 @@ import { createRoute } from '@hono/zod-openapi'
 import { idParamsSchema } from '@recado/contracts/common'
 import { paymentCredentialsSchema, paymentProviderKindSchema, paymentProviderPageSchema, paymentProviderStatusSchema } from '@recado/contracts/payment-providers'
 import { paymentLinkInputSchema, paymentLinkPageSchema, paymentLinkQuerySchema, paymentLinkSchema, transactionPageSchema, transactionQuerySchema } from '@recado/contracts/payments'
+import { customers, paymentLinks } from '@recado/db/schema'
 import { z } from 'zod'
 
 import { requirePermission } from '../../http/authorization.ts'
 import type { Router } from '../../http/router.ts'
 import { createRouter, describeJsonBody, describeJsonResponse, NO_CONTENT_RESPONSE } from '../../http/router.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
+import { assertFilterId } from '../../infrastructure/queries.ts'
 import { createMemberLink, sendPaymentLink } from './link-messages.ts'
 import { connectPaymentProvider, disconnectPaymentProvider, listPaymentProviders } from './payment-accounts.ts'
 import { getPaymentLink, listPaymentLinks } from './payment-links.ts'
@@ -53,7 +55,11 @@ export function createPaymentRoutes(context: ServerContext): Router {
     ...requirePermission('paymentLinks.manage'),
     request: { query: paymentLinkQuerySchema },
     responses: { 200: describeJsonResponse(paymentLinkPageSchema) },
-  }), async c => c.json(await listPaymentLinks(context, c.var.member.businessId, c.req.valid('query')), 200))
+  }), async (c) => {
+    const query = c.req.valid('query')
+    await assertFilterId(context.database, customers, c.var.member.businessId, query.customerId)
+    return c.json(await listPaymentLinks(context, c.var.member.businessId, query), 200)
+  })
 
   router.openapi(createRoute({
     method: 'post',
@@ -101,7 +107,12 @@ export function createPaymentRoutes(context: ServerContext): Router {
     ...requirePermission('transactions.manage'),
     request: { query: transactionQuerySchema },
     responses: { 200: describeJsonResponse(transactionPageSchema) },
-  }), async c => c.json(await listTransactions(context, c.var.member.businessId, c.req.valid('query')), 200))
+  }), async (c) => {
+    const query = c.req.valid('query')
+    await assertFilterId(context.database, customers, c.var.member.businessId, query.customerId)
+    await assertFilterId(context.database, paymentLinks, c.var.member.businessId, query.paymentLinkId)
+    return c.json(await listTransactions(context, c.var.member.businessId, query), 200)
+  })
 
   return router
 }

@@ -1,11 +1,13 @@
 import { createRoute } from '@hono/zod-openapi'
 import { idParamsSchema } from '@recado/contracts/common'
 import { templateInputSchema, templatePageSchema, templateQuerySchema, templateSchema } from '@recado/contracts/templates'
+import { channels } from '@recado/db/schema'
 
 import { requirePermission } from '../../http/authorization.ts'
 import type { Router } from '../../http/router.ts'
 import { createRouter, describeJsonBody, describeJsonResponse, NO_CONTENT_RESPONSE } from '../../http/router.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
+import { assertFilterId } from '../../infrastructure/queries.ts'
 import { createTemplate, deleteTemplate } from './save-template.ts'
 import { synchronizeTemplates } from './synchronize-templates.ts'
 import { getTemplate, listTemplates, serializeTemplate } from './templates.ts'
@@ -20,7 +22,11 @@ export function createTemplateRoutes(context: ServerContext): Router {
     ...requirePermission('templates.send'),
     request: { query: templateQuerySchema },
     responses: { 200: describeJsonResponse(templatePageSchema) },
-  }), async c => c.json(await listTemplates(context, c.var.member.businessId, c.req.valid('query')), 200))
+  }), async (c) => {
+    const query = c.req.valid('query')
+    await assertFilterId(context.database, channels, c.var.member.businessId, query.channelId)
+    return c.json(await listTemplates(context, c.var.member.businessId, query), 200)
+  })
 
   router.openapi(createRoute({
     method: 'post',
