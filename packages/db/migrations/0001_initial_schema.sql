@@ -52,13 +52,23 @@ CREATE TABLE "assistant_profiles" (
 	"guidelines" text NOT NULL,
 	"handoff_keywords" text[] NOT NULL,
 	"collect_fields" text[] NOT NULL,
-	"categories" text[] NOT NULL
+	"categories" text[] NOT NULL,
+	"can_book" boolean DEFAULT true NOT NULL,
+	"can_take_orders" boolean DEFAULT true NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "simulator_usage" (
 	"business_id" uuid PRIMARY KEY NOT NULL,
 	"usage_date" date NOT NULL,
 	"reply_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "unreported_records" (
+	"business_id" uuid NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"record_id" uuid NOT NULL,
+	CONSTRAINT "unreported_records_pkey" PRIMARY KEY("conversation_id","record_id")
 );
 --> statement-breakpoint
 CREATE TABLE "auth_accounts" (
@@ -558,6 +568,8 @@ ALTER TABLE "events" ADD CONSTRAINT "events_conversation_id_conversations_id_fk"
 ALTER TABLE "events" ADD CONSTRAINT "events_payment_link_id_payment_links_id_fk" FOREIGN KEY ("payment_link_id") REFERENCES "public"."payment_links"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assistant_profiles" ADD CONSTRAINT "assistant_profiles_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "simulator_usage" ADD CONSTRAINT "simulator_usage_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unreported_records" ADD CONSTRAINT "unreported_records_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unreported_records" ADD CONSTRAINT "unreported_records_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "auth_accounts" ADD CONSTRAINT "auth_accounts_user_id_auth_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."auth_users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_user_id_auth_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."auth_users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_purchases" ADD CONSTRAINT "plan_purchases_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -671,6 +683,7 @@ CREATE UNIQUE INDEX "messages_client_message_id" ON "messages" USING btree ("con
 CREATE INDEX "messages_history" ON "messages" USING btree ("conversation_id","created_at","sequence");--> statement-breakpoint
 CREATE INDEX "messages_business" ON "messages" USING btree ("business_id","created_at");--> statement-breakpoint
 CREATE INDEX "messages_campaign" ON "messages" USING btree ("campaign_id","status") WHERE "messages"."campaign_id" is not null;--> statement-breakpoint
+CREATE INDEX "messages_media" ON "messages" USING btree ("media_key") WHERE "messages"."media_key" is not null;--> statement-breakpoint
 CREATE INDEX "messages_pending" ON "messages" USING btree ("conversation_id","sequence") WHERE "messages"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "unmatched_statuses_external_id" ON "unmatched_statuses" USING btree ("business_id","external_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_number" ON "orders" USING btree ("business_id","number");--> statement-breakpoint
