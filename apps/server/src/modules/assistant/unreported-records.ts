@@ -10,9 +10,9 @@ import { propagateEventChange } from '../agenda/event-changes.ts'
 import { sendAutomaticMessage } from '../conversations/automatic-messages.ts'
 import { getConversationDetails } from '../conversations/conversations.ts'
 import type { ConversationJob } from '../conversations/queues.ts'
+import { lockCustomer } from '../customers/customers.ts'
 import { buildOrderSummary } from '../orders/order-messages.ts'
 import { getOrder } from '../orders/orders.ts'
-import { lockPayer } from '../payments/payers.ts'
 
 export interface RecordCard extends MessageCard {
   kind: 'event' | 'order'
@@ -41,7 +41,7 @@ export async function sendUnreportedRecords(context: ServerContext, job: Convers
   const { businessId, conversationId } = job
   await runInTransaction(context, async (transactionContext) => {
     const { customer } = await getConversationDetails(transactionContext, businessId, conversationId)
-    await lockPayer(transactionContext, businessId, customer.id)
+    await lockCustomer(transactionContext, businessId, customer.id)
     for (const card of await takeUnreportedRecords(transactionContext, job)) {
       if (card.kind === 'event') {
         await propagateEventChange(transactionContext, { businessId, eventId: card.id })

@@ -1,17 +1,10 @@
 import type { CustomerRow } from '@recado/db/schema'
-import { conversations, customers } from '@recado/db/schema'
+import { conversations } from '@recado/db/schema'
 import { and, eq, sql } from 'drizzle-orm'
 
 import { ApiError } from '../../http/errors.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
-import { getOnlyRow, requireRow } from '../../infrastructure/queries.ts'
-import { buildCustomerIdCondition } from '../customers/customers.ts'
-
-/** Precedes the lock of any of the customer's conversations. */
-export async function lockRecipient(transactionContext: ServerContext, businessId: string, customerId: string): Promise<CustomerRow> {
-  const rows = await transactionContext.database.select().from(customers).where(buildCustomerIdCondition(businessId, customerId)).for('no key update')
-  return requireRow(rows, 'Customer', customerId)
-}
+import { getOnlyRow } from '../../infrastructure/queries.ts'
 
 /** Returns the id of the customer's conversation on a WhatsApp number. A new one is unlisted until a change of it is published. */
 export async function ensureConversation(transactionContext: ServerContext, { id: customerId, businessId, phone }: CustomerRow, channelId: string): Promise<string> {

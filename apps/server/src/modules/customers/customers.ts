@@ -27,6 +27,15 @@ export function buildActiveCustomerCondition(businessId: string, customerId: str
   return and(buildCustomerIdCondition(businessId, customerId), isNull(customers.erasedAt))
 }
 
+/**
+ * The first lock of every transaction that changes a customer's conversations, links, orders or events.
+ * It serializes those transactions, so they can update these rows in any order. It also locks an erased customer.
+ */
+export async function lockCustomer(transactionContext: ServerContext, businessId: string, customerId: string): Promise<CustomerRow> {
+  const rows = await transactionContext.database.select().from(customers).where(buildCustomerIdCondition(businessId, customerId)).for('no key update')
+  return requireRow(rows, 'Customer', customerId)
+}
+
 export async function getCustomer(context: ServerContext, businessId: string, customerId: string): Promise<Customer> {
   const rows = await context.database.select(CUSTOMER_COLUMNS).from(customers).where(buildActiveCustomerCondition(businessId, customerId))
   return serializeCustomer(requireRow(rows, 'Customer', customerId))

@@ -10,7 +10,8 @@ import type { Keyset } from '../../http/pagination.ts'
 import { buildCursorCondition, buildPage, buildSortOrder } from '../../http/pagination.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { requireRow } from '../../infrastructure/queries.ts'
-import { lockPayer, PAYER_COLUMNS } from '../payments/payers.ts'
+import { lockCustomer } from '../customers/customers.ts'
+import { PAYER_COLUMNS } from '../payments/payers.ts'
 
 export interface OrderDetails extends OrderRow {
   customer: Payer
@@ -40,7 +41,7 @@ async function getOrderDetails(context: ServerContext, businessId: string, order
 /** Locks the order's payer and returns the order as it is under that lock. */
 export async function lockOrder(transactionContext: ServerContext, businessId: string, orderId: string): Promise<OrderDetails> {
   const { customerId } = await getOrderDetails(transactionContext, businessId, orderId)
-  await lockPayer(transactionContext, businessId, customerId)
+  await lockCustomer(transactionContext, businessId, customerId)
   return getOrderDetails(transactionContext, businessId, orderId)
 }
 

@@ -6,11 +6,9 @@ import { customers } from '@recado/db/schema'
 
 import { ApiError } from '../../http/errors.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
-import { requireRow } from '../../infrastructure/queries.ts'
 import { sendAutomaticMessage } from '../conversations/automatic-messages.ts'
 import { getConversationDetails } from '../conversations/conversations.ts'
 import { getSendRestriction, storeOutboundMessage } from '../conversations/store-outbound-message.ts'
-import { buildCustomerIdCondition } from '../customers/customers.ts'
 import type { AutomaticTemplate } from '../templates/automatic-templates.ts'
 
 interface PayerMessage {
@@ -22,19 +20,6 @@ interface PayerMessage {
 }
 
 export const PAYER_COLUMNS = { id: customers.id, displayName: customers.displayName, phone: customers.phone }
-
-/**
- * The first lock of every transaction that changes a customer's links or the rows that carry one.
- * It serializes those transactions, so they can update a link and its order or event in either sequence.
- */
-export async function lockPayer(transactionContext: ServerContext, businessId: string, customerId: string): Promise<void> {
-  const rows = await transactionContext.database
-    .select({ id: customers.id })
-    .from(customers)
-    .where(buildCustomerIdCondition(businessId, customerId))
-    .for('no key update')
-  requireRow(rows, 'Customer', customerId)
-}
 
 /** Sends as the member inside the conversation's window, and otherwise as an automatic message. Throws when neither reaches the customer. */
 export async function sendToPayer(context: ServerContext, member: MemberRow, message: PayerMessage): Promise<void> {

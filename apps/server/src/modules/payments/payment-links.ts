@@ -9,7 +9,8 @@ import type { Keyset } from '../../http/pagination.ts'
 import { buildCursorCondition, buildPage, buildSortOrder } from '../../http/pagination.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { requireRow } from '../../infrastructure/queries.ts'
-import { lockPayer, PAYER_COLUMNS } from './payers.ts'
+import { lockCustomer } from '../customers/customers.ts'
+import { PAYER_COLUMNS } from './payers.ts'
 
 export interface LinkDetails extends PaymentLinkRow {
   customer: Payer
@@ -93,7 +94,7 @@ export async function getLinkDetails(context: ServerContext, businessId: string,
 /** Locks the link's payer and returns the link as it is under that lock. */
 export async function lockLink(transactionContext: ServerContext, businessId: string, linkId: string): Promise<LinkDetails> {
   const { customerId } = await getLinkDetails(transactionContext, businessId, linkId)
-  await lockPayer(transactionContext, businessId, customerId)
+  await lockCustomer(transactionContext, businessId, customerId)
   return getLinkDetails(transactionContext, businessId, linkId)
 }
 
