@@ -19,6 +19,8 @@ jest.mock('expo-audio', () => require('./expo-audio-mock'))
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }))
 // The preset's mock of expo-image's native module lacks this method.
 jest.spyOn(require('expo-image').Image, 'clearDiskCache').mockResolvedValue(true)
+// The test renderer has no native tags, and the bottom sheet warns when its scroll view lacks one.
+jest.spyOn(require('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1)
 
 Object.assign(globalThis, globalThis.nodeNetworkGlobals)
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 })
