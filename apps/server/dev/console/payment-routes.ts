@@ -7,7 +7,7 @@ import { html } from 'hono/html'
 
 import type { Markup } from '../../src/http/page-layout.ts'
 import type { ServerContext } from '../../src/infrastructure/context.ts'
-import { expireLinks } from '../../src/modules/checkout/link-outcomes.ts'
+import { expireLinks } from '../../src/modules/checkout/expire-links.ts'
 import { findLinkByToken } from '../../src/modules/payments/payment-links.ts'
 import { saveLinkChanges } from '../../src/modules/payments/update-link.ts'
 import type { FakeServices } from '../../test/fakes/fake-services.ts'

@@ -6,7 +6,7 @@ import { z } from 'zod'
 import { isSameSecret } from '../../infrastructure/encryption.ts'
 import type { SendMercadoPagoRequest } from './mercadopago-client.ts'
 import { requireMercadoPagoBody } from './mercadopago-client.ts'
-import type { AttemptEvent, PaidEvent, PaymentEvent, ReversalEvent } from './payment-provider.ts'
+import type { AttemptEvent, PaidEvent, PaymentEvent, PaymentQuery, ReversalEvent } from './payment-provider.ts'
 import { NotificationSignatureError } from './payment-provider.ts'
 
 const decimalSchema = z.number().transform(amount => amount.toFixed(2))
@@ -22,6 +22,8 @@ const paymentSchema = z.object({
   collector_id: z.coerce.string().nullish(),
 })
 type Payment = z.infer<typeof paymentSchema>
+
+const searchSchema = z.object({ results: z.array(paymentSchema) })
 
 /** Any other cancellation, such as `by_payer`, lets the payer try again. */
 const EVENT_KIND_BY_CANCELLATION: Record<string, AttemptEvent['kind']> = { expired: 'expired', by_collector: 'failed' }
@@ -91,4 +93,10 @@ export async function readMercadoPagoNotification(
   const payment = requireMercadoPagoBody(response, paymentSchema)
   // The token can also read the payments that the merchant made as a buyer.
   return payment.collector_id === collectorId ? buildEvents(payment) : []
+}
+
+export async function listMercadoPagoPayments(sendRequest: SendMercadoPagoRequest, { reference, recipientId }: PaymentQuery): Promise<PaymentEvent[]> {
+  const response = await sendRequest(`/v1/payments/search?external_reference=${reference}&sort=date_created&criteria=desc`)
+  const payments = requireMercadoPagoBody(response, searchSchema).results.filter(payment => payment.collector_id === recipientId)
+  return payments.toReversed().flatMap(buildEvents).filter(event => 'paymentId' in event || event.kind === 'pending')
 }

@@ -2,7 +2,7 @@ import { z } from 'zod'
 
 import type { SendMercadoPagoRequest } from './mercadopago-client.ts'
 import { requireMercadoPagoBody } from './mercadopago-client.ts'
-import { readMercadoPagoNotification } from './mercadopago-notifications.ts'
+import { listMercadoPagoPayments, readMercadoPagoNotification } from './mercadopago-notifications.ts'
 import type { Checkout, CheckoutRequest, CheckoutStatus, PaymentProvider } from './payment-provider.ts'
 import { PaymentRefusedError } from './payment-provider.ts'
 
@@ -72,6 +72,7 @@ export function createMercadoPagoProvider(sendRequest: SendMercadoPagoRequest, w
     // Checkout Pro captures a payment by itself.
     captureCheckout: async () => 'accepted',
     closeCheckout: (preferenceId, closedAt) => expirePreference(sendRequest, preferenceId, closedAt),
+    listPayments: query => listMercadoPagoPayments(sendRequest, query),
     readNotification: (request, collectorId) => readMercadoPagoNotification(sendRequest, request, { collectorId, webhookSecret }),
   }
 }

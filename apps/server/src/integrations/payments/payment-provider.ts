@@ -59,6 +59,13 @@ export interface ReversalEvent extends EventSubject {
 
 export type PaymentEvent = AttemptEvent | PaidEvent | ReversalEvent
 
+export interface PaymentQuery {
+  reference: string
+  /** Every checkout that was created for `reference`. */
+  checkoutIds: string[]
+  recipientId: string
+}
+
 /** The API of one merchant account. A method throws one of the errors below. */
 export interface PaymentProvider {
   /** Verifies the credentials for `currency` and subscribes `webhookUrl`. Returns the `recipientId` for `readNotification`. */
@@ -69,6 +76,8 @@ export interface PaymentProvider {
   captureCheckout: (checkoutId: string) => Promise<CaptureResult>
   /** Stops the checkout from taking further payments. */
   closeCheckout: (checkoutId: string, closedAt: Date) => Promise<void>
+  /** Fetches the payments that have moved money or are under review, as the events that their notifications give. */
+  listPayments: (query: PaymentQuery) => Promise<PaymentEvent[]>
   /** Verifies a webhook request. The same event can be returned for any number of requests. */
   readNotification: (request: Request, recipientId: string) => Promise<PaymentEvent[]>
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import type { PaidEvent, PaymentEvent, ReversalEvent } from './payment-provider.ts'
+import type { PaidEvent, PaymentEvent, PaymentQuery, ReversalEvent } from './payment-provider.ts'
 import { NotificationSignatureError } from './payment-provider.ts'
 import type { SendPayPalRequest } from './paypal-client.ts'
 import { requirePayPalBody } from './paypal-client.ts'
@@ -32,6 +32,12 @@ const captureSchema = z.object({
   amount: moneySchema,
   supplementary_data: z.object({ related_ids: z.object({ order_id: z.string() }).partial() }).partial().optional(),
   links: linksSchema,
+})
+
+const orderCapturesSchema = z.object({
+  purchase_units: z.tuple([z.object({
+    payments: z.object({ captures: z.array(captureSchema.extend({ status: z.string() })).optional() }).optional(),
+  })]),
 })
 
 function parseNotification(rawBody: string): z.infer<typeof notificationSchema> {
@@ -114,4 +120,24 @@ export async function readPayPalNotification(sendRequest: SendPayPalRequest, req
     default:
       return []
   }
+}
+
+/** Omits a capture with refunds, because the notification of a refund reports both. */
+export async function listPayPalPayments(sendRequest: SendPayPalRequest, { reference, checkoutIds }: PaymentQuery): Promise<PaymentEvent[]> {
+  const events: PaymentEvent[] = []
+  for (const checkoutId of checkoutIds) {
+    const response = await sendRequest(`/v2/checkout/orders/${checkoutId}`)
+    // PayPal deletes an order that expires without a capture.
+    if (response.status === 404) {
+      continue
+    }
+    const capture = requirePayPalBody(response, orderCapturesSchema).purchase_units[0].payments?.captures?.[0]
+    if (capture?.status === 'COMPLETED') {
+      events.push({ ...buildPaidEvent(capture), reference, checkoutId })
+    }
+    if (capture?.status === 'PENDING') {
+      events.push({ kind: 'pending', reference, checkoutId, attemptId: checkoutId })
+    }
+  }
+  return events
 }

@@ -7,7 +7,7 @@ import type { CaptureResult, Checkout, CheckoutRequest, CheckoutStatus, PaymentP
 import { PaymentRefusedError, PaymentUnavailableError } from './payment-provider.ts'
 import type { SendPayPalRequest } from './paypal-client.ts'
 import { getPayPalIssue, requirePayPalBody } from './paypal-client.ts'
-import { PAYPAL_EVENT_TYPES, readPayPalNotification } from './paypal-notifications.ts'
+import { listPayPalPayments, PAYPAL_EVENT_TYPES, readPayPalNotification } from './paypal-notifications.ts'
 
 // An order lasts 3 h on older accounts, and the payer needs time to finish.
 const ORDER_LIFETIME_MINUTES = 150
@@ -107,6 +107,7 @@ export function createPayPalProvider(sendRequest: SendPayPalRequest): PaymentPro
     captureCheckout: orderId => captureOrder(sendRequest, orderId),
     // PayPal cannot cancel an order. One that is never captured moves no money.
     closeCheckout: async () => {},
+    listPayments: query => listPayPalPayments(sendRequest, query),
     readNotification: (request, webhookId) => readPayPalNotification(sendRequest, request, webhookId),
   }
 }

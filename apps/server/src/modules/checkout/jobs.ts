@@ -1,7 +1,7 @@
 import type { JobWorker } from '../../infrastructure/jobs.ts'
 import { defineRecurringWorker, defineWorker } from '../../infrastructure/jobs.ts'
 import { CAPTURE_QUEUE, capturePayment } from './capture-payment.ts'
-import { expireLinks } from './link-outcomes.ts'
+import { expireLinks } from './expire-links.ts'
 
 export const CHECKOUT_JOB_WORKERS: JobWorker[] = [
   defineWorker(CAPTURE_QUEUE, capturePayment),

@@ -1,8 +1,4 @@
 import type { PaymentLink } from '@recado/contracts/payments'
-import type { PaymentLinkRow } from '@recado/db/schema'
-import { paymentLinks } from '@recado/db/schema'
-import { addMinutes } from 'date-fns/addMinutes'
-import { and, lte, sql } from 'drizzle-orm'
 
 import { ApiError } from '../../http/errors.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
@@ -14,8 +10,6 @@ import type { LinkDetails } from '../payments/payment-links.ts'
 import { getPaymentLink, lockLink } from '../payments/payment-links.ts'
 import type { LinkOutcome } from '../payments/update-link.ts'
 import { closeLink, flagLink } from '../payments/update-link.ts'
-
-const PROCESSING_GRACE_MINUTES = 60
 
 /** The one place where the outcome of a locked link reaches the row that carries it, the owner and the customer. */
 export async function applyLinkOutcome(transactionContext: ServerContext, link: LinkDetails, outcome: LinkOutcome): Promise<void> {
@@ -43,26 +37,4 @@ export async function cancelPaymentLink(context: ServerContext, businessId: stri
     }
     return getPaymentLink(transactionContext, businessId, linkId)
   })
-}
-
-function isDueForExpiry(link: PaymentLinkRow, now: Date): boolean {
-  return link.status === 'created' && addMinutes(link.expiresAt, link.processingId ? PROCESSING_GRACE_MINUTES : 0) <= now
-}
-
-export async function expireLinks(context: ServerContext): Promise<void> {
-  const now = context.clock.now()
-  const overdueLinks = await context.database
-    .select({ id: paymentLinks.id, businessId: paymentLinks.businessId })
-    .from(paymentLinks)
-    // A literal status, so that the planner can use the partial index.
-    .where(and(sql`${paymentLinks.status} = 'created'`, lte(paymentLinks.expiresAt, now)))
-
-  for (const { id, businessId } of overdueLinks) {
-    await runInTransaction(context, async (transactionContext) => {
-      const link = await lockLink(transactionContext, businessId, id)
-      if (isDueForExpiry(link, now)) {
-        await applyLinkOutcome(transactionContext, link, { status: 'expired' })
-      }
-    }).catch((error: unknown) => context.logger.error({ error, linkId: id }, 'Expiring a payment link failed'))
-  }
 }

@@ -38,6 +38,12 @@ async function payWithoutNotifying(link) {
   return [...notifications, ...fake.takeNotifications()]
 }
 
+async function expireLinksDuringOutage(provider) {
+  const outage = server[provider].startOutage(503)
+  await expireLinks(server)
+  outage.end()
+}
+
 function countCaptures(link) {
   return server.paypal.requests.filter(request => request.path.endsWith(`${link.externalId}/capture`)).length
 }
@@ -110,11 +116,39 @@ describe.each(['paypal', 'mercadopago'])('notifications from %s', (provider) => 
     expect(await getLink(owner, link)).toMatchObject({ status: 'paid', flagReason: null })
   })
 
+  it('marks a link paid instead of expired when its notification was lost', async () => {
+    const { owner, link } = await createOpenLink(provider)
+    await payWithoutNotifying(link)
+
+    await expireLinks(server)
+
+    expect(await getLink(owner, link)).toMatchObject({ status: 'paid', flagReason: null })
+  })
+
+  it('counts a reconciled payment once when its notification arrives after all', async () => {
+    const { owner, customer, link } = await createOpenLink(provider)
+    const notifications = await payWithoutNotifying(link)
+    await expireLinks(server)
+
+    await deliverNotification(server, notifications.at(-1))
+
+    expect((await getCustomer(owner, customer)).totalPaid).toBe('50.00')
+  })
+
+  it.each([[0, 'created'], [1, 'expired']])('leaves a link that is overdue by %i h during an outage in status %s', async (hours, expectedStatus) => {
+    const { owner, link } = await createOpenLink(provider)
+    server.clock.advanceTime({ hours })
+
+    await expireLinksDuringOutage(provider)
+
+    expect((await getLink(owner, link)).status).toBe(expectedStatus)
+  })
+
   it('records and flags a payment that is reported after expiry', async () => {
     const { owner, customer, link } = await createOpenLink(provider)
     const notifications = await payWithoutNotifying(link)
     server.clock.advanceTime({ hours: 1 })
-    await expireLinks(server)
+    await expireLinksDuringOutage(provider)
 
     await deliverNotification(server, notifications.at(-1))
 

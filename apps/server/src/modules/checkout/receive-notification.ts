@@ -62,6 +62,12 @@ async function applyEvent(transactionContext: ServerContext, link: LinkDetails, 
   }
 }
 
+export async function recordLinkEvent(context: ServerContext, businessId: string, event: PaymentEvent): Promise<void> {
+  await runInTransaction(context, async (transactionContext) => {
+    await applyEvent(transactionContext, await lockLink(transactionContext, businessId, event.reference), event)
+  })
+}
+
 /** Any error becomes a response other than 2xx, which makes the provider deliver the notification again. */
 export async function receiveNotification(context: ServerContext, businessId: string, provider: PaymentProviderKind, request: Request): Promise<void> {
   const account = await findPaymentAccount(context, businessId, provider)
@@ -74,9 +80,7 @@ export async function receiveNotification(context: ServerContext, businessId: st
   }
   for (const event of events) {
     if (await isLinkEvent(context, account, event)) {
-      await runInTransaction(context, async (transactionContext) => {
-        await applyEvent(transactionContext, await lockLink(transactionContext, businessId, event.reference), event)
-      })
+      await recordLinkEvent(context, businessId, event)
     }
   }
 }

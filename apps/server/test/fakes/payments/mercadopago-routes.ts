@@ -98,6 +98,11 @@ export function createMercadoPagoRoutes(state: MercadoPagoState): MercadoPagoRou
     return c.json({ id: preference.id, items: preference.items })
   })
 
+  routes.get('/v1/payments/search', (c) => {
+    const preferences = c.var.preferences.filter(({ reference }) => reference === c.req.query('external_reference'))
+    return c.json({ results: preferences.flatMap(preference => preference.payments).toReversed() })
+  })
+
   routes.get('/v1/payments/:id', (c) => {
     const payment = c.var.preferences.flatMap(preference => preference.payments).find(({ id }) => String(id) === c.req.param('id'))
     return payment ? c.json(payment) : buildError(404, 'not_found', 'No payment has this id')
