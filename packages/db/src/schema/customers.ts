@@ -39,3 +39,9 @@ export const customerIdentities = pgTable('customer_identities', {
   primaryKey({ name: 'customer_identities_key', columns: [table.businessId, table.channelKind, table.externalId] }),
   index('customer_identities_customer').on(table.customerId),
 ])
+
+/** The opt-outs of phone numbers that no customer has any more. */
+export const retainedOptOuts = pgTable('retained_opt_outs', {
+  businessId: createBusinessIdColumn(),
+  phoneHash: text().notNull(),
+}, table => [primaryKey({ name: 'retained_opt_outs_key', columns: [table.businessId, table.phoneHash] })])

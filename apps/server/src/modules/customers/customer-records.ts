@@ -10,6 +10,7 @@ import { getOnlyRow, requireRow } from '../../infrastructure/queries.ts'
 import { getBusiness } from '../businesses/businesses.ts'
 import { buildActiveCustomerCondition, buildCustomerIdCondition } from './customers.ts'
 import type { CustomerMerge } from './queues.ts'
+import { retainOptOut } from './retained-opt-outs.ts'
 
 const CONTACT_FIELDS = ['displayName', 'phone', 'email'] as const
 
@@ -44,6 +45,9 @@ export async function mergeCustomerRecords(transactionContext: ServerContext, { 
 
   await database.update(customerIdentities).set({ customerId }).where(eq(customerIdentities.customerId, duplicateId))
   const duplicate = getOnlyRow(await database.delete(customers).where(buildCustomerIdCondition(businessId, duplicateId)).returning())
+  if (customer.phoneKey) {
+    await retainOptOut(transactionContext, duplicate)
+  }
   await database
     .update(customers)
     .set({
@@ -62,6 +66,7 @@ export async function mergeCustomerRecords(transactionContext: ServerContext, { 
 /** The row remains for the sales that refer to it, under `displayName`. A later message from the person creates a new customer. */
 export async function anonymizeCustomer(transactionContext: ServerContext, businessId: string, customerId: string, displayName: string): Promise<void> {
   const { database, clock } = transactionContext
+  await retainOptOut(transactionContext, await lockCustomerExclusively(transactionContext, businessId, customerId))
   await database.delete(customerIdentities).where(eq(customerIdentities.customerId, customerId))
   await database
     .update(customers)

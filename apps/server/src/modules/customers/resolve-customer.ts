@@ -11,6 +11,7 @@ import type { ChannelContact } from '../../integrations/meta/channel-events.ts'
 import type { CustomerWithIdentities } from './customer-serialization.ts'
 import { CUSTOMER_COLUMNS } from './customer-serialization.ts'
 import { CUSTOMER_MERGE_QUEUE } from './queues.ts'
+import { restoreOptOuts } from './retained-opt-outs.ts'
 
 const getIdentitiesQuery = definePreparedQuery(database => database
   .select({ customerId: customerIdentities.customerId })
@@ -41,7 +42,8 @@ async function upsertCustomer(context: ServerContext, businessId: string, { disp
     .insert(customers)
     .values({ businessId, displayName: displayName ?? '', phone, phoneKey, createdAt: context.clock.now() })
     .onConflictDoUpdate({ target: [customers.businessId, customers.phoneKey], set: { phoneKey } })
-    .returning({ id: customers.id })
+    .returning({ id: customers.id, phoneKey: customers.phoneKey })
+  await restoreOptOuts(context, businessId, rows)
   return getOnlyRow(rows).id
 }
 
@@ -54,10 +56,12 @@ export async function assignPhone(
 ): Promise<void> {
   const phoneKey = getPhoneKey(phone)
   const phoneOwners = context.database.select({ id: customers.id }).from(customers).where(and(eq(customers.businessId, businessId), eq(customers.phoneKey, phoneKey)))
-  await context.database
+  const rows = await context.database
     .update(customers)
     .set({ phone, phoneKey })
     .where(and(eq(customers.id, customerId), notExists(phoneOwners), shouldReplace ? undefined : isNull(customers.phone)))
+    .returning({ id: customers.id, phoneKey: customers.phoneKey })
+  await restoreOptOuts(context, businessId, rows)
 }
 
 /** The channel has shown that every one of `matches` is the person behind `customerId`. */

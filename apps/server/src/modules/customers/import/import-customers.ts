@@ -9,6 +9,7 @@ import { getBusinessRoom, invalidateResource } from '../../../infrastructure/rea
 import { acquireAdvisoryLock, runInTransaction } from '../../../infrastructure/transactions.ts'
 import { runWorkerTask } from '../../../infrastructure/worker-tasks.ts'
 import { getBusiness } from '../../businesses/businesses.ts'
+import { restoreOptOuts } from '../retained-opt-outs.ts'
 import type { ParseRequest, ParseResult } from './parse-file-task.ts'
 import { planImport } from './plan-import.ts'
 import type { ValidContact } from './validate-contact.ts'
@@ -24,9 +25,9 @@ interface ImportRequest {
 }
 
 /** An existing customer keeps their values and tags: the file only fills what is empty and adds tags. */
-async function upsertCustomers(context: ServerContext, rows: (typeof customers.$inferInsert)[], conflictColumns: PgColumn[]): Promise<void> {
+async function upsertCustomers(context: ServerContext, businessId: string, rows: (typeof customers.$inferInsert)[], conflictColumns: PgColumn[]): Promise<void> {
   for (let offset = 0; offset < rows.length; offset += BATCH_ROW_COUNT) {
-    await context.database.insert(customers).values(rows.slice(offset, offset + BATCH_ROW_COUNT)).onConflictDoUpdate({
+    const savedCustomers = await context.database.insert(customers).values(rows.slice(offset, offset + BATCH_ROW_COUNT)).onConflictDoUpdate({
       target: conflictColumns,
       set: {
         displayName: sql`coalesce(nullif(customers.display_name, ''), excluded.display_name)`,
@@ -36,7 +37,8 @@ async function upsertCustomers(context: ServerContext, rows: (typeof customers.$
       setWhere: sql`(customers.display_name = '' and excluded.display_name <> '')
         or (customers.email is null and excluded.email is not null)
         or not customers.tags @> excluded.tags`,
-    })
+    }).returning({ id: customers.id, phoneKey: customers.phoneKey })
+    await restoreOptOuts(context, businessId, savedCustomers)
   }
 }
 
@@ -58,9 +60,9 @@ async function importContacts(context: ServerContext, businessId: string, contac
 
     const createdAt = context.clock.now()
     const values = plannedCustomers.map(customer => ({ ...customer, businessId, createdAt, tags: tag ? [...new Set([...customer.tags, tag])] : customer.tags }))
-    await upsertCustomers(transactionContext, values.filter(({ id }) => id), [customers.id])
+    await upsertCustomers(transactionContext, businessId, values.filter(({ id }) => id), [customers.id])
     // A first message can create the customer of a new phone while the import runs.
-    await upsertCustomers(transactionContext, values.filter(({ id }) => !id), [customers.businessId, customers.phoneKey])
+    await upsertCustomers(transactionContext, businessId, values.filter(({ id }) => !id), [customers.businessId, customers.phoneKey])
     invalidateResource(transactionContext, getBusinessRoom(businessId), 'customers')
     return rows
   })
