@@ -2,7 +2,7 @@ import type { AgendaEvent } from '@recado/contracts/events'
 
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { acquireAdvisoryLock } from '../../infrastructure/transactions.ts'
-import { lockCustomer } from '../customers/customers.ts'
+import { lockActiveCustomer } from '../customers/customers.ts'
 import { getEvent } from './events.ts'
 
 type OptionalId = string | null | undefined
@@ -11,7 +11,7 @@ type OptionalId = string | null | undefined
 export async function lockAgenda(transactionContext: ServerContext, businessId: string, customerIds: OptionalId[]): Promise<void> {
   for (const customerId of customerIds.toSorted()) {
     if (customerId) {
-      await lockCustomer(transactionContext, businessId, customerId)
+      await lockActiveCustomer(transactionContext, businessId, customerId)
     }
   }
   await acquireAdvisoryLock(transactionContext, `agenda:${businessId}`)

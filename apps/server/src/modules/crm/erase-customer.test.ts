@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest'
 
 import { requireSuccess } from '../../../test/api-client.ts'
-import { bookEvent, BOOKING_TIME, getEvent } from '../../../test/factories/agenda.ts'
+import { bookEvent, BOOKING_TIME, getEvent, postEvent } from '../../../test/factories/agenda.ts'
 import { createBusiness } from '../../../test/factories/businesses.ts'
 import { createItem, createOrder, getItem } from '../../../test/factories/catalog.ts'
 import { createConnectedBusiness } from '../../../test/factories/channels.ts'
@@ -108,6 +108,21 @@ describe('erasing a customer', () => {
     await requestErasure(owner, customer)
 
     expect(await getEvent(owner, event)).toMatchObject({ status: 'cancelled', customer: null, reminders: [] })
+  })
+
+  it('refuses a new booking for them', async () => {
+    const { owner, customer } = await createBuyer()
+    await requestErasure(owner, customer)
+
+    expect(await postEvent(owner, { customerId: customer.id })).toMatchObject({ status: 404 })
+  })
+
+  it('refuses a new order for them', async () => {
+    const { owner, customer } = await createBuyer()
+    const item = await createItem(owner)
+    await requestErasure(owner, customer)
+
+    expect(await owner.post('/api/orders', { customerId: customer.id, lines: [{ itemId: item.id, qty: 1 }] })).toMatchObject({ status: 404 })
   })
 
   it('gives 404 for a customer of another business', async () => {

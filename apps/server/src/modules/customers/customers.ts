@@ -5,6 +5,7 @@ import { customers } from '@recado/db/schema'
 import type { SQL } from 'drizzle-orm'
 import { and, arrayContains, eq, isNull } from 'drizzle-orm'
 
+import { ApiError } from '../../http/errors.ts'
 import type { Keyset } from '../../http/pagination.ts'
 import { buildCursorCondition, buildPage, buildSortOrder } from '../../http/pagination.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
@@ -34,6 +35,14 @@ export function buildActiveCustomerCondition(businessId: string, customerId: str
 export async function lockCustomer(transactionContext: ServerContext, businessId: string, customerId: string): Promise<CustomerRow> {
   const rows = await transactionContext.database.select().from(customers).where(buildCustomerIdCondition(businessId, customerId)).for('no key update')
   return requireRow(rows, 'Customer', customerId)
+}
+
+/** For a transaction that adds or edits rows of the customer, which an erased customer must not get. */
+export async function lockActiveCustomer(transactionContext: ServerContext, businessId: string, customerId: string): Promise<void> {
+  const { erasedAt } = await lockCustomer(transactionContext, businessId, customerId)
+  if (erasedAt) {
+    throw new ApiError('not_found', `Customer ${customerId} was erased`)
+  }
 }
 
 export async function getCustomer(context: ServerContext, businessId: string, customerId: string): Promise<Customer> {

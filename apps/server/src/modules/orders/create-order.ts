@@ -11,7 +11,7 @@ import { getBusinessRoom, invalidateResource } from '../../infrastructure/realti
 import { acquireAdvisoryLock, runInTransaction } from '../../infrastructure/transactions.ts'
 import { lockCurrency } from '../businesses/lock-currency.ts'
 import { takeStock } from '../catalog/stock.ts'
-import { lockCustomer } from '../customers/customers.ts'
+import { lockActiveCustomer } from '../customers/customers.ts'
 import { createPaymentLink } from '../payments/create-link.ts'
 import { getOrder, selectOrders, serializeOrder } from './orders.ts'
 import type { OrderQuote } from './quote-order.ts'
@@ -32,7 +32,7 @@ interface OrderDraft extends OrderQuote {
 async function storeOrder(context: ServerContext, draft: OrderDraft, attachOrder?: AttachOrder): Promise<void> {
   const { businessId } = draft
   await runInTransaction(context, async (transactionContext) => {
-    await lockCustomer(transactionContext, businessId, draft.customerId)
+    await lockActiveCustomer(transactionContext, businessId, draft.customerId)
     const [concurrentOrder] = await selectOrders(transactionContext, businessId, eq(orders.idempotencyKey, draft.idempotencyKey))
     if (concurrentOrder) {
       return
