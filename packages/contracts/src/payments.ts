@@ -78,6 +78,8 @@ export type PaymentLinkQuery = z.infer<typeof paymentLinkQuerySchema>
 export const paymentLinkInputSchema = z.object({
   customerId: idSchema,
   amount: amountSchema,
+  /** When set, it must be the business currency. */
+  currency: z.string().length(3).optional(),
   description: z.string().trim().min(1).max(MAX_PAYMENT_DESCRIPTION_LENGTH),
   /** Defaults to the first connected provider. */
   provider: paymentProviderKindSchema.optional(),

@@ -16,6 +16,21 @@ async function listLinks(member) {
   return (await member.get('/api/payment-links')).body.items
 }
 
+describe('the currency of a payment link', () => {
+  it.each([['MXN', 201], ['USD', 400]])('answers currency %s in an MXN business with status %i', async (currency, expectedStatus) => {
+    const { owner, customer } = await createMerchant(server)
+
+    expect((await postLink(owner, customer, { currency })).status).toBe(expectedStatus)
+  })
+
+  it('defaults to a provider that can charge a changed business currency', async () => {
+    const { owner, customer } = await createMerchant(server)
+    await owner.patch('/api/business', { currency: 'USD' })
+
+    expect(await postLink(owner, customer)).toMatchObject({ body: { provider: 'paypal', currency: 'USD' } })
+  })
+})
+
 describe('creating a payment link', () => {
   it.each(['paypal', 'mercadopago'])('returns the approval URL of %s and a share URL', async (provider) => {
     const { owner, customer } = await createMerchant(server)

@@ -56,17 +56,24 @@ export function decryptCredentials({ config }: ServerContext, account: PaymentAc
   return paymentCredentialsSchema.parse(JSON.parse(decryptSecret(config.ENCRYPTION_KEY, account.credentialsRef)))
 }
 
-/** Without `provider`, finds the first connected one. */
-export async function findPaymentAccount(context: ServerContext, businessId: string, provider?: PaymentProviderKind): Promise<PaymentAccount | undefined> {
-  const [account] = await context.database.select().from(paymentAccounts).where(buildAccountCondition(businessId, provider)).orderBy(paymentAccounts.provider)
+export async function findPaymentAccount(context: ServerContext, businessId: string, provider: PaymentProviderKind): Promise<PaymentAccount | undefined> {
+  const [account] = await context.database.select().from(paymentAccounts).where(buildAccountCondition(businessId, provider))
   if (!account) {
     return undefined
   }
   return { ...account, adapter: context.integrations.createPaymentProvider(decryptCredentials(context, account)) }
 }
 
+/** A provider stays connected when the business changes to a currency that it cannot charge. */
+async function findDefaultProvider(context: ServerContext, businessId: string): Promise<PaymentProviderKind | undefined> {
+  const { items } = await listPaymentProviders(context, businessId)
+  return items.find(status => status.isConnected)?.provider
+}
+
+/** Without `provider`, uses the first connected one that can charge the business currency. */
 export async function getPaymentAccount(context: ServerContext, businessId: string, provider?: PaymentProviderKind): Promise<PaymentAccount> {
-  const account = await findPaymentAccount(context, businessId, provider)
+  const selectedProvider = provider ?? await findDefaultProvider(context, businessId)
+  const account = selectedProvider && await findPaymentAccount(context, businessId, selectedProvider)
   if (!account) {
     throw new ApiError('payment_provider_not_connected', `The business has no credentials for ${provider ?? 'any provider'}`)
   }
