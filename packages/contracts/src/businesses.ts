@@ -65,6 +65,7 @@ export type BusinessSetup = z.infer<typeof businessSetupSchema>
 export const memberSchema = z.object({
   id: idSchema,
   businessId: idSchema,
+  authSubject: z.string(),
   email: z.string(),
   name: z.string(),
   role: z.enum(ROLES),

@@ -18,7 +18,7 @@ interface NewMember {
 }
 
 export function serializeMember(row: MemberRow): Member {
-  return { id: row.id, businessId: row.businessId, email: row.email, name: row.name, role: row.role, createdAt: row.createdAt.toISOString() }
+  return { id: row.id, businessId: row.businessId, authSubject: row.authSubject, email: row.email, name: row.name, role: row.role, createdAt: row.createdAt.toISOString() }
 }
 
 export async function findMemberByAuthSubject(context: ServerContext, authSubject: string): Promise<MemberRow | null> {
