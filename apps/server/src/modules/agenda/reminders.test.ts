@@ -153,6 +153,43 @@ describe('after the window has closed', () => {
   })
 })
 
+describe('an Instagram customer who typed a phone number', () => {
+  async function remindTypedPhone() {
+    const booking = await createBooking({ channelKind: 'instagram', plan: 'pro' })
+    const { owner, conversation, event } = booking
+    const channel = await connectChannel(server, owner)
+    await approveAutomaticTemplates(server, { owner, channel })
+    await owner.patch(`/api/customers/${conversation.customer.id}`, { data: { 'Phone given in chat': '+525555550199' } })
+    await runReminders(server, DAY_BEFORE)
+
+    const content = { type: 'button', button: { text: 'Confirm', payload: `confirm:${event.reminders[0].id}` } }
+    return { ...booking, channel, confirmFrom: from => postWebhook(server, buildMessageWebhook({ channel, from, sentAt: server.clock.now() }, content)) }
+  }
+
+  it('gets the reminder template at that number', async () => {
+    const { channel } = await remindTypedPhone()
+
+    expect(server.meta.listSentMessages(channel)).toMatchObject([{ recipientId: '525555550199', body: { template: { name: 'recado_reminder' } } }])
+  })
+
+  it.each([['5215555550199', 'confirm'], ['5215555550198', null]])('answers Confirm from %s with customerResponse %s', async (from, customerResponse) => {
+    const { owner, event, confirmFrom } = await remindTypedPhone()
+
+    await confirmFrom(from)
+
+    expect(await getEvent(owner, event)).toMatchObject({ customerResponse })
+  })
+
+  it('is not merged with the customer who replies from that number', async () => {
+    const { owner, confirmFrom } = await remindTypedPhone()
+
+    await confirmFrom('5215555550199')
+    await server.runJobs()
+
+    expect((await owner.get('/api/customers')).body.items).toHaveLength(2)
+  })
+})
+
 describe('the outcome of a reminder', () => {
   it('follows the delivery status of its message', async () => {
     const { receiveStatus, listReminders } = await createRemindedBooking()

@@ -7,6 +7,7 @@ import { and, eq, inArray } from 'drizzle-orm'
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { runInTransaction } from '../../infrastructure/transactions.ts'
 import { lockCustomer } from '../customers/customers.ts'
+import { findTypedPhone } from '../customers/typed-phone.ts'
 import type { AutomaticTemplate } from '../templates/automatic-templates.ts'
 import { fillAutomaticTemplates } from '../templates/automatic-templates.ts'
 import type { ConversationDetails } from './conversation-serialization.ts'
@@ -62,12 +63,14 @@ async function chooseTarget(transactionContext: ServerContext, customer: Custome
     return null
   }
   const templateByChannelId = await fillAutomaticTemplates(transactionContext, customer.businessId, template)
-  const [defaultChannelId] = customer.phone ? templateByChannelId.keys() : []
+  // A typed phone is only an address. It creates no identity, so a reply from that number belongs to its own customer.
+  const phone = customer.phone ?? await findTypedPhone(transactionContext, customer)
+  const [defaultChannelId] = phone ? templateByChannelId.keys() : []
   const channelId = candidates.find(({ channel }) => templateByChannelId.has(channel.id))?.channel.id ?? defaultChannelId
   if (!channelId) {
     return null
   }
-  return { conversationId: await ensureConversation(transactionContext, customer, channelId), template: templateByChannelId.get(channelId) }
+  return { conversationId: await ensureConversation(transactionContext, { ...customer, phone }, channelId), template: templateByChannelId.get(channelId) }
 }
 
 /** Sends a reminder, receipt or notice on a channel that reaches the customer now. An unreachable customer is not an error. */

@@ -6,10 +6,10 @@ import { z } from 'zod'
 
 import { ApiError } from '../../../http/errors.ts'
 import type { ServerContext } from '../../../infrastructure/context.ts'
-import { translateText } from '../../../infrastructure/i18n.ts'
 import type { ResponderTool } from '../../../integrations/ai/responder.ts'
 import { parsePhone } from '../../customers/parse-phone.ts'
 import { mergeCustomerData, updateCustomer } from '../../customers/save-customer.ts'
+import { getTypedPhoneLabel } from '../../customers/typed-phone.ts'
 import type { ReplySession, ReplySubject } from '../reply-session.ts'
 import { defineTool, performAction } from './define-tool.ts'
 
@@ -18,7 +18,7 @@ import { defineTool, performAction } from './define-tool.ts'
  * attach that number's later WhatsApp messages to this customer.
  */
 function getDataKey({ locale }: BusinessRow, field: string): string {
-  return field === 'phone' ? translateText(locale, 'assistant:typedPhoneLabel') : field
+  return field === 'phone' ? getTypedPhoneLabel(locale) : field
 }
 
 /** The value of each field to collect, or null while it is missing. */
