@@ -56,6 +56,7 @@ export const AUTOMATIC_TEMPLATE_NAMES = {
   bookingUpdate: 'recado_booking_update',
   paymentLink: 'recado_payment_link',
   receipt: 'recado_receipt',
+  order: 'recado_order',
 }
 
 export const templateQuerySchema = pageQuerySchema.extend({ sendable: z.stringbool().optional(), channelId: idSchema.optional(), name: z.string().max(512).optional() })

@@ -12,7 +12,7 @@ import type { AutomaticTemplate } from '../templates/automatic-templates.ts'
 import { createOrder } from './create-order.ts'
 
 /** The lines, the total and the address of the payment link, in the business's language. */
-export async function buildOrderSummary(context: ServerContext, order: Order): Promise<{ text: string, template?: AutomaticTemplate }> {
+export async function buildOrderSummary(context: ServerContext, order: Order): Promise<{ text: string, template: AutomaticTemplate }> {
   const business = await getBusiness(context, order.businessId)
   const formatAmount = (amount: string): string => formatMoney(amount, order.currency, getMoneyLocale(business))
   const heading = translateText(business.locale, 'orders:heading', { number: order.number })
@@ -22,7 +22,7 @@ export async function buildOrderSummary(context: ServerContext, order: Order): P
     translateText(business.locale, 'orders:total', { amount: formatAmount(order.total) }),
   ]
   if (!order.paymentLinkId) {
-    return { text: textLines.join('\n') }
+    return { text: textLines.join('\n'), template: { kind: 'order', values: { description: summarizeOrderLines(order.lines), amount: formatAmount(order.total) } } }
   }
   const { shareUrl: url } = await getPaymentLink(context, business.id, order.paymentLinkId)
   return {

@@ -20,7 +20,7 @@ export type AutomaticTemplate
   = | { kind: 'reminder', values: { title: string, time: string, details: string } }
     | { kind: 'bookingUpdate', values: { update: string } }
     | { kind: 'paymentLink', values: { description: string, amount: string, url: string } }
-    | { kind: 'receipt', values: { description: string, amount: string } }
+    | { kind: 'receipt' | 'order', values: { description: string, amount: string } }
 
 const VARIABLE_NAMES = ['business', 'title', 'time', 'details', 'update', 'description', 'amount', 'url']
 

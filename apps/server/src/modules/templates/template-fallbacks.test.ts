@@ -28,6 +28,15 @@ describe('sales messages after the window has closed', () => {
     expect(server.meta.listSentMessages(channel)).toMatchObject([{ text: expect.stringContaining(shareUrl), body: { template: { name: 'recado_payment_link' } } }])
   })
 
+  it('sends an order without a link as the order template', async () => {
+    const { owner, channel, conversation } = await createClosedWindow()
+
+    await createOrder(owner, conversation.customer, await createItem(owner), { conversationId: conversation.id })
+    await server.runJobs('deliver-messages')
+
+    expect(server.meta.listSentMessages(channel)).toMatchObject([{ text: expect.stringContaining('1 × Green tea'), body: { template: { name: 'recado_order' } } }])
+  })
+
   it('sends a receipt as the receipt template', async () => {
     const { owner, channel, conversation } = await createClosedWindow()
 
