@@ -6,10 +6,15 @@ import { messageCardSchema, messageDetailsSchema, PROCESSING_STATUSES } from './
 import { sourceSchema } from './sources.ts'
 
 export const MESSAGE_ERROR_STATUSES = {
+  conversation_merged: 404,
+  conversation_erased: 404,
   window_closed: 409,
   message_not_failed: 409,
   text_too_long: 422,
 } as const
+
+/** The `details` of a `conversation_merged` error. */
+export const mergeDetailsSchema = z.object({ successorId: idSchema })
 
 export const MAX_MESSAGE_TEXT_LENGTH = 4096
 

@@ -23,7 +23,7 @@ export const queryClient = new QueryClient({
   queryCache: new QueryCache({
     // Stale data outlives other errors, but a record that was erased must leave the screen and the persisted cache.
     onError: (error, query) => {
-      if (error instanceof ApiError && error.code === 'not_found') {
+      if (error instanceof ApiError && error.status === 404) {
         query.setState({ data: undefined })
       }
     },

@@ -3,13 +3,13 @@ import path from 'node:path'
 
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { focusManager, onlineManager } from '@tanstack/react-query'
-import { cleanup, screen, waitFor } from '@testing-library/react-native'
+import { act, cleanup, screen, waitFor } from '@testing-library/react-native'
 import { subHours } from 'date-fns/subHours'
 import * as Audio from 'expo-audio'
 import * as DocumentPicker from 'expo-document-picker'
 import { Socket } from 'socket.io-client'
 
-import { useOutboxStore } from '@/features/outbox/outbox-store'
+import { updateOutboxEntry, useOutboxStore } from '@/features/outbox/outbox-store'
 import { queryClient } from '@/lib/query-client'
 
 import { setUpRealServer } from '../real-server'
@@ -68,6 +68,20 @@ describe('the 24 h window', () => {
     await expectSentMessages(channel, [{ body: { template: { name: 'recado_payment_link' } } }])
   })
 
+  it('sends an order as a template', async () => {
+    const { owner, channel } = await openChat({ ageHours: 25 })
+    await server.runFactory('approveAutomaticTemplates', { owner, channel })
+    await owner.post('/api/items', { name: 'Green tea', price: '50' })
+    await waitFor(() => expect(JSON.stringify(queryClient.getQueriesData({ queryKey: ['templates'] })).match(/"approved"/g)).toHaveLength(2))
+
+    await pressButton('New order')
+    await pressButton('Add item')
+    await pressButton(/Green tea/)
+    await pressButton('Create and send')
+
+    await expectSentMessages(channel, [{ body: { template: { name: 'recado_order' } } }])
+  })
+
   it('says that Instagram has no templates', async () => {
     await openChat({ channelKind: 'instagram', ageHours: 25 })
 
@@ -124,6 +138,56 @@ describe('the outbox', () => {
     await waitFor(() => expect(useOutboxStore.getState().entries).toEqual([]))
 
     await expectSentMessages(channel, [{ text: 'Yo te ayudo' }])
+  })
+})
+
+describe('the outbox entries of a deleted conversation', () => {
+  async function queueOfflineReply() {
+    const chat = await openChat()
+    onlineManager.setOnline(false)
+    await fillField('Message', 'Yo te ayudo')
+    await pressButton('Send')
+    await screen.findByRole('img', { name: 'Pending' })
+    return chat
+  }
+
+  /** Returns the surviving conversation. */
+  async function mergeIntoNewCustomer({ owner, channel, conversation }) {
+    await server.runFactory('receiveText', { channel, from: '5215555550199', text: 'My new number' })
+    const { body: { items: [successor] } } = await owner.get('/api/conversations')
+    await owner.post(`/api/customers/${successor.customerId}/merge`, { duplicateId: conversation.customerId })
+    return successor
+  }
+
+  it('sends a queued reply in the conversation that survived a merge', async () => {
+    const chat = await queueOfflineReply()
+    await mergeIntoNewCustomer(chat)
+
+    onlineManager.setOnline(true)
+
+    await expectSentMessages(chat.channel, [{ recipientId: '5215555550199', text: 'Yo te ayudo' }])
+  })
+
+  it('moves a refused reply to the surviving conversation without sending it', async () => {
+    const chat = await queueOfflineReply()
+    const refusal = { code: 'window_closed', message: '' }
+    await act(() => updateOutboxEntry(useOutboxStore.getState().entries[0].clientMessageId, { refusal }))
+    const successor = await mergeIntoNewCustomer(chat)
+
+    onlineManager.setOnline(true)
+    focusManager.setFocused(false)
+    focusManager.setFocused(true)
+
+    await waitFor(() => expect(useOutboxStore.getState().entries).toMatchObject([{ conversationId: successor.id, refusal }]))
+  })
+
+  it('tells the member that a reply to an erased customer was not sent', async () => {
+    const { owner, conversation } = await queueOfflineReply()
+    await owner.delete(`/api/customers/${conversation.customerId}`)
+
+    onlineManager.setOnline(true)
+
+    expect(await screen.findByText(/reply wasn’t sent/)).toBeOnTheScreen()
   })
 })
 

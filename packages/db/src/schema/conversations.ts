@@ -45,5 +45,7 @@ export type ConversationRow = typeof conversations.$inferSelect
 export const deletedConversations = pgTable('deleted_conversations', {
   id: uuid().primaryKey(),
   businessId: createBusinessIdColumn(),
+  /** The conversation that took over its messages in a customer merge. Null after an erasure. */
+  successorId: uuid(),
   deletedAt: createTimestampColumn().notNull().defaultNow(),
 }, table => [index('deleted_conversations_business').on(table.businessId, table.deletedAt)])

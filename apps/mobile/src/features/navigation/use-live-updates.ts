@@ -7,6 +7,7 @@ import { applyEvent } from '@/features/events/event-cache'
 import { applyConversation, isConversationListKey } from '@/features/inbox/conversation-cache'
 import { synchronizeInbox } from '@/features/inbox/synchronize-inbox'
 import { useNotifications } from '@/features/notifications/use-notifications'
+import { checkRefusedEntries } from '@/features/outbox/orphaned-entries'
 import { applyPaymentLink } from '@/features/payments/payment-cache'
 import { invalidateCache } from '@/lib/cache-invalidation'
 import type { RealtimeHandlers } from '@/lib/realtime-client'
@@ -26,6 +27,7 @@ const CACHE_HANDLERS: Omit<RealtimeHandlers, 'notification.new'> = {
 /** Fetches what changed while no events could arrive. */
 function synchronizeCache(): void {
   void synchronizeInbox()
+  void checkRefusedEntries()
   invalidateCache({ predicate: query => !isConversationListKey(query.queryKey) })
 }
 

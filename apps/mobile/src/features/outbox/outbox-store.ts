@@ -49,6 +49,16 @@ export function removeOutboxEntry(clientMessageId: string): void {
   useOutboxStore.setState(({ entries }) => ({ entries: entries.filter(entry => entry.clientMessageId !== clientMessageId) }))
 }
 
+export function moveConversationEntries(conversationId: string, successorId: string): void {
+  useOutboxStore.setState(({ entries }) => ({
+    entries: entries.map(entry => entry.conversationId === conversationId ? { ...entry, conversationId: successorId } : entry),
+  }))
+}
+
+export function removeConversationEntries(conversationId: string): void {
+  useOutboxStore.setState(({ entries }) => ({ entries: entries.filter(entry => entry.conversationId !== conversationId) }))
+}
+
 export function removeOtherMembersEntries(memberId: string): void {
   useOutboxStore.setState(({ entries }) => ({ entries: entries.filter(entry => entry.memberId === memberId) }))
 }

@@ -8,6 +8,7 @@ import { requestApi } from '@/lib/api-client'
 import { ApiError, isTransientError } from '@/lib/api-error'
 import type { UploadFile } from '@/lib/use-upload-file'
 
+import { resolveOrphanedEntries } from './orphaned-entries'
 import type { OutboxEntry } from './outbox-store'
 import { removeOutboxEntry, updateOutboxEntry } from './outbox-store'
 
@@ -52,6 +53,9 @@ export async function sendOutboxEntry(services: OutboxServices, entry: OutboxEnt
     return true
   }
   catch (error) {
+    if (resolveOrphanedEntries(conversationId, error)) {
+      return true
+    }
     if (!isRefusal(error)) {
       return false
     }

@@ -2,6 +2,7 @@ import type { ConversationRow } from '@recado/db/schema'
 import { conversations, deletedConversations, messages, templates } from '@recado/db/schema'
 import { and, eq, inArray, isNotNull, notInArray } from 'drizzle-orm'
 
+import { ApiError } from '../../http/errors.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { deleteJobs } from '../../infrastructure/delete-jobs.ts'
 import { deleteMedia } from '../media/media.ts'
@@ -14,12 +15,27 @@ export async function lockCustomerConversations(transactionContext: ServerContex
 }
 
 /** Deletes conversations with their messages and jobs, and leaves tombstones for the apps. */
-export async function deleteConversations(transactionContext: ServerContext, businessId: string, conversationIds: string[]): Promise<void> {
+export async function deleteConversations(transactionContext: ServerContext, businessId: string, conversationIds: string[], successorId?: string): Promise<void> {
   for (const conversationId of conversationIds) {
     await transactionContext.database.delete(conversations).where(and(eq(conversations.businessId, businessId), eq(conversations.id, conversationId)))
-    await transactionContext.database.insert(deletedConversations).values({ id: conversationId, businessId })
+    await transactionContext.database.insert(deletedConversations).values({ id: conversationId, businessId, successorId })
     await deleteJobs(transactionContext, CONVERSATION_QUEUES, { conversationId })
   }
+}
+
+/** Replaces `not_found` for a deleted conversation with the cause, which tells an app what to do with its queued replies. */
+export async function rethrowDeletionError(context: ServerContext, businessId: string, conversationId: string, error: unknown): Promise<never> {
+  if (!(error instanceof ApiError && error.code === 'not_found')) {
+    throw error
+  }
+  const [tombstone] = await context.database
+    .select()
+    .from(deletedConversations)
+    .where(and(eq(deletedConversations.businessId, businessId), eq(deletedConversations.id, conversationId)))
+  if (tombstone?.successorId) {
+    throw new ApiError('conversation_merged', `Conversation ${conversationId} was merged into ${tombstone.successorId}`, { successorId: tombstone.successorId })
+  }
+  throw tombstone ? new ApiError('conversation_erased', `Conversation ${conversationId} was erased with its customer`) : error
 }
 
 /** The files that people exchanged in these conversations and in no other. Files of templates and automatic messages belong to the business. */

@@ -72,7 +72,7 @@ export async function mergeCustomerConversations(transactionContext: ServerConte
     const target = targets.find(({ channelId }) => channelId === source.channelId)
     if (target) {
       await moveMessages(transactionContext, target, source)
-      await deleteConversations(transactionContext, businessId, [source.id])
+      await deleteConversations(transactionContext, businessId, [source.id], target.id)
       await transactionContext.database.update(conversations).set(combineState(target, source)).where(eq(conversations.id, target.id))
       await enqueuePendingWork(transactionContext, await getConversation(transactionContext, businessId, target.id))
     }

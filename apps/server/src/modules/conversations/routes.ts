@@ -12,6 +12,7 @@ import type { ServerContext } from '../../infrastructure/context.ts'
 import { assertFilterId } from '../../infrastructure/queries.ts'
 import { retryMessage, sendAgentMessage, sendTemplateMessage } from './agent-messages.ts'
 import { getConversation } from './conversations.ts'
+import { rethrowDeletionError } from './delete-conversations.ts'
 import { getInboxSummary, listConversations } from './inbox.ts'
 import { listMessages } from './messages.ts'
 import { markConversationRead, updateConversation } from './update-conversation.ts'
@@ -47,7 +48,11 @@ export function createConversationRoutes(context: ServerContext): Router {
     ...requirePermission('conversations.manage'),
     request: { params: idParamsSchema },
     responses: { 200: describeJsonResponse(conversationSchema) },
-  }), async c => c.json(await getConversation(context, c.var.member.businessId, c.req.valid('param').id), 200))
+  }), async (c) => {
+    const { businessId } = c.var.member
+    const { id } = c.req.valid('param')
+    return c.json(await getConversation(context, businessId, id).catch(error => rethrowDeletionError(context, businessId, id, error)), 200)
+  })
 
   router.openapi(createRoute({
     method: 'patch',
@@ -83,7 +88,11 @@ export function createConversationRoutes(context: ServerContext): Router {
     ...requirePermission('conversations.manage'),
     request: { params: idParamsSchema, body: describeJsonBody(messageInputSchema) },
     responses: { 201: describeJsonResponse(messageSchema) },
-  }), async c => c.json(await sendAgentMessage(context, c.var.member, c.req.valid('param').id, c.req.valid('json')), 201))
+  }), async (c) => {
+    const { member } = c.var
+    const { id } = c.req.valid('param')
+    return c.json(await sendAgentMessage(context, member, id, c.req.valid('json')).catch(error => rethrowDeletionError(context, member.businessId, id, error)), 201)
+  })
 
   router.openapi(createRoute({
     method: 'post',
