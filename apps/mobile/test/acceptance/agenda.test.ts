@@ -83,6 +83,34 @@ describe('the agenda', () => {
     expect(await screen.findByText('Colima 142')).toBeOnTheScreen()
   })
 
+  it('keeps a reschedule that happened while the editor was open', async () => {
+    const { owner, event } = await createBooking(3)
+    await renderApp(server, { user: owner, location: `/events/${event.id}` })
+    await pressButton('Edit')
+    await fillField('Location', 'Colima 142')
+
+    await owner.patch(`/api/events/${event.id}`, { startAt: getStartAt(5) })
+    await pressButton('Save')
+    await screen.findByText('Event saved')
+
+    expect((await owner.get(`/api/events/${event.id}`)).body).toMatchObject({ location: 'Colima 142', startAt: getStartAt(5) })
+  })
+
+  it('moves an edited event to the free time that a conflict offers', async () => {
+    const { owner } = await createBooking(3)
+    const { body: event } = await owner.post('/api/events', { title: 'Call', type: 'other', startAt: getStartAt(3), durationMin: 60 })
+    await renderApp(server, { user: owner, location: `/event-editor?eventId=${event.id}` })
+    await pressButton(/^Type/)
+    await pressButton('Appointment')
+    await pressButton('Save')
+
+    await pressButton(/, 11:00$/)
+    await pressButton('Save')
+    await screen.findByText('Event saved')
+
+    expect((await owner.get(`/api/events/${event.id}`)).body.startAt).toBe(event.endAt)
+  })
+
   it('shows a prepaid booking made from Chat as paid when the customer pays', async () => {
     const { owner, conversation } = await server.runFactory('createConversation')
     await server.runFactory('connectPaymentProviders', owner)

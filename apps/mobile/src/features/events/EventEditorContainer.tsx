@@ -16,10 +16,10 @@ import { listPagedItems } from '@/lib/paged-data'
 import { useIdempotencyKey } from '@/lib/use-idempotency-key'
 import { useNow } from '@/lib/use-now'
 
-import type { EventFormOutput } from './event-form'
 import { buildFormValues } from './event-form'
 import { createEvent, updateEvent } from './event-mutations'
 import { useEventQuery } from './event-queries'
+import type { EventSubmission } from './EventEditorView'
 import { EventEditorView } from './EventEditorView'
 
 /** Without `eventId`, the other values prefill a new event. */
@@ -43,8 +43,12 @@ export function EventEditorContainer({ eventId, startAt, customerId, conversatio
   const providers = useConnectedProvidersQuery().data
   const addIdempotencyKey = useIdempotencyKey()
 
-  function saveEvent({ prepayAmount, provider, ...fields }: EventFormOutput): Promise<AgendaEvent> {
-    return eventId ? updateEvent(eventId, fields) : createEvent(addIdempotencyKey({ ...fields, prepayAmount, provider, conversationId }))
+  function saveEvent({ prepayAmount, provider, startAt, isMoved, ...fields }: EventSubmission): Promise<AgendaEvent> {
+    if (!eventId) {
+      return createEvent(addIdempotencyKey({ ...fields, startAt, prepayAmount, provider, conversationId }))
+    }
+    // The customer can reschedule while the editor is open, so an unchanged `startAt` is sent only to confirm an event that needs a time.
+    return updateEvent(eventId, isMoved || eventQuery.data?.needsNewTime ? { ...fields, startAt } : fields)
   }
   const saveMutation = useMutation({ mutationFn: saveEvent, onSuccess: () => showSuccess(t('saved')) })
   const outage = useProviderOutage(saveMutation)

@@ -4,6 +4,7 @@ import type { AgendaEvent, OverlapDetails } from '@recado/contracts/events'
 import { EVENT_TYPES, MAX_EVENT_TITLE_LENGTH } from '@recado/contracts/events'
 import type { PaymentProviderKind } from '@recado/contracts/payment-providers'
 import type { ReactNode } from 'react'
+import { useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
@@ -24,6 +25,8 @@ import { ServiceChips } from './ServiceChips'
 import { TimeFields } from './TimeFields'
 import { VenueFields } from './VenueFields'
 
+export type EventSubmission = EventFormOutput & { isMoved: boolean }
+
 interface EventEditorViewProps {
   defaultValues: EventFormValues
   isNew: boolean
@@ -33,19 +36,25 @@ interface EventEditorViewProps {
   providers: PaymentProviderKind[] | undefined
   overlap: OverlapDetails | undefined
   outage: ProviderOutage | undefined
-  onSubmit: (values: EventFormOutput) => Promise<AgendaEvent>
+  onSubmit: (submission: EventSubmission) => Promise<AgendaEvent>
   onSaved: (event: AgendaEvent) => void
 }
 
-export function EventEditorView({ defaultValues, isNew, isCustomerFixed, hours, services, providers, overlap, outage, ...editorProps }: EventEditorViewProps): ReactNode {
+export function EventEditorView({ defaultValues, isNew, isCustomerFixed, hours, services, providers, overlap, outage, onSubmit, ...editorProps }: EventEditorViewProps): ReactNode {
   const { t } = useTranslation('agenda')
   const form = useSchemaForm(eventFormSchema, defaultValues)
+  const [initialStartAt] = useState(defaultValues.startAt)
   const { control } = form
   const [title, type, customerId] = useWatch({ control, name: ['title', 'type', 'customerId'] })
   const typeOptions = EVENT_TYPES.map(value => ({ value, label: t(`types.${value}`) }))
   const selectedService = services.find(service => service.name === title)
+
+  function submitValues(values: EventFormOutput): Promise<AgendaEvent> {
+    return onSubmit({ ...values, isMoved: values.startAt !== initialStartAt })
+  }
+
   return (
-    <EditorScreen {...editorProps} title={t(isNew ? 'newEvent' : 'editEvent')} form={form} isSubmitDisabled={outage !== undefined}>
+    <EditorScreen {...editorProps} title={t(isNew ? 'newEvent' : 'editEvent')} form={form} isSubmitDisabled={outage !== undefined} onSubmit={submitValues}>
       <FormTextField control={control} name="title" label={t('fields.title')} maxLength={MAX_EVENT_TITLE_LENGTH} />
       {isNew && services.length > 0 && <ServiceChips form={form} services={services} selectedService={selectedService} />}
       <FormSelectField control={control} name="type" label={t('fields.type')} hint={type === 'other' ? t('otherTypeHint') : undefined} options={typeOptions} />
