@@ -19,8 +19,8 @@ import { seedChatSales, seedSalesHistory } from './seed-sales.ts'
 
 async function seedDatabase(server: TestServer): Promise<void> {
   const demo = await seedDemoBusiness(server)
-  await seedCampaigns(server, demo)
   await seedSalesHistory(server, demo)
+  await seedCampaigns(server, demo)
   await seedKnowledge(server, demo)
   await seedConversations(server, demo)
   await seedChatSales(server, demo)

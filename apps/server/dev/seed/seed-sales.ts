@@ -64,7 +64,7 @@ async function seedSale(server: TestServer, owner: ApiClient, customer: Customer
   }
 }
 
-/** Runs before the conversations exist, so that receipts of past weeks do not appear in today's chats. */
+/** Runs before any conversation or approved template exists, so that receipts of past weeks do not appear in today's chats. */
 export async function seedSalesHistory(server: TestServer, { owner }: DemoBusiness): Promise<void> {
   await seedCatalog(owner)
   for (const credentials of Object.values(DEV_PAYMENT_CREDENTIALS)) {
