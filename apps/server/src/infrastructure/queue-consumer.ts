@@ -2,7 +2,12 @@ import type { JobWithMetadata, PgBoss, WipData } from 'pg-boss'
 
 import type { JobWorker } from './jobs.ts'
 
-const SCALE_DOWN_DELAY_MS = 1000
+const SCALE_DOWN_DELAY_MS = 200
+const MAX_SPARE_WORKER_COUNT = 4
+
+function isIdle(worker: WipData): boolean {
+  return worker.state === 'active' && worker.count === 0
+}
 
 /**
  * Runs up to `concurrency` jobs of a queue, of which one business gets at most half. A pg-boss worker runs
@@ -17,21 +22,23 @@ export async function consumeQueue(
   let scaleDownTimer: NodeJS.Timeout | undefined
 
   function listWorkers(): WipData[] {
-    return jobQueue.getWipData().filter(worker => worker.name === queueName && worker.state === 'active')
+    return jobQueue.getWipData().filter(worker => worker.name === queueName)
   }
 
-  /** Doubles the workers when all are busy. During shutdown none is active, so none is added. */
   async function scaleUp(): Promise<void> {
     const workers = listWorkers()
-    const addedCount = Math.min(workers.length, concurrency - workers.length)
-    if (addedCount > 0 && workers.every(worker => worker.count > 0)) {
+    const isShuttingDown = workers.every(worker => worker.state !== 'active')
+    const busyCount = workers.filter(worker => worker.count > 0).length
+    const spareCount = Math.min(busyCount, MAX_SPARE_WORKER_COUNT)
+    const addedCount = Math.min(spareCount - workers.filter(isIdle).length, concurrency - workers.length)
+    if (addedCount > 0 && !isShuttingDown) {
       await addWorkers(addedCount)
     }
   }
 
   async function scaleDown(): Promise<void> {
     scaleDownTimer = undefined
-    const [keptWorker, ...surplusWorkers] = listWorkers().filter(worker => worker.count === 0)
+    const [keptWorker, ...surplusWorkers] = listWorkers().filter(isIdle)
     await Promise.all(surplusWorkers.map(({ id }) => jobQueue.offWork(queueName, { id, wait: false })))
     // A stopped worker does not fetch the job that was waiting for its singleton key or its business's slot.
     if (keptWorker) {

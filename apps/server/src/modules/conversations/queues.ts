@@ -20,7 +20,7 @@ export const REPLY_QUEUE = defineQueue({
   name: 'reply-to-conversation',
   payloadSchema: conversationJobSchema,
   getSingletonKey: job => job.conversationId,
-  concurrency: 200,
+  concurrency: 400,
 })
 
 /** The assistant module transcribes the audio or describes the image, and calls `saveTranscript`. */
