@@ -9,13 +9,22 @@ const SERVER_OPTIONS = {
   expect: { poll: { timeout: 20_000 } },
 }
 
+const FAULT_OPTIONS = {
+  ...SERVER_OPTIONS,
+  // Each file opens up to 39 connections. A project with its own `maxWorkers` needs its own `groupOrder`.
+  maxWorkers: 2,
+  sequence: { groupOrder: 1 },
+  testTimeout: 120_000,
+  expect: { poll: { timeout: 60_000, interval: 200 } },
+}
+
 export default defineConfig({
   test: {
     // A test server opens up to 15 connections, and PostgreSQL allows 100 by default.
     maxWorkers: 3,
     projects: [
       { test: { ...SERVER_OPTIONS, name: 'server', include: ['apps/server/src/**/*.test.ts', 'apps/server/test/isolation/*.test.ts'] } },
-      { test: { ...SERVER_OPTIONS, name: 'faults', include: ['apps/server/test/faults/*.test.ts'], fileParallelism: false, testTimeout: 120_000, expect: { poll: { timeout: 60_000, interval: 200 } } } },
+      { test: { ...FAULT_OPTIONS, name: 'faults', include: ['apps/server/test/faults/*.test.ts'] } },
       { test: { ...SERVER_OPTIONS, name: 'scenarios', include: ['apps/server/test/scenarios/*.test.ts'] } },
       { test: { ...SERVER_OPTIONS, name: 'deployment', include: ['apps/server/test/deployment/*.test.ts'], fileParallelism: false } },
       { test: { name: 'contracts', include: ['packages/contracts/src/**/*.test.ts'], isolate: false } },

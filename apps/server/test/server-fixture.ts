@@ -9,7 +9,8 @@ export async function setUpServer(options: TestServerOptions = {}): Promise<Test
   afterEach(async () => {
     server.clock.resetState()
     server.resetState()
-    await server.context.jobQueue.deleteAllJobs()
+    // `deleteAllJobs` truncates the table, which can deadlock with a running job worker.
+    await server.context.pool.query('delete from pgboss.job')
   })
   afterAll(server.stop)
   return server

@@ -11,6 +11,7 @@ export async function connectSocket(server, { token }) {
   return {
     socket,
     events,
+    waitForEvent: (eventName, isMatch = () => true) => new Promise(resolve => socket.on(eventName, payload => isMatch(payload) && resolve(payload))),
     listPayloads: eventName => events.filter(({ name }) => name === eventName).map(({ payload }) => payload),
   }
 }

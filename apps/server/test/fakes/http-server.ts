@@ -11,7 +11,12 @@ import { createBarrier } from './barrier.ts'
 
 type Interceptor = MiddlewareHandler<{ Bindings: HttpBindings }>
 
-/** A loopback server with fault injection. Each fault applies once, to the next request whose path ends with `pathSuffix`. */
+interface Outage {
+  countRequests: () => number
+  end: () => void
+}
+
+/** A loopback server with fault injection. A fault with a `pathSuffix` applies once, to the next request whose path ends with it. */
 export interface FakeHttpServer {
   url: string
   /** The fake of a provider adds its routes here before the first request. */
@@ -22,17 +27,23 @@ export interface FakeHttpServer {
   holdNextResponse: (pathSuffix: string) => Barrier
   /** Handles the request and closes the connection without a response. */
   dropNextResponse: (pathSuffix: string) => void
+  /** Responds to every request without handling it, until the outage ends. */
+  startOutage: (status: number, body?: object) => Outage
+  /** Handles every request and delays its response until `waitForRelease` resolves. */
+  delayResponses: (waitForRelease: () => Promise<void>) => void
   resetState: () => void
   stop: () => Promise<void>
 }
 
 export async function startFakeHttpServer(): Promise<FakeHttpServer> {
   let faults: { pathSuffix: string, interceptor: Interceptor }[] = []
+  let lastingFault: Interceptor | undefined
   const app = new Hono<{ Bindings: HttpBindings }>()
   app.use(async (c, next) => {
     const fault = faults.find(({ pathSuffix }) => c.req.path.endsWith(pathSuffix))
     faults = faults.filter(otherFault => otherFault !== fault)
-    return fault ? fault.interceptor(c, next) : next()
+    const interceptor = fault?.interceptor ?? lastingFault
+    return interceptor ? interceptor(c, next) : next()
   })
   const server = createServer(getRequestListener(app.fetch))
   const port = await listenOnPort(server, 0, '127.0.0.1')
@@ -54,8 +65,25 @@ export async function startFakeHttpServer(): Promise<FakeHttpServer> {
       await next()
       c.env.incoming.socket.destroy()
     }),
+    startOutage(status, body = {}) {
+      let requestCount = 0
+      lastingFault = async () => {
+        requestCount++
+        return Response.json(body, { status })
+      }
+      return {
+        countRequests: () => requestCount,
+        end() {
+          lastingFault = undefined
+        },
+      }
+    },
+    delayResponses(waitForRelease) {
+      lastingFault = (_c, next) => next().then(waitForRelease)
+    },
     resetState() {
       faults = []
+      lastingFault = undefined
     },
     stop: () => closeHttpServer(server, 0),
   }

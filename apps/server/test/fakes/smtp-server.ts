@@ -17,6 +17,8 @@ export interface FakeSmtpServer {
   listEmails: (recipient: string) => ReceivedEmail[]
   addEmailListener: (listener: (email: ReceivedEmail) => void) => void
   rejectNextEmail: () => void
+  /** Never answers the next MAIL FROM command. */
+  stallNextEmail: () => void
   resetState: () => void
   stop: () => Promise<void>
 }
@@ -24,7 +26,7 @@ export interface FakeSmtpServer {
 export async function startFakeSmtpServer(): Promise<FakeSmtpServer> {
   const emails: ReceivedEmail[] = []
   const listeners: ((email: ReceivedEmail) => void)[] = []
-  let shouldRejectNext = false
+  let nextFault: 'reject' | 'stall' | undefined
 
   const smtpServer = new SMTPServer({
     authOptional: true,
@@ -33,8 +35,10 @@ export async function startFakeSmtpServer(): Promise<FakeSmtpServer> {
     disabledCommands: ['STARTTLS'],
     closeTimeout: 100,
     onMailFrom(_address, _session, callback) {
-      callback(shouldRejectNext ? new Error('Mailbox unavailable') : null)
-      shouldRejectNext = false
+      if (nextFault !== 'stall') {
+        callback(nextFault === 'reject' ? new Error('Mailbox unavailable') : null)
+      }
+      nextFault = undefined
     },
     async onData(stream, session, callback) {
       const { subject = '', text = '', html = '' } = await PostalMime.parse(Buffer.concat(await stream.toArray()))
@@ -54,10 +58,13 @@ export async function startFakeSmtpServer(): Promise<FakeSmtpServer> {
     listEmails: recipient => emails.filter(email => email.to === recipient),
     addEmailListener: listener => listeners.push(listener),
     rejectNextEmail() {
-      shouldRejectNext = true
+      nextFault = 'reject'
+    },
+    stallNextEmail() {
+      nextFault = 'stall'
     },
     resetState() {
-      shouldRejectNext = false
+      nextFault = undefined
     },
     stop: () => new Promise(resolve => smtpServer.close(resolve)),
   }
