@@ -1,0 +1,79 @@
+import { once } from 'node:events'
+import http from 'node:http'
+import { json } from 'node:stream/consumers'
+
+import { unzipSync, zipSync } from 'fflate'
+import { afterAll, describe, expect, it } from 'vitest'
+import writeXlsxFile from 'write-excel-file/node'
+
+import { createApiClient, requireSuccess } from '../api-client.ts'
+import { createConversation } from '../factories/conversations.ts'
+import { buildImageBytes, buildUploadForm } from '../factories/media.ts'
+import { buildDocx } from '../sample-documents.ts'
+import { setUpServer } from '../server-fixture.ts'
+import { startServerProcess } from '../server-process.ts'
+
+const server = await setUpServer()
+const cappedProcess = await startServerProcess(server, { NODE_OPTIONS: '--max-old-space-size=192', DATABASE_POOL_SIZE: '4' })
+afterAll(() => cappedProcess.stop())
+const { owner: { token }, conversation } = await createConversation(server)
+const owner = createApiClient(cappedProcess, token)
+
+/** Replaces one entry of a ZIP container with 110 MB of spaces, which compress to about 110 kB. */
+function inflateEntry(containerBytes, entryName) {
+  return zipSync({ ...unzipSync(containerBytes), [entryName]: Buffer.alloc(110 * 1024 * 1024, ' ') }, { level: 1 })
+}
+
+async function sendHeadersOnly(path, headers) {
+  const request = http.request(cappedProcess.url + path, { method: 'POST', headers: { ...headers, Authorization: `Bearer ${token}` } })
+  request.flushHeaders()
+  const [response] = await once(request, 'response')
+  const body = await json(response)
+  request.destroy()
+  return { status: response.statusCode, body }
+}
+
+describe('a process with a 192 MB heap', () => {
+  it.each([
+    ['application/json', 4_000_000, '/api/customers'],
+    ['multipart/form-data', 30_000_000, '/api/media'],
+  ])('refuses %s of %i bytes before the body arrives', async (contentType, contentLength, path) => {
+    const response = await sendHeadersOnly(path, { 'Content-Type': contentType, 'Content-Length': contentLength })
+
+    expect(response).toMatchObject({ status: 413, body: { code: 'body_too_large' } })
+  })
+
+  it('refuses a body over 3 MiB that has no Content-Length', async () => {
+    const body = new Blob([Buffer.alloc(3 * 1024 * 1024 + 1)]).stream()
+
+    expect(await fetch(`${cappedProcess.url}/webhooks/meta`, { method: 'POST', body, duplex: 'half' })).toMatchObject({ status: 413 })
+  })
+
+  it('refuses a message of 4,097 characters', async () => {
+    expect(await owner.post(`/api/conversations/${conversation.id}/messages`, { text: 'a'.repeat(4097) })).toMatchObject({ status: 400 })
+  })
+
+  it('refuses a page of 101 rows', async () => {
+    expect(await owner.get('/api/conversations?limit=101')).toMatchObject({ status: 400 })
+  })
+
+  it.each(['/api/media', '/api/item-images'])('refuses an image of 81 megapixels at %s', async (path) => {
+    const imageBytes = await buildImageBytes({ width: 9000, height: 9000, format: 'png' })
+
+    expect(await owner.post(path, buildUploadForm(imageBytes, 'large.png'))).toMatchObject({ body: { code: 'image_too_large' } })
+  })
+
+  it('refuses an XLSX that unpacks to 110 MB', async () => {
+    const workbookBytes = inflateEntry(await writeXlsxFile([['phone']]).toBuffer(), 'xl/worksheets/sheet1.xml')
+
+    expect(await owner.post('/api/customers/imports', buildUploadForm(workbookBytes, 'contacts.xlsx'))).toMatchObject({ body: { code: 'import_unpacked_too_large' } })
+  })
+
+  it('fails a DOCX that unpacks to 110 MB', async () => {
+    const documentBytes = inflateEntry(await buildDocx('Prices', [['Tea', '50']]), 'word/document.xml')
+
+    const { id } = await requireSuccess(owner.post('/api/knowledge-files', buildUploadForm(documentBytes, 'prices.docx')))
+
+    await expect.poll(() => requireSuccess(owner.get(`/api/knowledge-files/${id}`))).toMatchObject({ status: 'failed', error: expect.stringContaining('complex') })
+  })
+})
