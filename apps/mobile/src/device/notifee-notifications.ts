@@ -33,7 +33,8 @@ async function prepareNotification({ key, topic, title, body, path }: Notificati
     title,
     body,
     data: { path },
-    android: { channelId, pressAction: { id: 'default' } },
+    // The status bar draws only the icon's silhouette. Prebuild generates this resource from `monochromeImage`.
+    android: { channelId, smallIcon: 'ic_launcher_monochrome', pressAction: { id: 'default' } },
     ios: { sound: 'default' },
   }
 }

@@ -7,11 +7,11 @@ import type { Mailer } from './mail/mailer.ts'
 import { createSmtpMailer } from './mail/smtp-mailer.ts'
 import type { MetaIntegrations } from './meta/meta-integrations.ts'
 import { createMetaIntegrations } from './meta/meta-integrations.ts'
+import type { PaymentProviderFactory } from './payments/payment-provider-factory.ts'
+import { createPaymentProviderFactory } from './payments/payment-provider-factory.ts'
 import type { PushSender } from './push/push-sender.ts'
 import { socketPushSender } from './push/socket-push-sender.ts'
 import { createStorage } from './storage/storage.ts'
-import type { PaymentProviderFactory } from './payments/payment-provider-factory.ts'
-import { createPaymentProviderFactory } from './payments/payment-provider-factory.ts'
 
 export interface Integrations extends MetaIntegrations, ModelAdapters {
   createPaymentProvider: PaymentProviderFactory

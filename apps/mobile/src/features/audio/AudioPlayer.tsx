@@ -6,6 +6,7 @@ import { create } from 'zustand'
 import type { AudioFile } from '@/device/device-services'
 import { useDeviceServices } from '@/device/device-services'
 
+import { PLAYBACK_MODE } from './audio-modes'
 import { AudioControls } from './AudioControls'
 import { AudioPlayback } from './AudioPlayback'
 
@@ -24,7 +25,7 @@ export function AudioPlayer({ source, durationMs }: AudioPlayerProps): ReactNode
   const startMutation = useMutation({
     async mutationFn() {
       usePlaybackStore.setState({ activeUri: source.uri })
-      await setAudioModeAsync({ playsInSilentMode: true })
+      await setAudioModeAsync(PLAYBACK_MODE)
       return files.resolveAudioFile(source)
     },
   })

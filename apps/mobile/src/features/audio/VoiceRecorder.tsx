@@ -14,6 +14,7 @@ import type { LocalFile } from '@/device/device-services'
 import { showTip } from '@/lib/feedback'
 import { SPACING } from '@/theme/tokens'
 
+import { PLAYBACK_MODE, RECORDING_MODE } from './audio-modes'
 import { formatPlaybackTime } from './playback-time'
 
 // Mono AAC in an M4A file, which all three channels accept.
@@ -43,7 +44,7 @@ export function VoiceRecorder({ onRecorded, onClose }: VoiceRecorderProps): Reac
 
   const { mutate: startRecording, isSuccess: hasStarted } = useMutation({
     async mutationFn() {
-      await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true })
+      await setAudioModeAsync(RECORDING_MODE)
       await recorder.prepareToRecordAsync()
       recorder.record()
     },
@@ -64,7 +65,7 @@ export function VoiceRecorder({ onRecorded, onClose }: VoiceRecorderProps): Reac
   useEffect(() => {
     startRecording()
     // While recording is allowed, iOS plays audio through the earpiece.
-    return () => void setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true })
+    return () => void setAudioModeAsync(PLAYBACK_MODE)
   }, [startRecording])
 
   const canStop = hasStarted && stopMutation.isIdle
