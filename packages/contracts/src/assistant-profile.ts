@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { createPageSchema } from './common.ts'
+import { createPageSchema, idSchema } from './common.ts'
 import { categoryNameSchema } from './conversations.ts'
 
 export const ASSISTANT_TONES = ['formal', 'friendly', 'neutral'] as const
@@ -30,11 +30,13 @@ export const assistantProfileSchema = z.object({
 })
 export type AssistantProfile = z.infer<typeof assistantProfileSchema>
 
+export const assistantProfileResponseSchema = assistantProfileSchema.extend({ businessId: idSchema })
+
 /** An omitted switch keeps its value. */
 export const assistantProfileInputSchema = assistantProfileSchema.partial({ canBook: true, canTakeOrders: true })
 export type AssistantProfileInput = z.infer<typeof assistantProfileInputSchema>
 
-const requirementSchema = z.enum(['hours', 'service', 'product', 'paymentProvider'])
+const requirementSchema = z.enum(['hours', 'service', 'product', 'paymentProvider', 'videoLink'])
 export type AssistantRequirement = z.infer<typeof requirementSchema>
 
 export const missingRequirementsSchema = z.object({ booking: z.array(requirementSchema), orders: z.array(requirementSchema) })

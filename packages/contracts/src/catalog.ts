@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
 import { createPageSchema, idSchema, pageQuerySchema, searchSchema } from './common.ts'
+import { venueSchema } from './events.ts'
 import { priceSchema } from './money.ts'
 import { CURRENCY_CODES } from './regions.ts'
 
@@ -31,6 +32,9 @@ export const itemSchema = z.object({
   durationMin: z.int().nullable(),
   isOnline: z.boolean(),
   isPrepaid: z.boolean(),
+  /** A booking by the assistant gets `videoLink` if the service is online, and `location` otherwise. */
+  location: z.string().nullable(),
+  videoLink: z.string().nullable(),
 })
 export type Item = z.infer<typeof itemSchema>
 
@@ -55,6 +59,7 @@ export const itemFieldsSchema = z.object({
   durationMin: z.int().min(5).max(720).nullable(),
   isOnline: z.boolean(),
   isPrepaid: z.boolean(),
+  ...venueSchema.shape,
 })
 export type ItemFields = z.infer<typeof itemFieldsSchema>
 

@@ -80,14 +80,18 @@ export const eventQuerySchema = pageQuerySchema.extend({
 })
 export type EventQuery = z.infer<typeof eventQuerySchema>
 
+export const venueSchema = z.object({
+  location: z.string().trim().max(MAX_EVENT_LOCATION_LENGTH).nullish(),
+  videoLink: z.httpUrl().max(MAX_VIDEO_LINK_LENGTH).nullish(),
+})
+
 export const eventFieldsSchema = z.object({
   title: z.string().trim().min(1).max(MAX_EVENT_TITLE_LENGTH),
   type: z.enum(EVENT_TYPES),
   customerId: idSchema.nullish(),
   startAt: eventTimeSchema,
   durationMin: durationSchema,
-  location: z.string().trim().max(MAX_EVENT_LOCATION_LENGTH).nullish(),
-  videoLink: z.httpUrl().max(MAX_VIDEO_LINK_LENGTH).nullish(),
+  ...venueSchema.shape,
 })
 
 export function hasPayerIfPrepaid({ prepayAmount, customerId }: { prepayAmount?: string | null, customerId?: string | null }): boolean {

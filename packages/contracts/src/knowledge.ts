@@ -43,6 +43,7 @@ export const knowledgeFileSchema = z.object({
   fileName: z.string(),
   mime: z.string(),
   sizeBytes: z.int(),
+  storageKey: z.string(),
   status: z.enum(KNOWLEDGE_FILE_STATUSES),
   /** Why the file failed and what to do about it, in the language of the request. */
   error: z.string().nullable(),

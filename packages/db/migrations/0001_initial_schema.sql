@@ -219,6 +219,8 @@ CREATE TABLE "items" (
 	"duration_min" integer,
 	"is_online" boolean DEFAULT false NOT NULL,
 	"is_prepaid" boolean DEFAULT false NOT NULL,
+	"location" text,
+	"video_link" text,
 	"sort_name" text GENERATED ALWAYS AS (normalize_search_text(name)) STORED NOT NULL,
 	"search_text" text GENERATED ALWAYS AS (normalize_search_text(name || ' ' || description)) STORED NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -460,7 +462,8 @@ CREATE TABLE "pending_notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid NOT NULL,
 	"member_id" uuid NOT NULL,
-	"content" jsonb NOT NULL
+	"content" jsonb NOT NULL,
+	"replacement_key" text
 );
 --> statement-breakpoint
 CREATE TABLE "orders" (
@@ -663,13 +666,17 @@ CREATE UNIQUE INDEX "channels_business_account" ON "channels" USING btree ("busi
 CREATE UNIQUE INDEX "channels_active_account" ON "channels" USING btree ("kind","external_account_id") WHERE "channels"."status" <> 'disconnected';--> statement-breakpoint
 CREATE UNIQUE INDEX "conversations_customer_channel" ON "conversations" USING btree ("customer_id","channel_id");--> statement-breakpoint
 CREATE INDEX "conversations_inbox" ON "conversations" USING btree ("business_id","is_listed","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "conversations_search_order" ON "conversations" USING btree ("business_id","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "conversations_status" ON "conversations" USING btree ("business_id","status","last_message_at","id") WHERE "conversations"."is_listed";--> statement-breakpoint
+CREATE INDEX "conversations_category" ON "conversations" USING btree ("business_id","category","last_message_at","id") WHERE "conversations"."category" is not null;--> statement-breakpoint
+CREATE INDEX "conversations_channel" ON "conversations" USING btree ("channel_id","last_message_at","id") WHERE "conversations"."is_listed";--> statement-breakpoint
 CREATE INDEX "conversations_unread" ON "conversations" USING btree ("business_id","last_message_at","id") WHERE "conversations"."unread_count" > 0;--> statement-breakpoint
 CREATE INDEX "conversations_updated" ON "conversations" USING btree ("business_id","updated_at");--> statement-breakpoint
 CREATE INDEX "deleted_conversations_business" ON "deleted_conversations" USING btree ("business_id","deleted_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "insights_period" ON "insights" USING btree ("business_id","period_days");--> statement-breakpoint
 CREATE INDEX "customer_identities_customer" ON "customer_identities" USING btree ("customer_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "customers_phone_key" ON "customers" USING btree ("business_id","phone_key");--> statement-breakpoint
-CREATE INDEX "customers_name" ON "customers" USING btree ("business_id","search_text","id");--> statement-breakpoint
+CREATE INDEX "customers_name" ON "customers" USING btree ("business_id","search_text","id") WHERE "customers"."erased_at" is null;--> statement-breakpoint
 CREATE INDEX "customers_tags" ON "customers" USING gin ("business_id","tags");--> statement-breakpoint
 CREATE INDEX "customers_search" ON "customers" USING gin ("business_id","search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "escalations_business" ON "escalations" USING btree ("business_id","created_at");--> statement-breakpoint
@@ -694,6 +701,7 @@ CREATE INDEX "messages_campaign" ON "messages" USING btree ("campaign_id","statu
 CREATE INDEX "messages_media" ON "messages" USING btree ("media_key") WHERE "messages"."media_key" is not null;--> statement-breakpoint
 CREATE INDEX "messages_pending" ON "messages" USING btree ("conversation_id","sequence") WHERE "messages"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "unmatched_statuses_external_id" ON "unmatched_statuses" USING btree ("business_id","external_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "pending_notifications_replacement_key" ON "pending_notifications" USING btree ("member_id","replacement_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_number" ON "orders" USING btree ("business_id","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_idempotency_key" ON "orders" USING btree ("business_id","idempotency_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_payment_link" ON "orders" USING btree ("payment_link_id");--> statement-breakpoint

@@ -17,11 +17,12 @@ type SampleEvent = [time: string, fields: Omit<EventInput, 'startAt'>, customerN
 const PAST_DAY_COUNT = 42
 const FUTURE_DAY_COUNT = 6
 const TIME_ZONE = BUSINESS_SETUP.timezone
-const ADDRESS = 'Calle Colima 142, Roma Norte'
+export const ADDRESS = 'Calle Colima 142, Roma Norte'
+export const VIDEO_LINK = 'https://meet.example.com/clinica-sol'
 
 const FIRST_VISIT = { title: 'First visit', type: 'appointment', durationMin: 60, location: ADDRESS } as const
 const FOLLOW_UP = { title: 'Follow-up visit', type: 'appointment', durationMin: 30, location: ADDRESS } as const
-const CONSULTATION = { title: 'Online consultation', type: 'consultation', durationMin: 45, videoLink: 'https://meet.example.com/clinica-sol' } as const
+const CONSULTATION = { title: 'Online consultation', type: 'consultation', durationMin: 45, videoLink: VIDEO_LINK } as const
 const PREPAID_CONSULTATION = { ...CONSULTATION, prepayAmount: '800', provider: 'mercadopago' } as const
 const LUNCH = { title: 'Lunch', type: 'other', durationMin: 60 } as const
 

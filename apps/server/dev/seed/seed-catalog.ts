@@ -4,6 +4,7 @@ import type { ApiClient } from '../../test/api-client.ts'
 import { createItem, uploadItemImage } from '../../test/factories/catalog.ts'
 import type { Artwork } from './item-artwork.ts'
 import { drawItemImage } from './item-artwork.ts'
+import { ADDRESS, VIDEO_LINK } from './seed-agenda.ts'
 
 const SAMPLE_ITEMS: (ItemInput & { artwork: Artwork })[] = [
   {
@@ -14,6 +15,7 @@ const SAMPLE_ITEMS: (ItemInput & { artwork: Artwork })[] = [
     durationMin: 45,
     isOnline: true,
     isPrepaid: true,
+    videoLink: VIDEO_LINK,
     artwork: { shape: 'laptop', color: '#0f766e' },
   },
   {
@@ -22,6 +24,7 @@ const SAMPLE_ITEMS: (ItemInput & { artwork: Artwork })[] = [
     price: '950',
     kind: 'service',
     durationMin: 60,
+    location: ADDRESS,
     artwork: { shape: 'apple', color: '#dc4a3d' },
   },
   {
@@ -30,6 +33,7 @@ const SAMPLE_ITEMS: (ItemInput & { artwork: Artwork })[] = [
     price: '600',
     kind: 'service',
     durationMin: 30,
+    location: ADDRESS,
     artwork: { shape: 'clipboard', color: '#3b6fb6' },
   },
   { name: 'Plant protein, vanilla', description: 'Pea and rice protein, 900 g. 30 servings.', price: '690', stock: 16, artwork: { shape: 'jar', color: '#b7791f' } },

@@ -36,6 +36,43 @@ describe('booking', () => {
     expect(server.meta.listSentMessages(scenario.channel).at(-2).text).toBe('Your booking is confirmed: Online consultation, Thursday, February 11 at 16:00.')
   })
 
+  it('sends the video link of the service once the consultation is paid', async () => {
+    const scenario = await createScenario(server)
+    await scenario.owner.patch(`/api/items/${scenario.consultation.id}`, { videoLink: 'https://meet.example.com/sol' })
+    await holdConsultation(scenario)
+
+    await payLink(server, await getLatestLink(scenario))
+    await server.runJobs()
+
+    expect(server.meta.listSentMessages(scenario.channel).at(-2).text).toContain('https://meet.example.com/sol')
+  })
+
+  it('keeps the video link from the model until the consultation is paid', async () => {
+    const scenario = await createScenario(server)
+    await scenario.owner.patch(`/api/items/${scenario.consultation.id}`, { videoLink: 'https://meet.example.com/sol' })
+
+    await holdConsultation(scenario)
+
+    expect(JSON.stringify(server.model.completionRequests)).not.toContain('meet.example.com')
+  })
+
+  it('gives a booking the location of its service', async () => {
+    const scenario = await createScenario(server)
+    await scenario.owner.patch(`/api/items/${scenario.consultation.id}`, { isOnline: false, location: 'Calle Colima 142', videoLink: 'https://meet.example.com/sol' })
+
+    await holdConsultation(scenario)
+
+    expect(await listEvents(scenario.owner)).toMatchObject([{ location: 'Calle Colima 142', videoLink: null }])
+  })
+
+  it('lets a later reply repeat the unpaid link without a tool call', async () => {
+    const scenario = await createScenario(server)
+    await holdConsultation(scenario)
+    const { shareUrl } = await getLatestLink(scenario)
+
+    expect(await runTurn(scenario, '¿Me pasas el enlace otra vez?', [`Claro: ${shareUrl}`])).toEqual([`Claro: ${shareUrl}`])
+  })
+
   it('attaches the card of the booking to the reply', async () => {
     const scenario = await createScenario(server)
 

@@ -19,6 +19,8 @@ export const items = pgTable('items', {
   durationMin: integer(),
   isOnline: boolean().notNull().default(false),
   isPrepaid: boolean().notNull().default(false),
+  location: text(),
+  videoLink: text(),
   sortName: text().notNull().generatedAlwaysAs(sql`normalize_search_text(name)`),
   searchText: text().notNull().generatedAlwaysAs(sql`normalize_search_text(name || ' ' || description)`),
   createdAt: createTimestampColumn().notNull(),

@@ -36,6 +36,11 @@ export const conversations = pgTable('conversations', {
 }, table => [
   uniqueIndex('conversations_customer_channel').on(table.customerId, table.channelId),
   index('conversations_inbox').on(table.businessId, table.isListed, table.lastMessageAt, table.id),
+  // A search includes unlisted conversations.
+  index('conversations_search_order').on(table.businessId, table.lastMessageAt, table.id),
+  index('conversations_status').on(table.businessId, table.status, table.lastMessageAt, table.id).where(sql`${table.isListed}`),
+  index('conversations_category').on(table.businessId, table.category, table.lastMessageAt, table.id).where(sql`${table.category} is not null`),
+  index('conversations_channel').on(table.channelId, table.lastMessageAt, table.id).where(sql`${table.isListed}`),
   index('conversations_unread').on(table.businessId, table.lastMessageAt, table.id).where(sql`${table.unreadCount} > 0`),
   index('conversations_updated').on(table.businessId, table.updatedAt),
 ])

@@ -24,7 +24,7 @@ export const customers = pgTable('customers', {
   ...createVersionColumns('customers'),
 }, table => [
   uniqueIndex('customers_phone_key').on(table.businessId, table.phoneKey),
-  index('customers_name').on(table.businessId, table.searchText, table.id),
+  index('customers_name').on(table.businessId, table.searchText, table.id).where(sql`${table.erasedAt} is null`),
   index('customers_tags').using('gin', table.businessId, table.tags),
   index('customers_search').using('gin', table.businessId, table.searchText.op('gin_trgm_ops')),
 ])

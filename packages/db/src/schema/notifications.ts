@@ -1,5 +1,5 @@
 import type { Notification } from '@recado/contracts/notifications'
-import { jsonb, pgTable, uuid } from 'drizzle-orm/pg-core'
+import { jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
 
 import { createBusinessIdColumn, members } from './businesses.ts'
 import { createIdColumn } from './columns.ts'
@@ -14,4 +14,6 @@ export const pendingNotifications = pgTable('pending_notifications', {
   businessId: createBusinessIdColumn(),
   memberId: uuid().notNull().references(() => members.id, { onDelete: 'cascade' }),
   content: jsonb().$type<NotificationContent>().notNull(),
-})
+  /** A newer push with this key replaces the content. Null for an email, and once the job has read the row. */
+  replacementKey: text(),
+}, table => [uniqueIndex('pending_notifications_replacement_key').on(table.memberId, table.replacementKey)])

@@ -11,7 +11,7 @@ import { saveAssistantProfile } from './assistant-mutations'
 import { useAssistantProfileQuery, useMissingRequirementsQuery } from './assistant-queries'
 import { AssistantProfileView } from './AssistantProfileView'
 
-const REQUIREMENT_ROUTES = { hours: '/business-hours', service: '/item-editor', product: '/item-editor', paymentProvider: '/payment-providers' } as const
+const REQUIREMENT_ROUTES = { hours: '/business-hours', service: '/item-editor', product: '/item-editor', paymentProvider: '/payment-providers', videoLink: '/sales' } as const
 
 export function AssistantProfileContainer(): ReactNode {
   const { t } = useTranslation('assistant')

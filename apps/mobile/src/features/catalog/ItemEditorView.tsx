@@ -1,5 +1,6 @@
 import type { Item, ItemFields, ItemUpdate } from '@recado/contracts/catalog'
 import { ITEM_KINDS, itemFieldsSchema } from '@recado/contracts/catalog'
+import { MAX_EVENT_LOCATION_LENGTH } from '@recado/contracts/events'
 import type { ReactNode } from 'react'
 import { useFormState, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -12,10 +13,14 @@ import { FormSwitchField } from '@/components/form/FormSwitchField'
 import { FormTextField } from '@/components/form/FormTextField'
 import { useSchemaForm } from '@/components/form/use-schema-form'
 import { listCurrencyOptions } from '@/features/business/region-options'
+import { VENUE_FORM_SHAPE } from '@/features/events/venue-form'
+import { VideoLinkField } from '@/features/events/VideoLinkField'
 import { useAccount } from '@/lib/account-context'
 import { useLocale } from '@/lib/i18n'
 
 import { ItemImagesField } from './ItemImagesField'
+
+const itemFormSchema = itemFieldsSchema.extend(VENUE_FORM_SHAPE)
 
 const NEW_ITEM: Omit<ItemFields, 'currency'> = {
   name: '',
@@ -37,13 +42,13 @@ interface ItemEditorViewProps {
 }
 
 export function ItemEditorView({ item, isUploading, onSubmit }: ItemEditorViewProps): ReactNode {
-  const { t } = useTranslation('catalog')
+  const { t } = useTranslation(['catalog', 'agenda'])
   const locale = useLocale()
   const businessCurrency = useAccount().business.currency
-  const form = useSchemaForm(itemFieldsSchema, item ?? { ...NEW_ITEM, currency: businessCurrency })
+  const form = useSchemaForm(itemFormSchema, { ...NEW_ITEM, currency: businessCurrency, ...item, location: item?.location ?? '', videoLink: item?.videoLink ?? '' })
   const { control } = form
-  const [kind, currency] = useWatch({ control, name: ['kind', 'currency'] })
-  const { dirtyFields } = useFormState({ control })
+  const [kind, currency, isOnline] = useWatch({ control, name: ['kind', 'currency', 'isOnline'] })
+  const { dirtyFields, errors } = useFormState({ control })
 
   // Orders can take stock while the editor is open, so an untouched count is not written back.
   function submitFields({ stock, ...fields }: ItemFields): Promise<void> {
@@ -68,6 +73,8 @@ export function ItemEditorView({ item, isUploading, onSubmit }: ItemEditorViewPr
         <>
           <FormNumberField control={control} name="durationMin" label={t('duration')} hint={t('durationHint')} />
           <FormSwitchField control={control} name="isOnline" label={t('online')} hint={t('onlineHint')} />
+          {(isOnline || errors.videoLink) && <VideoLinkField control={control} name="videoLink" />}
+          {!isOnline && <FormTextField control={control} name="location" label={t('agenda:fields.location')} maxLength={MAX_EVENT_LOCATION_LENGTH} />}
           <FormSwitchField control={control} name="isPrepaid" label={t('prepaid')} hint={t('prepaidHint')} />
         </>
       )}

@@ -1,4 +1,4 @@
-import { MAX_EVENT_LOCATION_LENGTH, MAX_VIDEO_LINK_LENGTH } from '@recado/contracts/events'
+import { MAX_EVENT_LOCATION_LENGTH } from '@recado/contracts/events'
 import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { FormTextField } from '@/components/form/FormTextField'
 
 import type { EventForm, EventFormValues } from './event-form'
+import { VideoLinkField } from './VideoLinkField'
 
 /** The field that suits the event's type. The other also shows while it has text, so that nothing hidden is saved. */
 export function VenueFields({ form: { control }, defaultValues }: { form: EventForm, defaultValues: EventFormValues }): ReactNode {
@@ -16,18 +17,7 @@ export function VenueFields({ form: { control }, defaultValues }: { form: EventF
   return (
     <>
       {hasLocationField && <FormTextField control={control} name="location" label={t('fields.location')} maxLength={MAX_EVENT_LOCATION_LENGTH} />}
-      {hasVideoLinkField && (
-        <FormTextField
-          control={control}
-          name="videoLink"
-          label={t('fields.videoLink')}
-          placeholder="https://"
-          inputMode="url"
-          autoCapitalize="none"
-          autoCorrect={false}
-          maxLength={MAX_VIDEO_LINK_LENGTH}
-        />
-      )}
+      {hasVideoLinkField && <VideoLinkField control={control} name="videoLink" />}
     </>
   )
 }

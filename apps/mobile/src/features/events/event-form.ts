@@ -6,14 +6,12 @@ import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes'
 import type { UseFormReturn } from 'react-hook-form'
 import { z } from 'zod'
 
-const { location, videoLink } = eventFieldsSchema.shape
-const blankAsNullSchema = z.string().transform((text): string | null | undefined => text.trim() || null)
+import { VENUE_FORM_SHAPE } from './venue-form'
 
 /** `prepayAmount` is null while the prepay switch is off. */
 export const eventFormSchema = eventFieldsSchema
   .extend({
-    location: blankAsNullSchema.pipe(location),
-    videoLink: blankAsNullSchema.pipe(videoLink),
+    ...VENUE_FORM_SHAPE,
     prepayAmount: amountSchema.nullable(),
     provider: paymentProviderKindSchema.optional(),
   })

@@ -11,7 +11,12 @@ import { listPaymentProviders } from '../payments/payment-accounts.ts'
 /** What the business must still set up before the assistant can book every service and take orders. */
 export async function getMissingRequirements(context: ServerContext, { id, currency }: BusinessRow): Promise<MissingRequirements> {
   const itemTypes = await context.database
-    .selectDistinct({ isBookable: isNotNull(items.durationMin).mapWith(Boolean), isPrepaid: items.isPrepaid })
+    .selectDistinct({
+      isBookable: isNotNull(items.durationMin).mapWith(Boolean),
+      isPrepaid: items.isPrepaid,
+      isOnline: items.isOnline,
+      hasVideoLink: isNotNull(items.videoLink).mapWith(Boolean),
+    })
     .from(items)
     .where(and(eq(items.businessId, id), eq(items.active, true), eq(items.currency, currency)))
   const { items: providers } = await listPaymentProviders(context, id)
@@ -26,6 +31,9 @@ export async function getMissingRequirements(context: ServerContext, { id, curre
   }
   if (!hasProvider && itemTypes.some(type => type.isBookable && type.isPrepaid)) {
     booking.push('paymentProvider')
+  }
+  if (itemTypes.some(type => type.isBookable && type.isOnline && !type.hasVideoLink)) {
+    booking.push('videoLink')
   }
 
   const orders: AssistantRequirement[] = []

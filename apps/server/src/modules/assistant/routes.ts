@@ -1,5 +1,5 @@
 import { createRoute } from '@hono/zod-openapi'
-import { assistantProfileInputSchema, assistantProfileSchema, categoryPageSchema, missingRequirementsSchema } from '@recado/contracts/assistant-profile'
+import { assistantProfileInputSchema, assistantProfileResponseSchema, categoryPageSchema, missingRequirementsSchema } from '@recado/contracts/assistant-profile'
 import { simulatorReplySchema, simulatorRequestSchema } from '@recado/contracts/simulator'
 
 import { requirePermission } from '../../http/authorization.ts'
@@ -19,8 +19,11 @@ export function createAssistantRoutes(context: ServerContext): Router {
     path: '/api/assistant-profile',
     summary: 'Get the assistant profile',
     ...requirePermission('assistant.manage'),
-    responses: { 200: describeJsonResponse(assistantProfileSchema) },
-  }), async c => c.json(await getAssistantProfile(context, c.var.member.businessId), 200))
+    responses: { 200: describeJsonResponse(assistantProfileResponseSchema) },
+  }), async (c) => {
+    const { businessId } = c.var.member
+    return c.json({ businessId, ...await getAssistantProfile(context, businessId) }, 200)
+  })
 
   router.openapi(createRoute({
     method: 'put',
@@ -28,8 +31,11 @@ export function createAssistantRoutes(context: ServerContext): Router {
     summary: 'Replace the assistant profile',
     ...requirePermission('assistant.manage'),
     request: { body: describeJsonBody(assistantProfileInputSchema) },
-    responses: { 200: describeJsonResponse(assistantProfileSchema) },
-  }), async c => c.json(await saveAssistantProfile(context, c.var.member.businessId, c.req.valid('json')), 200))
+    responses: { 200: describeJsonResponse(assistantProfileResponseSchema) },
+  }), async (c) => {
+    const { businessId } = c.var.member
+    return c.json({ businessId, ...await saveAssistantProfile(context, businessId, c.req.valid('json')) }, 200)
+  })
 
   router.openapi(createRoute({
     method: 'get',

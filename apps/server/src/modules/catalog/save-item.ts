@@ -10,7 +10,7 @@ import { buildItemIdCondition, getItem, serializeItem } from './items.ts'
 
 /** Only a service keeps its booking fields. */
 function buildKindColumns(kind: ItemKind): ItemUpdate {
-  return kind === 'product' ? { kind, durationMin: null, isOnline: false, isPrepaid: false } : { kind }
+  return kind === 'product' ? { kind, durationMin: null, isOnline: false, isPrepaid: false, location: null, videoLink: null } : { kind }
 }
 
 export async function createItem(context: ServerContext, businessId: string, input: ItemInput): Promise<Item> {

@@ -42,9 +42,9 @@ export function buildFileCondition({ businessId, fileId }: FileJob): SQL | undef
   return and(eq(knowledgeFiles.businessId, businessId), eq(knowledgeFiles.id, fileId))
 }
 
-export function serializeFile({ id, businessId, fileName, mime, sizeBytes, status, errorCode, createdAt }: KnowledgeFileRow, locale: Locale): KnowledgeFile {
+export function serializeFile({ id, businessId, fileName, mime, sizeBytes, storageKey, status, errorCode, createdAt }: KnowledgeFileRow, locale: Locale): KnowledgeFile {
   const error = errorCode && translateText(locale, `knowledge:extractionErrors.${errorCode}`)
-  return { id, businessId, fileName, mime, sizeBytes, status, error, createdAt: createdAt.toISOString() }
+  return { id, businessId, fileName, mime, sizeBytes, storageKey, status, error, createdAt: createdAt.toISOString() }
 }
 
 /** Plain text and damaged files have no signature, so their extension decides. */

@@ -52,7 +52,7 @@ async function bookService(context: ServerContext, session: ReplySession, itemId
     return { ...await describeBooking(context, session, existingBooking), note }
   }
 
-  const { name: title, price, durationMin, isOnline, isPrepaid } = await getBookableService(context, session, itemId)
+  const { name: title, price, durationMin, isOnline, isPrepaid, location, videoLink } = await getBookableService(context, session, itemId)
   const type = isOnline ? 'consultation' : 'appointment'
   const prepayAmount = isPrepaid && isPositiveAmount(price) ? price : null
   const account = prepayAmount ? await getPaymentAccount(context, business.id) : null
@@ -65,7 +65,8 @@ async function bookService(context: ServerContext, session: ReplySession, itemId
     recordAction(session, { type: 'createBooking', title, startAt, prepayAmount })
     return SIMULATED_RESULT
   }
-  const booking = await storeBooking(context, session, details, { title, type, startAt, durationMin, prepayAmount, provider: account?.provider })
+  const venue = isOnline ? { videoLink } : { location }
+  const booking = await storeBooking(context, session, details, { ...venue, title, type, startAt, durationMin, prepayAmount, provider: account?.provider })
   return describeBooking(context, session, booking)
 }
 
