@@ -14,7 +14,7 @@ describe('invalidateCache', () => {
     const queryFn = jest.fn().mockResolvedValueOnce(['Hola']).mockResolvedValueOnce(['¿Sigues ahí?', 'Hola'])
     new QueryObserver(queryClient, { queryKey, queryFn, staleTime: Infinity }).subscribe(() => {})
 
-    invalidateCache({ queryKey })
+    void invalidateCache({ queryKey })
 
     await waitFor(() => expect(queryClient.getQueryData(queryKey)).toEqual(['¿Sigues ahí?', 'Hola']))
   })
@@ -25,7 +25,7 @@ describe('invalidateCache', () => {
     const observer = new InfiniteQueryObserver(queryClient, { ...CURSOR_PAGINATION, queryKey, queryFn, staleTime: Infinity })
     observer.subscribe(() => {})
 
-    invalidateCache({ queryKey })
+    void invalidateCache({ queryKey })
     getNextPageLoader(observer.getCurrentResult())?.()
 
     await waitFor(() => expect(listPagedItems(queryClient.getQueryData(queryKey))).toEqual(['missed', 'cached']))

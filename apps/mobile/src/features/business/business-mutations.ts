@@ -3,6 +3,7 @@ import { accountSchema, businessSchema } from '@recado/contracts/businesses'
 
 import { ACCOUNT_KEY } from '@/features/auth/account-queries'
 import { requestApi } from '@/lib/api-client'
+import { invalidateCache } from '@/lib/cache-invalidation'
 import { queryClient } from '@/lib/query-client'
 
 export async function createBusiness(body: BusinessSetup): Promise<void> {
@@ -11,7 +12,7 @@ export async function createBusiness(body: BusinessSetup): Promise<void> {
 
 export async function updateBusiness(body: BusinessUpdate): Promise<void> {
   await requestApi('/api/business', { method: 'PATCH', body, schema: businessSchema })
-  await queryClient.invalidateQueries({ queryKey: ACCOUNT_KEY })
+  await invalidateCache({ queryKey: ACCOUNT_KEY })
 }
 
 export async function updateMember(body: MemberUpdate): Promise<void> {

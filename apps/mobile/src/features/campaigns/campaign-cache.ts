@@ -4,7 +4,7 @@ import type { QueryKey } from '@tanstack/react-query'
 import { patchQueries, patchRow } from '@/lib/cache-patches'
 import type { PagedData } from '@/lib/paged-data'
 import { upsertPagedItem } from '@/lib/paged-data'
-import { queryClient } from '@/lib/query-client'
+import { invalidateCache } from '@/lib/cache-invalidation'
 
 export const CAMPAIGN_LIST_KEY = ['campaigns', 'list']
 
@@ -25,5 +25,5 @@ function compareCampaigns(first: Campaign, second: Campaign): number {
 export function applyCampaign(campaign: Campaign): void {
   patchRow(getCampaignKey(campaign.id), campaign)
   patchQueries<PagedData<Campaign>>(CAMPAIGN_LIST_KEY, data => upsertPagedItem(data, campaign, { isIncluded: true, compareItems: compareCampaigns }))
-  void queryClient.invalidateQueries({ queryKey: getRecipientsKey(campaign.id) })
+  void invalidateCache({ queryKey: getRecipientsKey(campaign.id) })
 }

@@ -4,6 +4,7 @@ import { z } from 'zod'
 
 import { requestApi } from '@/lib/api-client'
 import { pickPhoto } from '@/lib/file-pickers'
+import { invalidateCache } from '@/lib/cache-invalidation'
 import { queryClient } from '@/lib/query-client'
 import type { UploadFile } from '@/lib/use-upload-file'
 
@@ -15,12 +16,12 @@ export const ITEM_IMAGE_MUTATION_KEY = ['item-image']
 export async function saveItem(itemId: string | undefined, body: ItemUpdate): Promise<void> {
   const item = await requestApi(itemId ? `/api/items/${itemId}` : '/api/items', { method: itemId ? 'PATCH' : 'POST', body, schema: itemSchema })
   queryClient.setQueryData(getItemKey(item.id), item)
-  await queryClient.invalidateQueries({ queryKey: ITEM_LIST_KEY })
+  await invalidateCache({ queryKey: ITEM_LIST_KEY })
 }
 
 export async function deleteItem(itemId: string): Promise<void> {
   await requestApi(`/api/items/${itemId}`, { method: 'DELETE', schema: z.unknown() })
-  await queryClient.invalidateQueries({ queryKey: ITEM_LIST_KEY })
+  await invalidateCache({ queryKey: ITEM_LIST_KEY })
 }
 
 /** Returns the image key, or null when the member picks no photo. */

@@ -5,13 +5,13 @@ import { z } from 'zod'
 
 import type { DeviceServices } from '@/device/device-services'
 import { requestApi } from '@/lib/api-client'
-import { queryClient } from '@/lib/query-client'
+import { invalidateCache } from '@/lib/cache-invalidation'
 
 import { CHANNELS_KEY } from './channel-queries'
 
 export async function connectChannel(body: ChannelCredentials): Promise<void> {
   await requestApi('/api/channels', { method: 'POST', body, schema: channelSchema })
-  await queryClient.invalidateQueries({ queryKey: CHANNELS_KEY })
+  await invalidateCache({ queryKey: CHANNELS_KEY })
 }
 
 /** Returns null when the owner cancels. `state` keeps a code from another login from being accepted. */
@@ -29,10 +29,10 @@ export async function logInAtMeta(kind: ChannelKind, openBrowserLogin: DeviceSer
 
 export async function connectLoginAccount({ loginId, externalAccountId }: { loginId: string, externalAccountId: string }): Promise<void> {
   await requestApi(`/api/channel-logins/${loginId}/channel`, { method: 'POST', body: { externalAccountId }, schema: channelSchema })
-  await queryClient.invalidateQueries({ queryKey: CHANNELS_KEY })
+  await invalidateCache({ queryKey: CHANNELS_KEY })
 }
 
 export async function disconnectChannel(channelId: string): Promise<void> {
   await requestApi(`/api/channels/${channelId}`, { method: 'DELETE', schema: z.unknown() })
-  await queryClient.invalidateQueries({ queryKey: CHANNELS_KEY })
+  await invalidateCache({ queryKey: CHANNELS_KEY })
 }

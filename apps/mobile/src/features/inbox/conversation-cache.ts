@@ -5,6 +5,7 @@ import { partialMatchKey } from '@tanstack/react-query'
 import { patchQueries, patchRow } from '@/lib/cache-patches'
 import type { PagedData } from '@/lib/paged-data'
 import { listPagedItems, upsertPagedItem } from '@/lib/paged-data'
+import { invalidateCache } from '@/lib/cache-invalidation'
 import { queryClient } from '@/lib/query-client'
 
 import { compareConversations, matchesFilters } from './conversation-filters'
@@ -34,7 +35,7 @@ export function applyConversation(conversation: Conversation): void {
   const listedConversation = findListedConversation(conversation.id)
   const hasUnreadStateChanged = !listedConversation || (listedConversation.unreadCount > 0) !== (conversation.unreadCount > 0)
   if (hasUnreadStateChanged) {
-    void queryClient.invalidateQueries({ queryKey: INBOX_SUMMARY_KEY })
+    void invalidateCache({ queryKey: INBOX_SUMMARY_KEY })
   }
 
   patchRow(getConversationKey(conversation.id), conversation)

@@ -7,6 +7,7 @@ import { subSeconds } from 'date-fns/subSeconds'
 
 import { requestApi } from '@/lib/api-client'
 import { patchQueries } from '@/lib/cache-patches'
+import { invalidateCache } from '@/lib/cache-invalidation'
 import { queryClient } from '@/lib/query-client'
 
 import { applyConversation, CONVERSATION_LIST_KEY } from './conversation-cache'
@@ -27,13 +28,13 @@ async function listServerTimes(): Promise<string[]> {
 export async function synchronizeInbox(): Promise<void> {
   const serverTimes = await listServerTimes()
   if (serverTimes.length === 0) {
-    await queryClient.invalidateQueries({ queryKey: CONVERSATION_LIST_KEY })
+    await invalidateCache({ queryKey: CONVERSATION_LIST_KEY })
     return
   }
   const query = { updatedSince: subSeconds(min(serverTimes), OVERLAP_SECONDS).toISOString(), limit: MAX_PAGE_SIZE }
   const changes = await requestApi('/api/conversations', { query, schema: conversationPageSchema }).catch(() => null)
   if (!changes || changes.nextCursor || changes.deletedIds.length > 0) {
-    await queryClient.invalidateQueries({ queryKey: CONVERSATION_LIST_KEY })
+    await invalidateCache({ queryKey: CONVERSATION_LIST_KEY })
     return
   }
   changes.items.forEach(applyConversation)

@@ -2,13 +2,13 @@ import type { KnowledgeNoteInput } from '@recado/contracts/knowledge'
 import { z } from 'zod'
 
 import { requestApi } from '@/lib/api-client'
-import { queryClient } from '@/lib/query-client'
+import { invalidateCache } from '@/lib/cache-invalidation'
 
 import { KNOWLEDGE_KEY } from './knowledge-queries'
 
 async function changeKnowledge(method: 'POST' | 'PUT' | 'DELETE', path: string, body?: KnowledgeNoteInput): Promise<void> {
   await requestApi(path, { method, body, schema: z.unknown() })
-  await queryClient.invalidateQueries({ queryKey: KNOWLEDGE_KEY })
+  await invalidateCache({ queryKey: KNOWLEDGE_KEY })
 }
 
 /** Creates a note when `noteId` is undefined. */

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 
 import type { LocalFile } from '@/device/device-services'
-import { queryClient } from '@/lib/query-client'
+import { invalidateCache } from '@/lib/cache-invalidation'
 import { useUploadFile } from '@/lib/use-upload-file'
 
 import { KNOWLEDGE_KEY } from './knowledge-queries'
@@ -29,7 +29,7 @@ export function useKnowledgeUploads(): { uploads: ActiveUpload[], startUpload: (
       onProgress: fraction => setProgress(file, fraction),
     }),
     onMutate: file => setUploads(current => [{ file, fraction: 0 }, ...current]),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: KNOWLEDGE_KEY }),
+    onSuccess: () => invalidateCache({ queryKey: KNOWLEDGE_KEY }),
     onSettled: (_result, _error, file) => setUploads(current => current.filter(upload => upload.file !== file)),
   })
 

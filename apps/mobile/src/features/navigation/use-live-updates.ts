@@ -21,14 +21,14 @@ const CACHE_HANDLERS: Omit<RealtimeHandlers, 'notification.new'> = {
   'event.updated': applyEvent,
   'payment.updated': applyPaymentLink,
   'campaign.progress': applyCampaign,
-  'resource.invalidated': ({ resource }) => invalidateCache({ queryKey: [resource] }),
+  'resource.invalidated': ({ resource }) => void invalidateCache({ queryKey: [resource] }),
 }
 
 /** Fetches what changed while no events could arrive. */
 function synchronizeCache(): void {
   void synchronizeInbox()
   void checkRefusedEntries()
-  invalidateCache({ predicate: query => !isConversationListKey(query.queryKey) })
+  void invalidateCache({ predicate: query => !isConversationListKey(query.queryKey) })
 }
 
 /** Keeps the query cache current through realtime events, reconnects and returns to the foreground. */

@@ -3,16 +3,16 @@ import { paymentProviderStatusSchema } from '@recado/contracts/payment-providers
 import { z } from 'zod'
 
 import { requestApi } from '@/lib/api-client'
-import { queryClient } from '@/lib/query-client'
+import { invalidateCache } from '@/lib/cache-invalidation'
 
 import { PAYMENT_PROVIDERS_KEY } from './provider-queries'
 
 export async function connectPaymentProvider(body: PaymentCredentials): Promise<void> {
   await requestApi('/api/payment-providers', { method: 'POST', body, schema: paymentProviderStatusSchema })
-  await queryClient.invalidateQueries({ queryKey: PAYMENT_PROVIDERS_KEY })
+  await invalidateCache({ queryKey: PAYMENT_PROVIDERS_KEY })
 }
 
 export async function disconnectPaymentProvider(provider: PaymentProviderKind): Promise<void> {
   await requestApi(`/api/payment-providers/${provider}`, { method: 'DELETE', schema: z.unknown() })
-  await queryClient.invalidateQueries({ queryKey: PAYMENT_PROVIDERS_KEY })
+  await invalidateCache({ queryKey: PAYMENT_PROVIDERS_KEY })
 }

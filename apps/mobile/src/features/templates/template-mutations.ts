@@ -10,13 +10,13 @@ import { z } from 'zod'
 import { applyMessage } from '@/features/chat/message-cache'
 import { requestApi } from '@/lib/api-client'
 import { pickDocument, pickPhoto } from '@/lib/file-pickers'
-import { queryClient } from '@/lib/query-client'
+import { invalidateCache } from '@/lib/cache-invalidation'
 import type { UploadFile } from '@/lib/use-upload-file'
 
 const HEADER_MIME_TYPES = { video: ['video/mp4'], document: ['application/pdf'] }
 
 function invalidateTemplateLists(): void {
-  void queryClient.invalidateQueries({ queryKey: ['templates', 'list'] })
+  void invalidateCache({ queryKey: ['templates', 'list'] })
 }
 
 export async function createTemplate(body: TemplateInput): Promise<Template> {
