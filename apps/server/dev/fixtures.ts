@@ -26,12 +26,24 @@ export const DEMO_ACCOUNTS = {
   messenger: buildMetaAccount({ kind: 'messenger', externalAccountId: '610020030040050', displayName: DEMO_BUSINESS_NAME, accessToken: 'dev_messenger_token' }),
 }
 
-/** No seeded business connects this number, so it is free for trying Settings > Channels. */
-export const UNUSED_WHATSAPP_ACCOUNT = buildMetaAccount({
-  externalAccountId: '800100200300401',
-  businessAccountId: '700100200300401',
-  displayName: 'Taller Norte',
-  accessToken: 'dev_unused_token',
-})
+const UNUSED_ACCOUNT_NAME = 'Taller Norte'
 
-export const META_ACCOUNTS: MetaAccount[] = [...Object.values(DEMO_ACCOUNTS), UNUSED_WHATSAPP_ACCOUNT]
+/** No seeded business connects these accounts, so they are free for trying Settings > Channels. */
+export const UNUSED_ACCOUNTS = {
+  whatsapp: buildMetaAccount({
+    externalAccountId: '800100200300401',
+    businessAccountId: '700100200300401',
+    displayName: UNUSED_ACCOUNT_NAME,
+    accessToken: 'dev_unused_whatsapp_token',
+  }),
+  instagram: buildMetaAccount({
+    kind: 'instagram',
+    externalAccountId: '17840000000000043',
+    displayName: UNUSED_ACCOUNT_NAME,
+    username: 'tallernorte',
+    accessToken: 'dev_unused_instagram_token',
+  }),
+  messenger: buildMetaAccount({ kind: 'messenger', externalAccountId: '610020030040051', displayName: UNUSED_ACCOUNT_NAME, accessToken: 'dev_unused_messenger_token' }),
+}
+
+export const META_ACCOUNTS: MetaAccount[] = [...Object.values(DEMO_ACCOUNTS), ...Object.values(UNUSED_ACCOUNTS)]

@@ -1,4 +1,5 @@
 import type { PaymentCredentials, PaymentProviderKind } from '@recado/contracts/payment-providers'
+import { PAYMENT_PROVIDERS } from '@recado/contracts/payment-providers'
 import { paymentAccounts } from '@recado/db/schema'
 
 import type { ServerContext } from '../src/infrastructure/context.ts'
@@ -9,13 +10,20 @@ import { buildPayPalCredentials } from '../test/fakes/payments/paypal-server.ts'
 
 const ACCOUNT_NAME = 'dev'
 
+/** A Mercado Pago account charges one currency, so each currency has its own. */
+export function getMercadoPagoAccountName(currency: string): string {
+  return `${ACCOUNT_NAME}_${currency.toLowerCase()}`
+}
+
 export const DEV_PAYMENT_CREDENTIALS = {
-  mercadopago: buildMercadoPagoCredentials(ACCOUNT_NAME),
+  mercadopago: buildMercadoPagoCredentials(getMercadoPagoAccountName('MXN')),
   paypal: buildPayPalCredentials(ACCOUNT_NAME),
 } satisfies Record<PaymentProviderKind, PaymentCredentials>
 
 export function addPaymentAccounts(fakes: FakeServices): void {
-  fakes.mercadopago.addAccount(ACCOUNT_NAME, 'MXN')
+  for (const currency of PAYMENT_PROVIDERS.mercadopago.currencies) {
+    fakes.mercadopago.addAccount(getMercadoPagoAccountName(currency), currency)
+  }
   fakes.paypal.addAccount(ACCOUNT_NAME, 'MXN')
 }
 

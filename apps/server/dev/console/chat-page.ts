@@ -8,8 +8,15 @@ import { renderConsolePage } from './console-layout.ts'
 
 const CHANNEL_NAMES: Record<ChannelKind, string> = { whatsapp: 'WhatsApp', instagram: 'Instagram', messenger: 'Messenger' }
 
+export interface ConsoleChannel {
+  accountId: string
+  kind: ChannelKind
+  businessName: string
+}
+
 export interface ConsoleCustomer {
-  channelKind: ChannelKind
+  /** The `externalAccountId` of the channel that the customer writes to. */
+  accountId: string
   name: string
   senderId: string
 }
@@ -43,7 +50,7 @@ function renderEntry({ author, file, text, messageId, isTemplate, buttons = [] }
 
 export function renderTranscript(entries: TranscriptEntry[]): Markup {
   if (entries.length === 0) {
-    return html`<p class="muted">Write to the demo business. Its replies appear here as the customer receives them.</p>`
+    return html`<p class="muted">Write to a business. Its replies appear here as the customer receives them.</p>`
   }
   return html`${entries.toReversed().map(renderEntry)}`
 }
@@ -54,8 +61,9 @@ function renderStandInNotice(): Markup {
     <div class="secondary phrases">${SUGGESTED_PHRASES.map(phrase => html`<button name="phrase" value="${phrase}">${phrase}</button>`)}</div>`
 }
 
-export function renderChatPage({ channelKind, name, senderId }: ConsoleCustomer, { hasStandIn }: { hasStandIn: boolean }): Markup {
-  const channelOptions = Object.entries(CHANNEL_NAMES).map(([kind, label]) => html`<option value="${kind}" ${kind === channelKind && 'selected'}>${label}</option>`)
+export function renderChatPage({ accountId, name, senderId }: ConsoleCustomer, channels: ConsoleChannel[], { hasStandIn }: { hasStandIn: boolean }): Markup {
+  const channelOptions = channels.map(channel =>
+    html`<option value="${channel.accountId}" ${channel.accountId === accountId && 'selected'}>${channel.businessName} · ${CHANNEL_NAMES[channel.kind]}</option>`)
   return renderConsolePage('Customer chat', html`
     <style>
       .phrases { display: flex; flex-wrap: wrap; column-gap: 8px }
@@ -64,8 +72,8 @@ export function renderChatPage({ channelKind, name, senderId }: ConsoleCustomer,
     </style>
     <div class="transcript" id="transcript"></div>
     <form method="post" action="/dev/messages" enctype="multipart/form-data">
+      <label>Business and channel <select name="accountId" required>${channelOptions}</select></label>
       <div class="fields">
-        <label>Channel <select name="channelKind">${channelOptions}</select></label>
         <label>Customer name <input name="name" value="${name}" required></label>
         <label>Phone or user ID <input name="senderId" value="${senderId}" pattern="[0-9]+" required></label>
       </div>

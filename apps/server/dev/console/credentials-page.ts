@@ -1,8 +1,10 @@
+import { PAYMENT_PROVIDERS } from '@recado/contracts/payment-providers'
 import { html } from 'hono/html'
 
 import type { Markup } from '../../src/http/page-layout.ts'
-import { TEST_LOGINS, UNUSED_WHATSAPP_ACCOUNT } from '../fixtures.ts'
-import { DEV_PAYMENT_CREDENTIALS } from '../payment-fakes.ts'
+import { buildMercadoPagoCredentials } from '../../test/fakes/payments/mercadopago-server.ts'
+import { TEST_LOGINS, UNUSED_ACCOUNTS } from '../fixtures.ts'
+import { DEV_PAYMENT_CREDENTIALS, getMercadoPagoAccountName } from '../payment-fakes.ts'
 import { renderConsolePage } from './console-layout.ts'
 
 function renderSection(title: string, values: Record<string, string>): Markup {
@@ -11,6 +13,8 @@ function renderSection(title: string, values: Record<string, string>): Markup {
 }
 
 export function renderCredentialsPage(): Markup {
+  const { whatsapp, instagram, messenger } = UNUSED_ACCOUNTS
+  const mercadoPagoTokens = PAYMENT_PROVIDERS.mercadopago.currencies.map(currency => [currency, buildMercadoPagoCredentials(getMercadoPagoAccountName(currency)).accessToken])
   const sections = [
     renderSection('Test logins', {
       'Owner': TEST_LOGINS.demoOwner,
@@ -18,19 +22,18 @@ export function renderCredentialsPage(): Markup {
       'Owner of an empty business': TEST_LOGINS.emptyOwner,
     }),
     renderSection('A WhatsApp number to connect', {
-      'Phone number ID': UNUSED_WHATSAPP_ACCOUNT.externalAccountId,
-      'Business account ID': UNUSED_WHATSAPP_ACCOUNT.businessAccountId,
-      'Access token': UNUSED_WHATSAPP_ACCOUNT.accessToken,
-      'App secret': UNUSED_WHATSAPP_ACCOUNT.appSecret,
+      'Phone number ID': whatsapp.externalAccountId,
+      'Business account ID': whatsapp.businessAccountId,
+      'Access token': whatsapp.accessToken,
+      'App secret': whatsapp.appSecret,
     }),
+    renderSection('An Instagram account to connect', { 'Instagram account ID': instagram.externalAccountId, 'Access token': instagram.accessToken }),
+    renderSection('A Messenger Page to connect', { 'Page ID': messenger.externalAccountId, 'Access token': messenger.accessToken }),
     renderSection('PayPal', {
       'Client ID': DEV_PAYMENT_CREDENTIALS.paypal.clientId,
       'Secret key': DEV_PAYMENT_CREDENTIALS.paypal.clientSecret,
     }),
-    renderSection('Mercado Pago, for MXN', {
-      'Access token': DEV_PAYMENT_CREDENTIALS.mercadopago.accessToken,
-      'Webhook secret': DEV_PAYMENT_CREDENTIALS.mercadopago.webhookSecret,
-    }),
+    renderSection('Mercado Pago access tokens, by the currency of the business', Object.fromEntries(mercadoPagoTokens)),
   ]
   return renderConsolePage('Credentials', html`${sections}`)
 }

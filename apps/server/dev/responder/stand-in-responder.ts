@@ -1,6 +1,6 @@
 import type { ReplyDraft, ReplyRequest, Responder } from '../../src/integrations/ai/responder.ts'
-import { quoteSource } from '../../test/fakes/responder.ts'
 import { acceptTime, cancelNextBooking, offerBooking, offerReschedule, WEEKDAY_PATTERN } from './booking-replies.ts'
+import { quoteSources } from './quote-sources.ts'
 import { offerOrder, placeOrder, reportPayment, showItem } from './sales-replies.ts'
 import { findNamedItem, ToolRefusedError } from './tool-results.ts'
 
@@ -34,7 +34,7 @@ async function acceptProposal(request: ReplyRequest, proposal: string): Promise<
     return acceptTime(request, proposal, time)
   }
   const item = await findNamedItem(request, proposal)
-  return item && proposal.endsWith('order?') ? placeOrder(request, item, proposal) : quoteSource(request)
+  return item && proposal.endsWith('order?') ? placeOrder(request, item, proposal) : quoteSources(request)
 }
 
 async function replyByKeyword(request: ReplyRequest): Promise<ReplyDraft> {
@@ -48,7 +48,7 @@ async function replyByKeyword(request: ReplyRequest): Promise<ReplyDraft> {
   if (/^yes\b/i.test(text)) {
     return acceptProposal(request, proposal)
   }
-  if (/\bpaid\b/i.test(text)) {
+  if (/\b(?:i|already|just|ve|have) paid\b|^paid\b/i.test(text)) {
     return reportPayment(request)
   }
   if (/^cancel\b/i.test(text)) {
@@ -63,7 +63,7 @@ async function replyByKeyword(request: ReplyRequest): Promise<ReplyDraft> {
   if (item && /\b(?:buy|order)\b/i.test(text)) {
     return offerOrder(request, item, text)
   }
-  return item && /\bshow\b/i.test(text) ? showItem(request, item) : quoteSource(request)
+  return item && /\bshow\b/i.test(text) ? showItem(request, item) : quoteSources(request)
 }
 
 /** Calls the real tools on a few English keywords, and otherwise quotes a source. */
@@ -74,7 +74,8 @@ export const standInResponder: Responder = {
     }
     catch (error) {
       if (error instanceof ToolRefusedError) {
-        return { text: REFUSAL_TEXTS[error.message] ?? 'Sorry, I can’t do that right now.', citedSourceIds: [] }
+        const text = REFUSAL_TEXTS[error.message]
+        return text ? { text, citedSourceIds: [] } : quoteSources(request)
       }
       throw error
     }

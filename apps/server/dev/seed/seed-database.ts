@@ -6,7 +6,7 @@ import { createBusiness } from '../../test/factories/businesses.ts'
 import type { FakeServices } from '../../test/fakes/fake-services.ts'
 import type { TestServer } from '../../test/test-server.ts'
 import { startServerWithFakes } from '../../test/test-server.ts'
-import { TEST_LOGINS, UNUSED_WHATSAPP_ACCOUNT } from '../fixtures.ts'
+import { TEST_LOGINS, UNUSED_ACCOUNTS } from '../fixtures.ts'
 import { restoreGraphTemplates } from '../template-fakes.ts'
 import { seedAgenda } from './seed-agenda.ts'
 import { seedAssistantBooking } from './seed-assistant-booking.ts'
@@ -27,7 +27,7 @@ async function seedDatabase(server: TestServer): Promise<void> {
   await seedAgenda(server, demo)
   await seedAssistantBooking(server, demo)
   await seedHistory(server, demo)
-  await createBusiness(server, { email: TEST_LOGINS.emptyOwner, name: UNUSED_WHATSAPP_ACCOUNT.displayName, ownerName: 'Raúl Ortega' })
+  await createBusiness(server, { email: TEST_LOGINS.emptyOwner, name: UNUSED_ACCOUNTS.whatsapp.displayName, ownerName: 'Raúl Ortega' })
 }
 
 /** Creates the development database if it is missing, and seeds it through the real routes if it has no business. */
