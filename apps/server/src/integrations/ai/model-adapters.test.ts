@@ -1,4 +1,4 @@
-import { afterAll, describe, expect, it } from 'vitest'
+import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest'
 
 import { VOICE_NOTE_BYTES } from '../../../test/factories/media.ts'
 import { startFakeModelServer } from '../../../test/fakes/model-server.ts'
@@ -28,6 +28,27 @@ describe('model responder', () => {
       model: 'chat-model',
       messages: [{ role: 'system', content: 'Answer briefly.' }, { role: 'user', content: 'What are your hours?' }],
     })
+  })
+
+  it('leaves inline reasoning out of the text', async () => {
+    modelServer.queueCompletion('<think>The guidelines give the hours.</think>We open 9–18.')
+
+    expect(await responder.generateReply(request)).toMatchObject({ text: 'We open 9–18.' })
+  })
+
+  it('rejects when a step exceeds its timeout', async () => {
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldAdvanceTime: true })
+    const completion = modelServer.queueHeldCompletion('Too late.')
+    onTestFinished(() => {
+      vi.useRealTimers()
+      completion.release()
+    })
+    const reply = responder.generateReply(request)
+    await completion.waitUntilReached()
+
+    vi.advanceTimersByTime(30_000)
+
+    await expect(reply).rejects.toMatchObject({ name: 'TimeoutError' })
   })
 
   it('moves citation markers out of the text', async () => {

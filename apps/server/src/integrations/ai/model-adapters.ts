@@ -1,5 +1,7 @@
 import { createOpenAI } from '@ai-sdk/openai'
 import { createOpenAICompatible } from '@ai-sdk/openai-compatible'
+import type { LanguageModel } from 'ai'
+import { extractReasoningMiddleware, wrapLanguageModel } from 'ai'
 
 import type { Config } from '../../config.ts'
 import type { Analyst } from './analyst.ts'
@@ -22,10 +24,16 @@ export function createModelAdapters(config: Config): ModelAdapters {
   const chatProvider = createOpenAICompatible({ name: 'operator', baseURL: config.AI_BASE_URL, apiKey: config.AI_API_KEY })
   // Only this provider implements /audio/transcriptions. Without an apiKey it would read OPENAI_API_KEY.
   const audioProvider = createOpenAI({ baseURL: config.AI_BASE_URL, apiKey: config.AI_API_KEY ?? '' })
+
+  /** A self-hosted reasoning model puts its reasoning into the text, which a customer must not receive. */
+  function createChatModel(modelId: string): LanguageModel {
+    return wrapLanguageModel({ model: chatProvider.chatModel(modelId), middleware: extractReasoningMiddleware({ tagName: 'think' }) })
+  }
+
   return {
-    analyst: createModelAnalyst(chatProvider.chatModel(config.AI_CHAT_MODEL)),
-    describer: createModelDescriber(chatProvider.chatModel(config.AI_VISION_MODEL ?? config.AI_CHAT_MODEL)),
-    responder: createModelResponder(chatProvider.chatModel(config.AI_CHAT_MODEL)),
+    analyst: createModelAnalyst(createChatModel(config.AI_CHAT_MODEL)),
+    describer: createModelDescriber(createChatModel(config.AI_VISION_MODEL ?? config.AI_CHAT_MODEL)),
+    responder: createModelResponder(createChatModel(config.AI_CHAT_MODEL)),
     transcriber: createModelTranscriber(audioProvider.transcription(config.AI_TRANSCRIPTION_MODEL)),
   }
 }
