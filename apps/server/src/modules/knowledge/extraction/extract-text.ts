@@ -6,6 +6,7 @@ import { ApiError } from '../../../http/errors.ts'
 import type { ServerContext } from '../../../infrastructure/context.ts'
 import { isWorkerLimitError, runWorkerTask } from '../../../infrastructure/worker-tasks.ts'
 import { resizeImage } from '../../media/images.ts'
+import type { DocumentPart } from './document-part.ts'
 import { ExtractionError } from './extraction-error.ts'
 import type { DocumentFile, ParseResult } from './parse-document-task.ts'
 
@@ -21,6 +22,14 @@ async function recognizeText(context: ServerContext, imageBytes: Uint8Array, loc
     context.logger.warn({ error }, 'Reading an image of a knowledge file failed')
     throw new ExtractionError('recognition_failed')
   })
+}
+
+async function readPart(context: ServerContext, part: DocumentPart, locale: Locale): Promise<string> {
+  if ('text' in part) {
+    return part.text
+  }
+  const recognition = recognizeText(context, part.imageBytes, locale)
+  return part.isIllustration ? recognition.catch(() => '') : recognition
 }
 
 /** Gives the same text whichever editor saved the file. */
@@ -44,7 +53,7 @@ export async function extractText(context: ServerContext, file: DocumentFile, lo
   }
   const partTexts: string[] = []
   for (const part of result.parts) {
-    partTexts.push('text' in part ? part.text : await recognizeText(context, part.imageBytes, locale))
+    partTexts.push(await readPart(context, part, locale))
   }
   const text = partTexts.join('\n\n')
   if (text.length > MAX_TEXT_LENGTH) {

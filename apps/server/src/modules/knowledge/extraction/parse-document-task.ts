@@ -4,6 +4,7 @@ import type { ExtractionErrorCode } from '@recado/contracts/knowledge'
 import { KNOWLEDGE_MIME_TYPES } from '@recado/contracts/knowledge'
 
 import { UnpackedSizeError } from '../../../infrastructure/unpacked-size.ts'
+import type { DocumentPart } from './document-part.ts'
 import { ExtractionError } from './extraction-error.ts'
 import { parseDocx } from './parse-docx.ts'
 import { parsePdf } from './parse-pdf.ts'
@@ -12,9 +13,6 @@ export interface DocumentFile {
   bytes: Uint8Array
   mime: string
 }
-
-/** Text, or an image whose text the `Describer` must read. */
-export type DocumentPart = { text: string } | { imageBytes: Uint8Array }
 
 export type ParseResult = { parts: DocumentPart[] } | { errorCode: ExtractionErrorCode }
 
@@ -31,7 +29,7 @@ async function parseParts({ bytes, mime }: DocumentFile): Promise<DocumentPart[]
     case KNOWLEDGE_MIME_TYPES.pdf:
       return parsePdf(bytes)
     case KNOWLEDGE_MIME_TYPES.docx:
-      return [{ text: await parseDocx(bytes) }]
+      return parseDocx(bytes)
     case KNOWLEDGE_MIME_TYPES.txt:
       return [{ text: parsePlainText(bytes) }]
     default:
