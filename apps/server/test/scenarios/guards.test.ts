@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest'
 import { bookEvent, listEvents } from '../factories/agenda.ts'
 import { updateAssistantProfile } from '../factories/assistant.ts'
 import { createOrder, getItem } from '../factories/catalog.ts'
+import { receiveText } from '../factories/conversations.ts'
 import { setUpServer } from '../server-fixture.ts'
 import { buildBookingCall, buildOrderCall, createScenario, getLastToolResult, getLatestConversation, holdConsultation, listOrders, offerOrder, offerSlots, runTurn, scriptModel, SLOT_OFFER } from './scenario.ts'
 
@@ -30,6 +31,16 @@ describe('agreement', () => {
     await runTurn(scenario, 'Yes', [buildBookingCall(scenario), 'I’m holding it.'])
 
     expect(await listEvents(scenario.owner)).toHaveLength(1)
+  })
+
+  it('books after a summary in natural Spanish and an answer in two messages', async () => {
+    const scenario = await createScenario(server)
+    await runTurn(scenario, '¿Hay consulta el jueves?', ['Tengo el jueves 11 a las 4 de la tarde, $800. ¿La reservo?'])
+    await receiveText(server, { channel: scenario.channel, text: 'sí' })
+
+    await runTurn(scenario, 'por favor', [buildBookingCall(scenario), 'Apartada.'])
+
+    expect(await listEvents(scenario.owner)).toMatchObject([{ startAt: '2027-02-11T22:00:00.000Z' }])
   })
 
   it('asks again when the order differs from the summary', async () => {

@@ -89,6 +89,15 @@ describe('payments', () => {
     expect(await getLatestConversation(scenario)).toMatchObject({ mode: 'human', handoffReason: 'requested' })
   })
 
+  it('answers a question about the refund policy from a customer who has paid', async () => {
+    const scenario = await createScenario(server)
+    await holdConsultation(scenario)
+    await payLink(server, await getLatestLink(scenario))
+    await server.runJobs()
+
+    expect(await runTurn(scenario, '¿Cuál es su política de devolución?', ['Te explico.'])).toEqual(['Te explico.'])
+  })
+
   it('answers a question about refunds from a customer who has paid nothing', async () => {
     const scenario = await createScenario(server)
 

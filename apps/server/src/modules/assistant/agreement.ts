@@ -1,10 +1,9 @@
-import { LOCALES } from '@recado/contracts/businesses'
 import { isPositiveAmount } from '@recado/contracts/money'
-import { listWords, normalizeText } from '@recado/contracts/text'
-import { formatMinuteOfDay, getMinuteOfDay } from '@recado/contracts/wall-clock'
+import { listWords } from '@recado/contracts/text'
 
 import type { Dialogue } from './dialogue.ts'
 import { containsAmount } from './draft-check.ts'
+import { containsStartTime } from './stated-time.ts'
 
 /** What a customer must have read before their answer counts as agreement. */
 export interface Terms {
@@ -22,15 +21,10 @@ export function getProposalText({ earlierMessages }: Dialogue): string {
   return isReport ? '' : lastTurn.map(message => message.text).join('\n')
 }
 
-function containsStartTime(text: string, startAt: Date, timeZone: string): boolean {
-  const statedTimes = Array.from(text.matchAll(/(?<!\d)\d{1,2}:\d{2}/g), ([time]) => time.padStart(5, '0'))
-  // The first word suffices, because "quinta-feira" is usually written "quinta".
-  const weekdayNames = LOCALES.map(locale => listWords(startAt.toLocaleDateString(locale, { weekday: 'long', timeZone }))[0])
-  return statedTimes.includes(formatMinuteOfDay(getMinuteOfDay(startAt, timeZone))) && listWords(text).some(word => weekdayNames.includes(word))
-}
-
 export function containsTerms(text: string, { startAt, amount = '0', itemNames = [] }: Terms, timeZone: string): boolean {
   const hasStartTime = !startAt || containsStartTime(text, new Date(startAt), timeZone)
   const hasAmount = !isPositiveAmount(amount) || containsAmount(text, amount)
-  return hasStartTime && hasAmount && itemNames.every(name => normalizeText(text).includes(normalizeText(name)))
+  // A prefix match accepts the plural of a name.
+  const words = listWords(text)
+  return hasStartTime && hasAmount && itemNames.flatMap(listWords).every(nameWord => words.some(word => word.startsWith(nameWord)))
 }

@@ -4,23 +4,34 @@ import { findUnsupportedClaims } from './draft-check.ts'
 
 describe('findUnsupportedClaims', () => {
   it.each(['$150', '$ 150', '150$', 'R$ 150', '150 €', '150 pesos', '150 dólares', '150 reais', 'MXN 150', '150 BRL', 'S/ 150', 'S/.150', 'Q150'])('reports %s', (amount) => {
-    expect(findUnsupportedClaims(`El corte cuesta ${amount}.`, ['Corte $80'])).toEqual(['150'])
+    expect(findUnsupportedClaims(`El corte cuesta ${amount}.`, ['Corte $80'], 'MXN')).toEqual(['150'])
   })
 
   it.each([
     ['$80.00', 'Corte $80'],
     ['80 pesos', 'Corte | 80'],
-    ['$1,500.50', 'Curso R$ 1.500,50'],
+    ['R$1,500.50', 'Curso R$ 1.500,50'],
     ['$1500', 'Curso $1 500'],
     ['$15 mil', 'Curso $15.000'],
     ['$150', 'Corte 80 150'],
     ['$50 an hour', 'Clase $50/h'],
+    ['$800 MXN\n1. 15:00\n2. 16:00', 'Consulta: $800.00 MXN'],
+    ['$800 MXN 45 minutos', 'Consulta: $800.00 MXN · 45 min'],
+    ['800 €\n15:00 o 16:00', 'Consulta 800 EUR'],
+    ['$800 100% en línea', 'Consulta $800'],
+    ['US$ 50', 'Consulta 50 dólares'],
+    ['50 USD', 'Precios en dólares\nConsulta $50'],
+    ['80 reais', 'Corte R$ 80,00'],
   ])('accepts %s given "%s"', (text, sourceText) => {
-    expect(findUnsupportedClaims(text, [sourceText])).toEqual([])
+    expect(findUnsupportedClaims(text, [sourceText], 'MXN')).toEqual([])
   })
 
   it.each([
     ['$80', 'Corte $800', '80'],
+    ['$80 USD', 'Corte: $80.00 MXN', '80'],
+    ['80 dólares', 'Corte $80', '80'],
+    ['R$ 80', 'Corte | 80', '80'],
+    ['$50', 'Consulta 50 USD', '50'],
     ['$80 mil', 'Corte $80', '80 mil'],
     ['$45', 'It takes 45 minutes', '45'],
     ['$30', 'We open at 9:30', '30'],
@@ -28,18 +39,18 @@ describe('findUnsupportedClaims', () => {
     ['$80–120', 'Corte $80', '120'],
     ['60-80 pesos', 'Corte $80', '60'],
   ])('reports %s given "%s"', (text, sourceText, expectedClaim) => {
-    expect(findUnsupportedClaims(text, [sourceText])).toEqual([expectedClaim])
+    expect(findUnsupportedClaims(text, [sourceText], 'MXN')).toEqual([expectedClaim])
   })
 
   it('ignores numbers without a currency', () => {
-    expect(findUnsupportedClaims('We open 9–18, all 5 days. Try 2 sessions.', [])).toEqual([])
+    expect(findUnsupportedClaims('We open 9–18, all 5 days. Try 2 sessions.', [], 'MXN')).toEqual([])
   })
 
   it.each(['https://pay.example.com/x', 'example.com/other', 'https://example.com/book?to=me'])('reports the URL %s', (url) => {
-    expect(findUnsupportedClaims(`See ${url}.`, ['Book at https://example.com/book'])).toEqual([url])
+    expect(findUnsupportedClaims(`See ${url}.`, ['Book at https://example.com/book'], 'MXN')).toEqual([url])
   })
 
   it('accepts a URL that differs only in scheme and final slash', () => {
-    expect(findUnsupportedClaims('See https://example.com/book/', ['Book at www.Example.com/book.'])).toEqual([])
+    expect(findUnsupportedClaims('See https://example.com/book/', ['Book at www.Example.com/book.'], 'MXN')).toEqual([])
   })
 })

@@ -1,14 +1,13 @@
-import { CURRENCY_CODES } from '@recado/contracts/regions'
 import { normalizeText } from '@recado/contracts/text'
 import Big from 'big.js'
 import { find as findLinks } from 'linkifyjs'
 
+import { findCurrencyMark, listDeclaredCurrencies, resolveCurrency } from './currency-marks.ts'
+
 // "1 500,50", "1.500,50" and "1,500.50", with an optional scale as in "15 mil".
-const NUMBER_PATTERN = /(?<digits>\d{1,3}(?:[ \u00A0\u202F]\d{3}(?!\d))+(?:[.,]\d+)?|\d+(?:[.,'’]\d+)*)(?: ?(?:(?<million>mill[oó]n(?:es)?|milh(?:ão|ões)|million)|(?<thousand>mil|thousand|k))(?!\p{L}))?/giu
+const NUMBER_PATTERN = /(?<digits>\d{1,3}(?:[ \u00A0\u202F]\d{3}(?!\d| ?%| ?(?:g|mg|ml|min)\b))+(?:[.,]\d+)?|\d+(?:[.,'’]\d+)*)(?: ?(?:(?<million>mill[oó]n(?:es)?|milh(?:ão|ões)|million)|(?<thousand>mil|thousand|k))(?!\p{L}))?/giu
 const CONTEXT_LENGTH = 30
 
-const CURRENCY_PREFIX_PATTERN = /(?:\p{Sc}|\$u|\b(?:s\/\.?|b\/\.|bs\.?|gs\.?|usd|mxn))\s*$/u
-const CURRENCY_SUFFIX_PATTERN = /^ ?(?:\p{Sc}(?! ?\d)|(?:de )?(?:pesos?|dolar(?:es)?|dollars?|euros?|reais|real|soles|sol|bolivianos?|bolivares|quetzales|colones|guaranies|lempiras?|cordobas?|balboas?|cents?|centavos?|usd|mxn)\b)/u
 // A time, date, percentage, duration or measure in a source is not a price.
 const NON_PRICE_PREFIX_PATTERN = /\d[:/]$/
 const NON_PRICE_SUFFIX_PATTERN = /^(?:[:/]\d| ?%| ?(?:am|pm|h|hs|hrs?|hours?|horas?|min|minutes?|minutos?|days?|dias?|weeks?|semanas?|months?|meses|years?|anos?|ml|mg|g|kg|cm|km)\b)/
@@ -17,7 +16,7 @@ interface NumberMention {
   text: string
   /** A canonical decimal, equal for all written forms of one number. */
   value: string
-  hasCurrency: boolean
+  currencyMark: string | undefined
   hasOtherUnit: boolean
 }
 
@@ -25,15 +24,6 @@ interface NumberMention {
 function parseDigits(digits: string): Big {
   const [integerPart = '', fraction = '0'] = digits.split(/[.,](?=\d{1,2}$)/)
   return new Big(`${integerPart.replaceAll(/\D/g, '')}.${fraction}`)
-}
-
-function hasCurrencyMark(prefix: string, suffix: string): boolean {
-  // Codes are matched in upper case only, because "all", "top" and "try" are among them. Q and L are the quetzal and lempira.
-  const codes = [prefix.match(/\b[A-Z]{3}(?= ?$)/)?.[0], suffix.match(/(?<=^ ?)[A-Z]{3}\b/)?.[0]]
-  return codes.some(code => code && CURRENCY_CODES.includes(code))
-    || /\b[QL]\.?$/.test(prefix)
-    || CURRENCY_PREFIX_PATTERN.test(normalizeText(prefix))
-    || CURRENCY_SUFFIX_PATTERN.test(normalizeText(suffix))
 }
 
 function listNumbers(text: string): NumberMention[] {
@@ -45,22 +35,26 @@ function listNumbers(text: string): NumberMention[] {
       text: numberText,
       value: parseDigits(digits).times(million ? 1e6 : 1).times(thousand ? 1e3 : 1).toString(),
       // In a range such as "$80–120" one mark applies to both ends.
-      hasCurrency: hasCurrencyMark(prefix.replace(/[\d.,]+[-–]$/, ''), suffix.replace(/^[-–][\d.,]+/, '')),
+      currencyMark: findCurrencyMark(prefix.replace(/[\d.,]+[-–]$/, ''), suffix.replace(/^[-–][\d.,]+/, '')),
       hasOtherUnit: NON_PRICE_PREFIX_PATTERN.test(prefix) || NON_PRICE_SUFFIX_PATTERN.test(normalizeText(suffix)),
     }
   })
 }
 
-/** Price lists often omit the currency, and "80 150" in one can be two columns. */
-function listSourceAmounts(sourceText: string): Set<string> {
+/** Each amount as "80 MXN". Price lists often omit the currency, and "80 150" in one can be two columns. */
+function listSourceAmounts(sourceText: string, businessCurrency: string): string[] {
+  const declaredCurrencies = listDeclaredCurrencies(sourceText, businessCurrency)
   const separatedText = sourceText.replaceAll(/(?<=\d) (?=\d)/g, ' | ')
   const mentions = [...listNumbers(sourceText), ...listNumbers(separatedText)]
-  return new Set(mentions.filter(mention => mention.hasCurrency || !mention.hasOtherUnit).map(mention => mention.value))
+  return mentions.filter(mention => mention.currencyMark || !mention.hasOtherUnit).flatMap(({ value, currencyMark }) => {
+    const isAmbiguous = !currencyMark || currencyMark === '$'
+    return [resolveCurrency(currencyMark, businessCurrency), ...isAmbiguous ? declaredCurrencies : []].map(currency => `${value} ${currency}`)
+  })
 }
 
 /** Whether `text` states the decimal `amount` with a currency mark. */
 export function containsAmount(text: string, amount: string): boolean {
-  return listNumbers(text).some(mention => mention.hasCurrency && new Big(amount).eq(mention.value))
+  return listNumbers(text).some(mention => mention.currencyMark && new Big(amount).eq(mention.value))
 }
 
 /** Equal for addresses that differ only in scheme, "www.", the case of the host or a final slash. */
@@ -68,13 +62,14 @@ function normalizeUrl(href: string): string {
   return (URL.parse(href)?.href ?? href).replace(/^https?:\/\/(?:www\.)?/, '').replace(/\/$/, '')
 }
 
-/** The currency amounts and URLs of `plainText` that occur in none of `sourceTexts`. */
-export function findUnsupportedClaims(plainText: string, sourceTexts: string[]): string[] {
-  const sourceText = sourceTexts.join('\n')
-  const sourceAmounts = listSourceAmounts(sourceText)
-  const sourceUrls = new Set(findLinks(sourceText, 'url').map(link => normalizeUrl(link.href)))
+/** The currency amounts and URLs of `plainText` that occur in none of `sourceTexts`. An amount must occur in the same currency. */
+export function findUnsupportedClaims(plainText: string, sourceTexts: string[], businessCurrency: string): string[] {
+  const sourceAmounts = new Set(sourceTexts.flatMap(sourceText => listSourceAmounts(sourceText, businessCurrency)))
+  const sourceUrls = new Set(findLinks(sourceTexts.join('\n'), 'url').map(link => normalizeUrl(link.href)))
   return [
-    ...listNumbers(plainText).filter(mention => mention.hasCurrency && !sourceAmounts.has(mention.value)).map(mention => mention.text),
+    ...listNumbers(plainText)
+      .filter(({ value, currencyMark }) => currencyMark && !sourceAmounts.has(`${value} ${resolveCurrency(currencyMark, businessCurrency)}`))
+      .map(mention => mention.text),
     ...findLinks(plainText, 'url').filter(link => !sourceUrls.has(normalizeUrl(link.href))).map(link => link.value),
   ]
 }

@@ -11,7 +11,7 @@ import { hasPaidLink } from './customer-records.ts'
 import type { Dialogue } from './dialogue.ts'
 import { getCustomerWording, listTurns } from './dialogue.ts'
 import { findUnsupportedClaims } from './draft-check.ts'
-import { containsRefundKeyword } from './handoff-keywords.ts'
+import { isRefundRequest } from './handoff-keywords.ts'
 import { buildInstructions } from './prompt.ts'
 import type { ReplySession, ReplySubject } from './reply-session.ts'
 import { createSession, listCitedSources } from './reply-sources.ts'
@@ -68,7 +68,8 @@ async function draftCheckedReply(context: ServerContext, session: ReplySession, 
     if (!draft) {
       return { type: 'handoff', reason: 'assistant_error' }
     }
-    unsupportedClaims = findUnsupportedClaims(stripMarkdown(draft.text), [session.business.name, ...session.sources.map(source => source.text)])
+    const sourceTexts = [session.business.name, ...session.sources.map(source => source.text)]
+    unsupportedClaims = findUnsupportedClaims(stripMarkdown(draft.text), sourceTexts, session.business.currency)
     if (unsupportedClaims.length === 0) {
       const text = session.details ? formatForChannel(draft.text, session.details.channel.kind) : stripMarkdown(draft.text)
       const images = session.actions.filter(action => action.type === 'sendItemImage')
@@ -85,7 +86,7 @@ export async function draftReply(context: ServerContext, subject: ReplySubject, 
     return { outcome: { type: 'fallback', text, flagReason: 'unreadable_media' }, actions: [] }
   }
   // From a customer who has paid nothing, the keyword is a question about the policy.
-  if (dialogue.unansweredMessages.map(getCustomerWording).some(containsRefundKeyword) && await hasPaidLink(context, subject)) {
+  if (dialogue.unansweredMessages.map(getCustomerWording).some(isRefundRequest) && await hasPaidLink(context, subject)) {
     return { outcome: { type: 'handoff', reason: 'requested' }, actions: [] }
   }
   const session = await createSession(context, subject, dialogue)

@@ -1,6 +1,7 @@
 import { listWords } from '@recado/contracts/text'
 
 const REFUND_KEYWORDS = ['refund', 'money back', 'reembolso', 'reembolsar', 'devolución', 'estorno', 'estornar', 'devolução', 'dinheiro de volta']
+const POLICY_KEYWORDS = ['policy', 'política', 'políticas']
 
 /** Matches whole words and phrases, ignoring case, accents and punctuation. */
 export function containsHandoffKeyword(text: string, keywords: string[]): boolean {
@@ -8,6 +9,6 @@ export function containsHandoffKeyword(text: string, keywords: string[]): boolea
   return keywords.map(keyword => listWords(keyword).join(' ')).some(phrase => phrase !== '' && paddedText.includes(` ${phrase} `))
 }
 
-export function containsRefundKeyword(text: string): boolean {
-  return containsHandoffKeyword(text, REFUND_KEYWORDS)
+export function isRefundRequest(text: string): boolean {
+  return containsHandoffKeyword(text, REFUND_KEYWORDS) && !containsHandoffKeyword(text, POLICY_KEYWORDS)
 }

@@ -99,7 +99,7 @@ async function addScheduleSource(context: ServerContext, session: ReplySession):
   addSource(session, { kind: 'agenda', title: translateFact(business, 'schedule'), text })
 }
 
-/** Adds the schedule, the customer's bookings and orders, and the catalog if all of it fits. */
+/** Adds the schedule, the customer's bookings and orders with their unpaid links, and the catalog if all of it fits. */
 export async function addRecordSources(context: ServerContext, session: ReplySession): Promise<void> {
   await addScheduleSource(context, session)
   const catalog = await listItems(context, session.business.id, { active: true, limit: MAX_ITEM_SOURCE_COUNT })
@@ -108,8 +108,10 @@ export async function addRecordSources(context: ServerContext, session: ReplySes
   }
   for (const booking of await listOpenBookings(context, session)) {
     addBookingSource(session, booking)
+    await loadLinkSource(context, session, booking.status === 'pending_payment' ? booking.paymentLinkId : null)
   }
   for (const order of await listRecentOrders(context, session)) {
     addOrderSource(session, order)
+    await loadLinkSource(context, session, order.status === 'awaiting_payment' ? order.paymentLinkId : null)
   }
 }
