@@ -4,16 +4,12 @@ import type { Logger } from 'pino'
 import { Server } from 'socket.io'
 
 import { createPool } from './database.ts'
+import type { RealtimeEvent } from './event-relay.ts'
+import { createEventRelay } from './event-relay.ts'
 
 // One connection listens and one publishes. More publishers would reorder events.
 const ADAPTER_CONNECTION_COUNT = 2
 const DISCONNECT_DELAY_MS = 1000
-
-export interface RealtimeEvent {
-  room: string
-  name: string
-  payload: unknown
-}
 
 /** Each method reaches the sockets of every server process. */
 export interface Realtime {
@@ -73,18 +69,26 @@ export function createSocketServer(databaseUrl: string, logger: Logger): SocketS
   io.adapter(createAdapter(pool, { errorHandler: handleAdapterError }))
   // The adapter does not call `errorHandler` for an event of more than 8,000 bytes, which it publishes through a table.
   pool.on('release', error => error instanceof Error && handleAdapterError(error))
+  const relay = createEventRelay(io)
 
   return {
     io,
     realtime: {
-      emit: ({ room, name, payload }) => io.to(room).emit(name, payload),
-      disconnectRoom: room => io.in(room).disconnectSockets(true),
+      emit: relay.emit,
+      disconnectRoom(room) {
+        // The adapter disconnects local sockets only after it has published, and they would receive events until then.
+        io.local.in(room).disconnectSockets(true)
+        relay.publishBatch()
+        io.in(room).disconnectSockets(true)
+      },
       emitWithAcknowledgements: ({ room, name, payload }, timeoutMs) => new Promise((resolve) => {
+        relay.publishBatch()
         io.to(room).timeout(timeoutMs).emit(name, payload, (_timeoutError: Error | null, responses: unknown[]) => resolve(responses))
       }),
     },
     closeConnections: () => io.engine.close(),
     async stop() {
+      relay.publishBatch()
       await io.close()
       await pool.end()
     },

@@ -4,7 +4,7 @@ import type pg from 'pg'
 import type { ServerContext } from './context.ts'
 import type { Database } from './database.ts'
 import { createDatabase } from './database.ts'
-import type { RealtimeEvent } from './socket-server.ts'
+import type { RealtimeEvent } from './event-relay.ts'
 
 // One Drizzle instance per connection lets `definePreparedQuery` reuse statements across transactions.
 const databaseByClient = new WeakMap<pg.PoolClient, Database>()
