@@ -21,11 +21,6 @@ export function serializeMember(row: MemberRow): Member {
   return { id: row.id, businessId: row.businessId, authSubject: row.authSubject, email: row.email, name: row.name, role: row.role, createdAt: row.createdAt.toISOString() }
 }
 
-export async function findMemberByAuthSubject(context: ServerContext, authSubject: string): Promise<MemberRow | null> {
-  const [member] = await context.database.select().from(members).where(eq(members.authSubject, authSubject))
-  return member ?? null
-}
-
 export async function addMember(context: ServerContext, businessId: string, newMember: NewMember): Promise<MemberRow> {
   const name = newMember.name ?? newMember.email.replace(/@.*/, '')
   const [member] = await context.database
