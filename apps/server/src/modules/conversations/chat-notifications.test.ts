@@ -26,9 +26,20 @@ describe('chat notifications', () => {
     await owner.patch(`/api/conversations/${conversation.id}`, { mode: 'human' })
 
     await receiveText(server, { channel, text: 'Uno' })
+    await server.runJobs()
     await receiveText(server, { channel, text: 'Dos' })
 
-    expect((await listNotifications()).map(({ body }) => body).toSorted()).toEqual(['Dos', 'Uno'])
+    expect(await listNotifications()).toMatchObject([{ body: 'Uno' }, { body: 'Dos' }])
+  })
+
+  it('announces only the last of the messages that arrive before the push is sent', async () => {
+    const { owner, channel, conversation } = await createConversation(server)
+    await owner.patch(`/api/conversations/${conversation.id}`, { mode: 'human' })
+
+    await receiveText(server, { channel, text: 'Uno' })
+    await receiveText(server, { channel, text: 'Dos' })
+
+    expect(await listNotifications()).toMatchObject([{ body: 'Dos' }])
   })
 
   it('announces nothing that the assistant answers', async () => {

@@ -59,6 +59,33 @@ describe('notifications', () => {
     expect(server.smtp.listEmails(owner.email)).toMatchObject([{ subject: 'Marta Ríos' }])
   })
 
+  it('replaces only the unsent push that has the same key', async () => {
+    const { owner, business } = await createBusiness(server)
+    const { listPayloads } = await connectApp(owner, { isShown: true })
+
+    await notifyMembers(server.context, business.id, { ...notification, body: 'replaced' })
+    await notifyMembers(server.context, business.id, { ...notification, key: 'chat-2', body: 'other key' })
+    await notifyMembers(server.context, business.id, { ...notification, body: 'same key' })
+    await server.runJobs()
+
+    expect(listPayloads('notification.new').map(({ body }) => body).toSorted()).toEqual(['other key', 'same key'])
+  })
+
+  it('sends a push that is queued while one with the same key is being sent', async () => {
+    const { owner, business } = await createBusiness(server)
+    const { socket, listPayloads } = await connectSocket(server, owner)
+    socket.on('notification.new', async ({ body }, acknowledge) => {
+      if (body === 'Hola') {
+        await notifyMembers(server.context, business.id, { ...notification, body: 'Adiós' })
+      }
+      acknowledge(true)
+    })
+
+    await sendPush(business)
+
+    expect(listPayloads('notification.new')).toMatchObject([{ body: 'Hola' }, { body: 'Adiós' }])
+  })
+
   it('retries the email after an SMTP failure', async () => {
     const { owner, business } = await createBusiness(server)
     server.smtp.rejectNextEmail()

@@ -1,16 +1,18 @@
 import { businesses, members, pendingNotifications } from '@recado/db/schema'
-import { eq } from 'drizzle-orm'
+import { and, eq } from 'drizzle-orm'
 
 import type { ServerContext } from '../../infrastructure/context.ts'
 import type { NotificationJob } from './queues.ts'
 
 export async function sendNotification(context: ServerContext, { notificationId }: NotificationJob): Promise<void> {
+  // Without its key the row cannot be replaced while it is being sent, so a newer push gets a job of its own.
   const [row] = await context.database
-    .select({ content: pendingNotifications.content, memberId: members.id, email: members.email, locale: businesses.locale })
-    .from(pendingNotifications)
-    .innerJoin(members, eq(members.id, pendingNotifications.memberId))
-    .innerJoin(businesses, eq(businesses.id, pendingNotifications.businessId))
-    .where(eq(pendingNotifications.id, notificationId))
+    .update(pendingNotifications)
+    .set({ replacementKey: null })
+    .from(members)
+    .innerJoin(businesses, eq(businesses.id, members.businessId))
+    .where(and(eq(pendingNotifications.id, notificationId), eq(members.id, pendingNotifications.memberId)))
+    .returning({ content: pendingNotifications.content, memberId: members.id, email: members.email, locale: businesses.locale })
   if (!row) {
     return
   }
