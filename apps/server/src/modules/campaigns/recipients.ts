@@ -1,9 +1,10 @@
 import type { CampaignRecipient, RecipientQuery, RecipientStatus } from '@recado/contracts/campaigns'
+import { RECIPIENT_STATUSES } from '@recado/contracts/campaigns'
 import type { Page } from '@recado/contracts/common'
 import type { CampaignRow } from '@recado/db/schema'
 import { campaignRecipients, campaigns, customers, messages } from '@recado/db/schema'
 import type { SQL } from 'drizzle-orm'
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm'
+import { and, eq, isNull, notInArray, sql } from 'drizzle-orm'
 
 import type { Keyset } from '../../http/pagination.ts'
 import { buildCursorCondition, buildPage, buildSortOrder } from '../../http/pagination.ts'
@@ -22,6 +23,12 @@ const STATUS_EXPRESSION = sql<RecipientStatus>`coalesce(nullif(${messages.status
 
 /** A filter matches the recipients that the campaign's count of the same name includes. */
 const STATUSES_BY_FILTER: Partial<Record<RecipientStatus, RecipientStatus[]>> = { sent: ['sent', 'delivered', 'read'], delivered: ['delivered', 'read'] }
+
+/** The planner assumes that `in` on an expression matches almost no row, and would join every recipient before it sorts. */
+function buildStatusCondition(filter: RecipientStatus): SQL {
+  const statuses = STATUSES_BY_FILTER[filter] ?? [filter]
+  return notInArray(STATUS_EXPRESSION, RECIPIENT_STATUSES.filter(status => !statuses.includes(status)))
+}
 
 /** Matches the recipients whose message is still to be created. */
 export function buildQueuedCondition(campaignId: string): SQL | undefined {
@@ -54,7 +61,7 @@ export async function listRecipients(context: ServerContext, businessId: string,
     .leftJoin(messages, eq(messages.id, campaignRecipients.messageId))
     .where(and(
       eq(campaignRecipients.campaignId, campaignId),
-      query.status && inArray(STATUS_EXPRESSION, STATUSES_BY_FILTER[query.status] ?? [query.status]),
+      query.status && buildStatusCondition(query.status),
       buildCursorCondition(POSITION_KEYSET, query.cursor),
     ))
     .orderBy(...buildSortOrder(POSITION_KEYSET))

@@ -24,8 +24,12 @@ const getConversationUpsertQuery = definePreparedQuery(database => database
   })
   .onConflictDoUpdate({
     target: [conversations.customerId, conversations.channelId],
-    // A late or imported message can carry an address that the customer no longer has.
-    set: { recipientId: sql`case when excluded.created_at < ${conversations.lastInboundAt} then ${conversations.recipientId} else excluded.recipient_id end` },
+    set: {
+      // A late or imported message can carry an address that the customer no longer has.
+      recipientId: sql`case when excluded.created_at < ${conversations.lastInboundAt} then ${conversations.recipientId} else excluded.recipient_id end`,
+      // No app sees the address, and an update that changes no indexed column writes no index entry.
+      updatedAt: sql`${conversations.updatedAt}`,
+    },
   })
   .returning()
   .prepare('upsert_conversation'))

@@ -3,7 +3,7 @@ import type { Customer, CustomerQuery } from '@recado/contracts/customers'
 import type { CustomerRow } from '@recado/db/schema'
 import { customers } from '@recado/db/schema'
 import type { SQL } from 'drizzle-orm'
-import { and, arrayContains, eq, isNull } from 'drizzle-orm'
+import { and, arrayContains, eq, inArray, isNull } from 'drizzle-orm'
 
 import { ApiError } from '../../http/errors.ts'
 import type { Keyset } from '../../http/pagination.ts'
@@ -51,8 +51,9 @@ export async function getCustomer(context: ServerContext, businessId: string, cu
 }
 
 export async function listCustomers(context: ServerContext, businessId: string, query: CustomerQuery): Promise<Page<Customer>> {
-  const rows = await context.database
-    .select(CUSTOMER_COLUMNS)
+  // Selecting ids alone lets a search skip the other names in the index, without reading their rows.
+  const pageIds = context.database
+    .select({ id: customers.id })
     .from(customers)
     .where(and(
       eq(customers.businessId, businessId),
@@ -63,5 +64,6 @@ export async function listCustomers(context: ServerContext, businessId: string, 
     ))
     .orderBy(...buildSortOrder(NAME_KEYSET))
     .limit(query.limit + 1)
+  const rows = await context.database.select(CUSTOMER_COLUMNS).from(customers).where(inArray(customers.id, pageIds)).orderBy(...buildSortOrder(NAME_KEYSET))
   return buildPage(NAME_KEYSET, rows, query.limit, serializeCustomer)
 }
