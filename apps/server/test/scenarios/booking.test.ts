@@ -92,6 +92,17 @@ describe('booking', () => {
     expect(await listEvents(scenario.owner)).toMatchObject([{ type: 'appointment', status: 'confirmed', paymentLinkId: null }])
   })
 
+  it.each([
+    ['Booked.', 'Booked.\nVideo call: https://meet.example.com/sol'],
+    ['Join at https://meet.example.com/sol', 'Join at https://meet.example.com/sol'],
+  ])('gives the video link once when the model confirms a consultation without prepayment with "%s"', async (draftText, expectedText) => {
+    const scenario = await createScenario(server)
+    await scenario.owner.patch(`/api/items/${scenario.consultation.id}`, { isPrepaid: false, videoLink: 'https://meet.example.com/sol' })
+    await offerSlots(scenario)
+
+    expect(await runTurn(scenario, '16:00', [buildBookingCall(scenario), draftText])).toEqual([expectedText])
+  })
+
   it('refuses a slot that was taken between the offer and the choice', async () => {
     const scenario = await createScenario(server)
     await offerSlots(scenario)

@@ -45,6 +45,13 @@ describe('assistant profile', () => {
     expect((await owner.get('/api/assistant-profile/missing-requirements')).body.booking).toEqual(['hours', 'paymentProvider'])
   })
 
+  it.each([[null, ['hours', 'videoLink']], ['https://meet.example.com/sol', ['hours']]])('for an online service with the video link %s requires %j', async (videoLink, expectedRequirements) => {
+    const { owner } = await createBusiness(server)
+    await createItem(owner, { kind: 'service', durationMin: 30, isOnline: true, videoLink })
+
+    expect((await owner.get('/api/assistant-profile/missing-requirements')).body.booking).toEqual(expectedRequirements)
+  })
+
   it('refuses a change by an agent', async () => {
     const { owner, business } = await createBusiness(server)
     const { body: profile } = await owner.get('/api/assistant-profile')

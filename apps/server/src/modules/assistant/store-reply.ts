@@ -10,7 +10,7 @@ import { getCustomerWording } from './dialogue.ts'
 import type { FallbackReply, ModelReply } from './draft-reply.ts'
 import { handOffToMembers } from './handoff.ts'
 import { reportQuotaUsage } from './quota.ts'
-import { appendPaymentUrls } from './reply-links.ts'
+import { appendCardDetails } from './reply-links.ts'
 import type { ReplySubject } from './reply-session.ts'
 import { takeUnreportedRecords } from './unreported-records.ts'
 
@@ -48,7 +48,7 @@ export async function storeReply(
   }
   const recordCards = await takeUnreportedRecords(transactionContext, { businessId: business.id, conversationId: conversation.id })
   const cards = recordCards.length > 0 ? recordCards : reply.cards
-  const text = await appendPaymentUrls(transactionContext, business, reply.text, cards)
+  const text = await appendCardDetails(transactionContext, business, reply.text, cards)
   await storeOutboundMessage(transactionContext, business.id, conversation.id, { ...newMessage, text, cards, sources: reply.sources })
   await reportQuotaUsage(transactionContext, updatedBusiness)
   await recordQuestionWithoutSource(transactionContext, business.id, messages, reply)
