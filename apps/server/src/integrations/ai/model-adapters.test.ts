@@ -57,6 +57,12 @@ describe('model responder', () => {
     expect(await responder.generateReply(request)).toMatchObject({ text: 'We open 9–18. Parking is free.', citedSourceIds: ['S1', 'S3'] })
   })
 
+  it.each(['[S1 y S3]', '【S1】【S3】'])('reads the citation %s', async (citation) => {
+    modelServer.queueCompletion(`Abrimos de 9 a 18 ${citation}.`)
+
+    expect(await responder.generateReply(request)).toMatchObject({ text: 'Abrimos de 9 a 18.', citedSourceIds: ['S1', 'S3'] })
+  })
+
   it('moves the marker of an unknown answer out of the text', async () => {
     modelServer.queueCompletion('I don’t know. [UNKNOWN]')
 

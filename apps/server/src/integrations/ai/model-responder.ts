@@ -6,7 +6,7 @@ import { UNKNOWN_ANSWER_MARKER } from './responder.ts'
 
 const MODEL_TIMEOUT = { stepMs: 30_000, totalMs: 60_000 }
 const MAX_STEP_COUNT = 8
-const CITATION_PATTERN = / ?\[S\d+(?:[,;] ?S\d+)*\]/g
+const CITATION_PATTERN = / ?[[【]S\d+(?:(?:[,;] ?| (?:and|y|e) )S\d+)*[\]】]/g
 
 /** Inline markers work on every OpenAI-compatible endpoint; structured output does not. */
 function parseDraft(modelText: string): ReplyDraft {

@@ -1,5 +1,6 @@
 import { isPositiveAmount } from '@recado/contracts/money'
 import { listWords } from '@recado/contracts/text'
+import type { BusinessRow } from '@recado/db/schema'
 
 import type { Dialogue } from './dialogue.ts'
 import { containsAmount } from './draft-check.ts'
@@ -21,9 +22,9 @@ export function getProposalText({ earlierMessages }: Dialogue): string {
   return isReport ? '' : lastTurn.map(message => message.text).join('\n')
 }
 
-export function containsTerms(text: string, { startAt, amount = '0', itemNames = [] }: Terms, timeZone: string): boolean {
-  const hasStartTime = !startAt || containsStartTime(text, new Date(startAt), timeZone)
-  const hasAmount = !isPositiveAmount(amount) || containsAmount(text, amount)
+export function containsTerms(text: string, { startAt, amount = '0', itemNames = [] }: Terms, business: BusinessRow): boolean {
+  const hasStartTime = !startAt || containsStartTime(text, new Date(startAt), business.timezone)
+  const hasAmount = !isPositiveAmount(amount) || containsAmount(text, amount, business)
   // A prefix match accepts the plural of a name.
   const words = listWords(text)
   return hasStartTime && hasAmount && itemNames.flatMap(listWords).every(nameWord => words.some(word => word.startsWith(nameWord)))

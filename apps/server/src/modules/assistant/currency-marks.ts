@@ -1,24 +1,26 @@
+import { getMoneyLocale } from '@recado/contracts/money'
 import { CURRENCY_CODES } from '@recado/contracts/regions'
 import { normalizeText } from '@recado/contracts/text'
+import type { BusinessRow } from '@recado/db/schema'
 
 const PESO_CODES = ['MXN', 'ARS', 'CLP', 'COP', 'CUP', 'DOP', 'PHP', 'UYU']
-const DOLLAR_CODES = ['USD', 'AUD', 'BBD', 'BSD', 'BZD', 'CAD', 'GYD', 'HKD', 'JMD', 'NZD', 'SGD', 'SRD', 'TTD', 'TWD', 'XCD']
+const DOLLAR_CODES = ['USD', 'AUD', 'BBD', 'BMD', 'BND', 'BSD', 'BZD', 'CAD', 'FJD', 'GYD', 'HKD', 'JMD', 'KYD', 'LRD', 'NAD', 'NZD', 'SBD', 'SGD', 'SRD', 'TTD', 'TWD', 'XCD']
 
 /** Normalized symbols and names. The first code applies unless the business's currency is among them. */
 const CURRENCY_MARKS: [pattern: RegExp, codes: string[]][] = [
-  [/^\$$/, [...DOLLAR_CODES, ...PESO_CODES, 'BRL', 'NIO']],
+  [/^\$$/, [...DOLLAR_CODES, ...PESO_CODES, 'BRL', 'NIO', 'TOP', 'WST']],
   [/^pesos?$/, PESO_CODES],
   [/^(?:dolar(?:es)?|dollars?)$/, DOLLAR_CODES],
   [/^(?:us\$|u\$s|usd)$/, ['USD']],
   [/^(?:mx\$|mxn)$/, ['MXN']],
-  [/^(?:r\$|real|reais)$/, ['BRL']],
-  [/^(?:€|euros?)$/, ['EUR']],
-  [/^£$/, ['GBP']],
+  [/^(?:r\$|reais)$/, ['BRL']],
+  [/^(?:€|eur|euros?)$/, ['EUR']],
+  [/^£$/, ['GBP', 'EGP', 'FKP', 'GIP', 'LBP', 'SHP', 'SSP', 'SYP']],
   [/^\$u$/, ['UYU']],
-  [/^(?:s\/|sol|soles)$/, ['PEN']],
+  [/^(?:s\/|soles)$/, ['PEN']],
   [/^(?:bs|bolivianos?|bolivares)$/, ['BOB', 'VES']],
-  [/^(?:q|quetzales)$/, ['GTQ']],
-  [/^(?:l|lempiras?)$/, ['HNL']],
+  [/^quetzales$/, ['GTQ']],
+  [/^lempiras?$/, ['HNL']],
   [/^(?:₡|colones)$/, ['CRC']],
   [/^(?:₲|gs|guaranies)$/, ['PYG']],
   [/^cordobas?$/, ['NIO']],
@@ -27,7 +29,7 @@ const CURRENCY_MARKS: [pattern: RegExp, codes: string[]][] = [
 ]
 
 const PREFIX_MARK_PATTERN = /(?:\b(?:(?:us|mx|r)\$|u\$s)|\$u|\p{Sc})(?= *$)|\b(?:[sb]\/|bs|gs)(?=\.? *$)|\b(?:usd|mxn)(?= *$)/u
-const SUFFIX_MARK_PATTERN = /(?<=^ ?)\p{Sc}(?! ?\d)|(?<=^ ?(?:de )?)(?:pesos?|dolar(?:es)?|dollars?|euros?|reais|real|soles|sol|bolivianos?|bolivares|quetzales|colones|guaranies|lempiras?|cordobas?|balboas?|cents?|centavos?|usd|mxn)\b/u
+const SUFFIX_MARK_PATTERN = /(?<=^ ?)(?:(?:us|mx|r)?\p{Sc}|[bg]s\b)(?!\.? ?\d)|(?<=^ ?(?:de )?)(?:pesos?|dolar(?:es)?|dollars?|euros?|reais|soles|bolivianos?|bolivares|quetzales|colones|guaranies|lempiras?|cordobas?|balboas?|cents?|centavos?|usd|mxn|eur|m\.n)\b/u
 // In "$800 MXN 45 min" the code belongs to the first number.
 const PREVIOUS_AMOUNT_PATTERN = /\p{Sc} ?[\d.,]+ [a-z]{3} $/iu
 
@@ -36,15 +38,28 @@ function findCode(text: string, pattern: RegExp): string | undefined {
   return text.match(pattern)?.find(code => CURRENCY_CODES.includes(code))
 }
 
+/** The symbol that `formatMoney` writes for the business, such as "Q" or "Kz". */
+export function getCurrencySymbol(business: BusinessRow): string {
+  const { currency } = business
+  const parts = new Intl.NumberFormat(getMoneyLocale(business), { style: 'currency', currency, currencyDisplay: 'narrowSymbol' }).formatToParts(0)
+  return parts.find(part => part.type === 'currency')?.value.normalize('NFKC') ?? currency
+}
+
+/** A symbol of letters is a mark only for a business that uses it, because "Q10" is a product elsewhere. */
+function isBesideSymbol(prefix: string, suffix: string, symbol: string): boolean {
+  const escapedSymbol = RegExp.escape(symbol)
+  return new RegExp(String.raw`(?<!\p{L})${escapedSymbol}\.? ?$`, 'u').test(prefix) || new RegExp(String.raw`^ ?${escapedSymbol}(?!\p{L}|\.? ?\d)`, 'u').test(suffix)
+}
+
 /** The most specific code, name or symbol around a number, so "USD" in "$80 USD". */
-export function findCurrencyMark(prefix: string, suffix: string): string | undefined {
+export function findCurrencyMark(prefix: string, suffix: string, businessSymbol: string): string | undefined {
   const suffixMark = findCode(suffix, /(?<=^ ?)[A-Z]{3}\b/) ?? normalizeText(suffix).match(SUFFIX_MARK_PATTERN)?.[0]
   if (suffixMark || PREVIOUS_AMOUNT_PATTERN.test(prefix)) {
     return suffixMark
   }
   return findCode(prefix, /\b[A-Z]{3}(?= ?\$?$)/)
-    ?? prefix.match(/\b[QL](?=\.?$)/)?.[0].toLowerCase()
     ?? normalizeText(prefix).match(PREFIX_MARK_PATTERN)?.[0]
+    ?? (isBesideSymbol(prefix, suffix, businessSymbol) ? businessSymbol : undefined)
 }
 
 function findCurrency(mark: string, businessCurrency: string): string | undefined {

@@ -1,16 +1,19 @@
 import { normalizeText } from '@recado/contracts/text'
+import type { BusinessRow } from '@recado/db/schema'
 import Big from 'big.js'
 import { find as findLinks } from 'linkifyjs'
 
-import { findCurrencyMark, listDeclaredCurrencies, resolveCurrency } from './currency-marks.ts'
+import { findCurrencyMark, getCurrencySymbol, listDeclaredCurrencies, resolveCurrency } from './currency-marks.ts'
 
 // "1 500,50", "1.500,50" and "1,500.50", with an optional scale as in "15 mil".
 const NUMBER_PATTERN = /(?<digits>\d{1,3}(?:[ \u00A0\u202F]\d{3}(?!\d| ?%| ?(?:g|mg|ml|min)\b))+(?:[.,]\d+)?|\d+(?:[.,'’]\d+)*)(?: ?(?:(?<million>mill[oó]n(?:es)?|milh(?:ão|ões)|million)|(?<thousand>mil|thousand|k))(?!\p{L}))?/giu
 const CONTEXT_LENGTH = 30
 
-// A time, date, percentage, duration or measure in a source is not a price.
-const NON_PRICE_PREFIX_PATTERN = /\d[:/]$/
+// A time, date, code, percentage, duration, measure or count in a source is not a price.
+const NON_PRICE_PREFIX_PATTERN = /(?:\d[:/]|[\p{L}#])$/u
 const NON_PRICE_SUFFIX_PATTERN = /^(?:[:/]\d| ?%| ?(?:am|pm|h|hs|hrs?|hours?|horas?|min|minutes?|minutos?|days?|dias?|weeks?|semanas?|months?|meses|years?|anos?|ml|mg|g|kg|cm|km)\b)/
+const COUNT_SUFFIX_PATTERN = /^ (?:servings|porciones|porcoes|sessions|sesiones|sessoes|people|personas|pessoas|pieces|piezas|pecas|units|unidades|capsul[ae]s)\b/
+const URL_OR_PHONE_PATTERN = /https?:\/\/\S+|(?:\+|\b(?:tel|tel[eé]fon[eo]|cel|phone|fone|whatsapp)[.: (]+)\d[\d ()-]{6,}\d/giu
 
 interface NumberMention {
   text: string
@@ -26,26 +29,28 @@ function parseDigits(digits: string): Big {
   return new Big(`${integerPart.replaceAll(/\D/g, '')}.${fraction}`)
 }
 
-function listNumbers(text: string): NumberMention[] {
+function listNumbers(text: string, businessSymbol: string): NumberMention[] {
   return Array.from(text.matchAll(NUMBER_PATTERN), ({ 0: numberText, index, groups: { digits = '', million, thousand } = {} }) => {
     const endIndex = index + numberText.length
     const prefix = text.slice(Math.max(0, index - CONTEXT_LENGTH), index).normalize('NFKC')
     const suffix = text.slice(endIndex, endIndex + CONTEXT_LENGTH).normalize('NFKC')
+    const rangeEndPattern = /\b(?:entre|between|de|from) $/i.test(prefix) ? /^(?:[-–]| (?:[aey]|and|to) )[\d.,]+/ : /^[-–][\d.,]+/
     return {
       text: numberText,
       value: parseDigits(digits).times(million ? 1e6 : 1).times(thousand ? 1e3 : 1).toString(),
-      // In a range such as "$80–120" one mark applies to both ends.
-      currencyMark: findCurrencyMark(prefix.replace(/[\d.,]+[-–]$/, ''), suffix.replace(/^[-–][\d.,]+/, '')),
-      hasOtherUnit: NON_PRICE_PREFIX_PATTERN.test(prefix) || NON_PRICE_SUFFIX_PATTERN.test(normalizeText(suffix)),
+      // In a range such as "$80–120" or "entre 80 y 120 pesos" one mark applies to both ends.
+      currencyMark: findCurrencyMark(prefix.replace(/[\d.,]+[-–]$/, ''), suffix.replace(rangeEndPattern, ''), businessSymbol),
+      hasOtherUnit: NON_PRICE_PREFIX_PATTERN.test(prefix) || [NON_PRICE_SUFFIX_PATTERN, COUNT_SUFFIX_PATTERN].some(pattern => pattern.test(normalizeText(suffix))),
     }
   })
 }
 
 /** Each amount as "80 MXN". Price lists often omit the currency, and "80 150" in one can be two columns. */
-function listSourceAmounts(sourceText: string, businessCurrency: string): string[] {
+function listSourceAmounts(sourceText: string, businessCurrency: string, businessSymbol: string): string[] {
   const declaredCurrencies = listDeclaredCurrencies(sourceText, businessCurrency)
-  const separatedText = sourceText.replaceAll(/(?<=\d) (?=\d)/g, ' | ')
-  const mentions = [...listNumbers(sourceText), ...listNumbers(separatedText)]
+  const priceText = sourceText.replaceAll(URL_OR_PHONE_PATTERN, '|')
+  const separatedText = priceText.replaceAll(/(?<=\d) (?=\d)/g, ' | ')
+  const mentions = [priceText, separatedText].flatMap(text => listNumbers(text, businessSymbol))
   return mentions.filter(mention => mention.currencyMark || !mention.hasOtherUnit).flatMap(({ value, currencyMark }) => {
     const isAmbiguous = !currencyMark || currencyMark === '$'
     return [resolveCurrency(currencyMark, businessCurrency), ...isAmbiguous ? declaredCurrencies : []].map(currency => `${value} ${currency}`)
@@ -53,8 +58,8 @@ function listSourceAmounts(sourceText: string, businessCurrency: string): string
 }
 
 /** Whether `text` states the decimal `amount` with a currency mark. */
-export function containsAmount(text: string, amount: string): boolean {
-  return listNumbers(text).some(mention => mention.currencyMark && new Big(amount).eq(mention.value))
+export function containsAmount(text: string, amount: string, business: BusinessRow): boolean {
+  return listNumbers(text, getCurrencySymbol(business)).some(mention => mention.currencyMark && new Big(amount).eq(mention.value))
 }
 
 /** Equal for addresses that differ only in scheme, "www.", the case of the host or a final slash. */
@@ -63,12 +68,13 @@ function normalizeUrl(href: string): string {
 }
 
 /** The currency amounts and URLs of `plainText` that occur in none of `sourceTexts`. An amount must occur in the same currency. */
-export function findUnsupportedClaims(plainText: string, sourceTexts: string[], businessCurrency: string): string[] {
-  const sourceAmounts = new Set(sourceTexts.flatMap(sourceText => listSourceAmounts(sourceText, businessCurrency)))
+export function findUnsupportedClaims(plainText: string, sourceTexts: string[], business: BusinessRow): string[] {
+  const businessSymbol = getCurrencySymbol(business)
+  const sourceAmounts = new Set(sourceTexts.flatMap(sourceText => listSourceAmounts(sourceText, business.currency, businessSymbol)))
   const sourceUrls = new Set(findLinks(sourceTexts.join('\n'), 'url').map(link => normalizeUrl(link.href)))
   return [
-    ...listNumbers(plainText)
-      .filter(({ value, currencyMark }) => currencyMark && !sourceAmounts.has(`${value} ${resolveCurrency(currencyMark, businessCurrency)}`))
+    ...listNumbers(plainText, businessSymbol)
+      .filter(({ value, currencyMark }) => currencyMark && !sourceAmounts.has(`${value} ${resolveCurrency(currencyMark, business.currency)}`))
       .map(mention => mention.text),
     ...findLinks(plainText, 'url').filter(link => !sourceUrls.has(normalizeUrl(link.href))).map(link => link.value),
   ]

@@ -69,7 +69,7 @@ async function draftCheckedReply(context: ServerContext, session: ReplySession, 
       return { type: 'handoff', reason: 'assistant_error' }
     }
     const sourceTexts = [session.business.name, ...session.sources.map(source => source.text)]
-    unsupportedClaims = findUnsupportedClaims(stripMarkdown(draft.text), sourceTexts, session.business.currency)
+    unsupportedClaims = findUnsupportedClaims(stripMarkdown(draft.text), sourceTexts, session.business)
     if (unsupportedClaims.length === 0) {
       const text = session.details ? formatForChannel(draft.text, session.details.channel.kind) : stripMarkdown(draft.text)
       const images = session.actions.filter(action => action.type === 'sendItemImage')

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest'
 
-import { containsHandoffKeyword } from './handoff-keywords.ts'
+import { containsHandoffKeyword, isRefundRequest } from './handoff-keywords.ts'
 
 describe('containsHandoffKeyword', () => {
   it.each([
@@ -12,5 +12,11 @@ describe('containsHandoffKeyword', () => {
     ['', '...', false],
   ])('for "%s" and the keyword "%s" returns %s', (text, keyword, expected) => {
     expect(containsHandoffKeyword(text, [keyword])).toBe(expected)
+  })
+})
+
+describe('isRefundRequest', () => {
+  it.each(['I want my money back', 'Quiero mi dinero de vuelta', 'Pode fazer o estorno?'])('matches "%s"', (text) => {
+    expect(isRefundRequest(text)).toBe(true)
   })
 })

@@ -2,6 +2,7 @@ import { LOCALES } from '@recado/contracts/businesses'
 import { listWords, normalizeText } from '@recado/contracts/text'
 import { getMinuteOfDay } from '@recado/contracts/wall-clock'
 
+const NOON_MINUTE = 12 * 60
 const MORNING = String.raw`a\.? ?m\b|de la (?:manana|madrugada)|da (?:manha|madrugada)|in the morning`
 const AFTERNOON = String.raw`p\.? ?m\b|de la (?:tarde|noche)|da (?:tarde|noite)|in the (?:afternoon|evening)`
 // "16:00", "16h30", "4 p. m.", "4 y media de la tarde" and "a las 9", in normalized text.
@@ -13,14 +14,16 @@ const TIME_PATTERN = new RegExp(
 // What follows the weekday in "jueves 14", "quinta-feira, dia 14" and "thursday, january 14".
 const DAY_OF_MONTH = String.raw`(?:-feira)?[,( ]*(?:(?:dia|the|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*) )?(?<date>\d{1,2}(?:/\d{1,2})?(?!\d))?`
 
-/** Null for a number that nothing marks as a time. */
-function parseTime({ preposition, hour, minute, unit, halfHour, morning, afternoon }: Partial<Record<string, string>>): number | null {
+/** The minutes of the day that a match can denote: none if nothing marks it as a time, and two for "a las 4". */
+function listMinutesOfDay({ preposition, hour = '', minute, unit, halfHour, morning, afternoon }: Partial<Record<string, string>>): number[] {
   if (![preposition, minute, unit, morning, afternoon].some(Boolean)) {
-    return null
+    return []
   }
-  const periodStartHour = afternoon ? 12 : 0
-  const hourOfDay = morning || afternoon ? periodStartHour + Number(hour) % 12 : Number(hour)
-  return hourOfDay * 60 + (halfHour ? 30 : Number(minute ?? 0))
+  const minuteOfDay = Number(hour) * 60 + (halfHour ? 30 : Number(minute ?? 0))
+  if (morning || afternoon) {
+    return [minuteOfDay % NOON_MINUTE + (afternoon ? NOON_MINUTE : 0)]
+  }
+  return /^[1-7]$/.test(hour) ? [minuteOfDay, minuteOfDay + NOON_MINUTE] : [minuteOfDay]
 }
 
 /** A day of the month after the weekday must be that of `startAt` too. */
@@ -35,9 +38,9 @@ function containsDay(text: string, startAt: Date, timeZone: string): boolean {
 /** Whether `text` states the weekday and time of `startAt`, in English, Spanish or Portuguese. */
 export function containsStartTime(text: string, startAt: Date, timeZone: string): boolean {
   const normalizedText = normalizeText(text.normalize('NFKC'))
-  const times = Array.from(normalizedText.matchAll(TIME_PATTERN), ({ 0: timeText, groups = {} }) => ({ timeText, minuteOfDay: parseTime(groups) }))
-    .filter(time => time.minuteOfDay !== null)
+  const times = Array.from(normalizedText.matchAll(TIME_PATTERN), ({ 0: timeText, groups = {} }) => ({ timeText, minutesOfDay: listMinutesOfDay(groups) }))
+    .filter(time => time.minutesOfDay.length > 0)
   // The hour of "jueves 16:00" must not be read as a day of the month.
   const textWithoutTimes = times.reduce((remainingText, { timeText }) => remainingText.replace(timeText, '|'), normalizedText)
-  return times.some(time => time.minuteOfDay === getMinuteOfDay(startAt, timeZone)) && containsDay(textWithoutTimes, startAt, timeZone)
+  return times.some(time => time.minutesOfDay.includes(getMinuteOfDay(startAt, timeZone))) && containsDay(textWithoutTimes, startAt, timeZone)
 }

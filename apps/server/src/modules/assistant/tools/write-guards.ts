@@ -20,7 +20,7 @@ export function getTurnKey({ conversation }: ConversationDetails): string {
 /** Throws unless the customer is answering a message that states `terms`. The reply is then `summary`, which does state them. */
 export function requireAgreement(session: ReplySession, terms: Terms, summary: string): void {
   const { proposalText, business } = session
-  if (!proposalText.includes(summary) && !containsTerms(proposalText, terms, business.timezone)) {
+  if (!proposalText.includes(summary) && !containsTerms(proposalText, terms, business)) {
     session.pendingSummary = summary
     throw new ApiError('forbidden', 'Nothing was done, because the customer has not seen a summary. They will receive one now. Repeat the call after they agree')
   }
