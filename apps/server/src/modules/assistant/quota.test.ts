@@ -31,6 +31,7 @@ describe('reply quota', () => {
     await server.runJobs()
 
     expect((await listConversations(owner)).map(conversation => conversation.mode).sort()).toEqual(['ai', 'human', 'human', 'human'])
+    expect(server.meta.listSentMessages(channel)).toHaveLength(1)
     expect((await getBusiness(owner)).aiRepliesUsed).toBe(limit)
   })
 

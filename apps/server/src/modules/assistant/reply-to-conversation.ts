@@ -5,7 +5,7 @@ import type { ConversationRow } from '@recado/db/schema'
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { runInTransaction } from '../../infrastructure/transactions.ts'
 import { getBusiness } from '../businesses/businesses.ts'
-import { hasReplyQuota } from '../businesses/quota.ts'
+import { hasReplyQuota, ReplyQuotaError } from '../businesses/quota.ts'
 import type { ConversationDetails } from '../conversations/conversation-serialization.ts'
 import { getConversationDetails, lockConversation } from '../conversations/conversations.ts'
 import { listMessages } from '../conversations/messages.ts'
@@ -61,6 +61,11 @@ async function answerMessages(context: ServerContext, { businessId, conversation
     if (!hasNewerInput && isReplyDue(currentDetails, context.clock.now())) {
       await storeReply(transactionContext, subject, dialogue.unansweredMessages, outcome)
     }
+  }).catch((error: unknown) => {
+    if (!(error instanceof ReplyQuotaError)) {
+      throw error
+    }
+    return handOffToMembers(context, businessId, conversationId, 'quota')
   })
 }
 

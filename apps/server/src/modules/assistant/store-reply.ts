@@ -8,7 +8,6 @@ import { storeOutboundMessage } from '../conversations/store-outbound-message.ts
 import { recordUnansweredQuestion } from '../knowledge/unanswered-questions.ts'
 import { getCustomerWording } from './dialogue.ts'
 import type { FallbackReply, ModelReply } from './draft-reply.ts'
-import { handOffToMembers } from './handoff.ts'
 import { reportQuotaUsage } from './quota.ts'
 import { appendCardDetails } from './reply-links.ts'
 import type { ReplySubject } from './reply-session.ts'
@@ -24,7 +23,7 @@ async function recordQuestionWithoutSource(context: ServerContext, businessId: s
   }
 }
 
-/** Stores the reply to `messages` with its side effects. The caller holds the conversation's lock. */
+/** Stores the reply to `messages` with its side effects. The caller holds the conversation's lock, and handles `ReplyQuotaError`. */
 export async function storeReply(
   transactionContext: ServerContext,
   { business, profile, details: { conversation } }: ReplySubject & { details: ConversationDetails },
@@ -39,10 +38,6 @@ export async function storeReply(
     }
     return
   }
-  const updatedBusiness = await consumeReplyQuota(transactionContext, business)
-  if (!updatedBusiness) {
-    return handOffToMembers(transactionContext, business.id, conversation.id, 'quota')
-  }
   for (const { itemName, imageKey } of reply.images) {
     await storeOutboundMessage(transactionContext, business.id, conversation.id, { ...newMessage, text: itemName, mediaKey: imageKey })
   }
@@ -50,6 +45,8 @@ export async function storeReply(
   const cards = recordCards.length > 0 ? recordCards : reply.cards
   const text = await appendCardDetails(transactionContext, business, reply.text, cards)
   await storeOutboundMessage(transactionContext, business.id, conversation.id, { ...newMessage, text, cards, sources: reply.sources })
+  // This locks the business until commit. Doing it after the messages lets its conversations store theirs concurrently.
+  const updatedBusiness = await consumeReplyQuota(transactionContext, business)
   await reportQuotaUsage(transactionContext, updatedBusiness)
   await recordQuestionWithoutSource(transactionContext, business.id, messages, reply)
 }

@@ -13,18 +13,23 @@ import { lockBusiness } from './businesses.ts'
 // The shortest month, less a day for the time zones ahead of UTC.
 const MIN_PERIOD_DAYS = 27
 
+export class ReplyQuotaError extends Error {}
+
 export function hasReplyQuota(business: BusinessRow): boolean {
   return business.aiRepliesUsed < PLAN_LIMITS[business.plan].aiReplyCount
 }
 
-/** Takes one AI reply and returns the updated business, or null at the limit. The conditional update keeps the count exact under concurrency. */
-export async function consumeReplyQuota(context: ServerContext, business: BusinessRow): Promise<BusinessRow | null> {
+/** Takes one AI reply and returns the updated business, or throws `ReplyQuotaError` at the limit. The conditional update keeps the count exact under concurrency. */
+export async function consumeReplyQuota(context: ServerContext, business: BusinessRow): Promise<BusinessRow> {
   const [updatedBusiness] = await context.database
     .update(businesses)
     .set({ aiRepliesUsed: sql`${businesses.aiRepliesUsed} + 1` })
     .where(and(eq(businesses.id, business.id), lt(businesses.aiRepliesUsed, PLAN_LIMITS[business.plan].aiReplyCount)))
     .returning()
-  return updatedBusiness ?? null
+  if (!updatedBusiness) {
+    throw new ReplyQuotaError(`Business ${business.id} has reached the AI reply limit of plan ${business.plan}`)
+  }
+  return updatedBusiness
 }
 
 /** The businesses whose period is old enough to have ended. */
