@@ -1,6 +1,8 @@
 import type { Campaign, RecipientStatus } from '@recado/contracts/campaigns'
+import { RECIPIENT_STATUSES } from '@recado/contracts/campaigns'
 import type { Page, PageQuery } from '@recado/contracts/common'
 import type { MessageStatus } from '@recado/contracts/messages'
+import { MESSAGE_STATUSES } from '@recado/contracts/messages'
 import type { CampaignRow } from '@recado/db/schema'
 import { campaigns } from '@recado/db/schema'
 import type { SQL } from 'drizzle-orm'
@@ -11,19 +13,19 @@ import { buildCursorCondition, buildPage, buildSortOrder } from '../../http/pagi
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { requireRow } from '../../infrastructure/queries.ts'
 
-type StatusCounts = Partial<Record<MessageStatus | RecipientStatus, number>>
+type StatusCounts = Record<MessageStatus | RecipientStatus, number>
 
-/** A recipient is counted by its message once it has one. Each half of the union reads one index. */
+const COUNTED_STATUSES = [...new Set([...MESSAGE_STATUSES, ...RECIPIENT_STATUSES])]
+
+/** A recipient is counted by its message once it has one. Counting an index range per status takes half the time of grouping. */
 const CAMPAIGN_COLUMNS = {
   ...getTableColumns(campaigns),
   statusCounts: sql<StatusCounts>`(
-    select coalesce(jsonb_object_agg(status, row_count), '{}') from (
-      select status, count(*) as row_count from (
-        select status from messages where campaign_id = campaigns.id
-        union all
-        select status from campaign_recipients where campaign_id = campaigns.id and message_id is null
-      ) as statuses group by status
-    ) as counts
+    select jsonb_object_agg(
+      counted_status,
+      (select count(*) from messages where campaign_id = campaigns.id and status = counted_status)
+      + (select count(*) from campaign_recipients where campaign_id = campaigns.id and status = counted_status and message_id is null)
+    ) from unnest(${sql.param(COUNTED_STATUSES)}::text[]) as counted_status
   )`,
 }
 
@@ -34,7 +36,7 @@ const HISTORY_KEYSET: Keyset<CampaignRow> = {
 }
 
 function serializeCampaign(row: CampaignRow & { statusCounts: StatusCounts }): Campaign {
-  const { queued = 0, pending = 0, sent = 0, delivered = 0, read = 0, failed = 0, cancelled = 0 } = row.statusCounts
+  const { queued, pending, sent, delivered, read, failed, cancelled } = row.statusCounts
   const counts = { queued: queued + pending, sent: sent + delivered + read, delivered: delivered + read, read, failed, cancelled }
   return {
     id: row.id,
