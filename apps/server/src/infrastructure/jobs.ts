@@ -1,6 +1,6 @@
-import { sql } from 'drizzle-orm'
-import type { QueueOptions } from 'pg-boss'
-import { fromDrizzle } from 'pg-boss'
+import { hash } from 'node:crypto'
+
+import type { Db, QueueOptions } from 'pg-boss'
 import type { z } from 'zod'
 
 import type { ServerContext } from './context.ts'
@@ -68,6 +68,11 @@ export function defineRecurringWorker(
   return { queueName, isSingleton: true, concurrency: 1, cronExpression, handleJob }
 }
 
+/** Prepares pg-boss's statements, which take longer to plan than to run. A queue has at most two of them. */
+function createJobDatabase({ database }: ServerContext): Db {
+  return { executeSql: (text, values) => database.$client.query({ name: hash('sha256', text, 'base64url'), text, values }) }
+}
+
 /** Inside `runInTransaction` the job is committed or discarded with the transaction. */
 export async function enqueueJob<Payload extends JobPayload>(
   context: ServerContext,
@@ -75,7 +80,7 @@ export async function enqueueJob<Payload extends JobPayload>(
   payload: Payload,
   { delayMs = 0 }: { delayMs?: number } = {},
 ): Promise<void> {
-  const options = { db: fromDrizzle(context.database, sql), startAfter: delayMs / 1000, group: { id: payload.businessId } }
+  const options = { db: createJobDatabase(context), startAfter: delayMs / 1000, group: { id: payload.businessId } }
   if (queue.getSingletonKey) {
     await context.jobQueue.upsert(queue.name, payload, { ...options, singletonKey: queue.getSingletonKey(payload) })
   }

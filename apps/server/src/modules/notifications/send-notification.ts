@@ -1,18 +1,26 @@
 import { businesses, members, pendingNotifications } from '@recado/db/schema'
-import { and, eq } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
 
 import type { ServerContext } from '../../infrastructure/context.ts'
+import { definePreparedQuery } from '../../infrastructure/queries.ts'
 import type { NotificationJob } from './queues.ts'
 
+const ID_CONDITION = eq(pendingNotifications.id, sql.placeholder('notificationId'))
+
+// Without its key the row cannot be replaced while it is being sent, so a newer push gets a job of its own.
+const getClaimQuery = definePreparedQuery(database => database
+  .update(pendingNotifications)
+  .set({ replacementKey: null })
+  .from(members)
+  .innerJoin(businesses, eq(businesses.id, members.businessId))
+  .where(and(ID_CONDITION, eq(members.id, pendingNotifications.memberId)))
+  .returning({ content: pendingNotifications.content, memberId: members.id, email: members.email, locale: businesses.locale })
+  .prepare('claim_pending_notification'))
+
+const getDeleteQuery = definePreparedQuery(database => database.delete(pendingNotifications).where(ID_CONDITION).prepare('delete_pending_notification'))
+
 export async function sendNotification(context: ServerContext, { notificationId }: NotificationJob): Promise<void> {
-  // Without its key the row cannot be replaced while it is being sent, so a newer push gets a job of its own.
-  const [row] = await context.database
-    .update(pendingNotifications)
-    .set({ replacementKey: null })
-    .from(members)
-    .innerJoin(businesses, eq(businesses.id, members.businessId))
-    .where(and(eq(pendingNotifications.id, notificationId), eq(members.id, pendingNotifications.memberId)))
-    .returning({ content: pendingNotifications.content, memberId: members.id, email: members.email, locale: businesses.locale })
+  const [row] = await getClaimQuery(context.database).execute({ notificationId })
   if (!row) {
     return
   }
@@ -23,5 +31,5 @@ export async function sendNotification(context: ServerContext, { notificationId 
   else {
     await context.integrations.mailer.sendEmail({ ...content, to: recipient.email, locale: recipient.locale })
   }
-  await context.database.delete(pendingNotifications).where(eq(pendingNotifications.id, notificationId))
+  await getDeleteQuery(context.database).execute({ notificationId })
 }
