@@ -1,15 +1,12 @@
-import { randomUUID } from 'node:crypto'
-
 import { beforeEach, describe, expect, it } from 'vitest'
 
 import { createApiClient, requireSuccess } from '../api-client.ts'
 import { BOOKING_TIME } from '../factories/agenda.ts'
 import { createUser } from '../factories/businesses.ts'
+import { PLACEHOLDER_PATTERN, resolveRequest } from '../resolve-request.ts'
 import { setUpServer } from '../server-fixture.ts'
 import { ROUTE_TABLE } from './route-table.ts'
 import { createTenant } from './tenant.ts'
-
-const PLACEHOLDER_PATTERN = /":(\w+)"/g
 
 const server = await setUpServer()
 server.clock.setTime(BOOKING_TIME)
@@ -36,10 +33,8 @@ function countDocumentedIds(route) {
 }
 
 function sendRequest(client, route, request = {}, ids = {}) {
-  const [method, pathTemplate] = route.split(' ')
-  const { path, query, body } = JSON.parse(JSON.stringify(request).replaceAll(PLACEHOLDER_PATTERN, (_placeholder, idName) => JSON.stringify(ids[idName])))
-  const requestPath = pathTemplate.replaceAll(/\{(\w+)\}/g, (_parameter, name) => path?.[name] ?? randomUUID())
-  return client[method.toLowerCase()](`${requestPath}?${new URLSearchParams(query)}`, body)
+  const { method, path, body } = resolveRequest(route, request, ids)
+  return client[method.toLowerCase()](path, body)
 }
 
 describe('the route table', () => {
