@@ -35,8 +35,3 @@ export async function runWorkerTask<Input, Output>(context: ServerContext, taskU
   // Waiting outside Piscina's own queue keeps the wait from counting towards the timeout.
   return limitConcurrency(() => threads.run(input, { filename: taskUrl.href, signal: AbortSignal.timeout(timeoutMs) }))
 }
-
-/** Whether `runWorkerTask` stopped the task at its time or heap limit. */
-export function isWorkerLimitError(error: unknown): boolean {
-  return error instanceof Error && (error.name === 'AbortError' || ('code' in error && error.code === 'ERR_WORKER_OUT_OF_MEMORY'))
-}

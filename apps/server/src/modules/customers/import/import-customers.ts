@@ -5,9 +5,9 @@ import type { PgColumn } from 'drizzle-orm/pg-core'
 
 import { ApiError } from '../../../http/errors.ts'
 import type { ServerContext } from '../../../infrastructure/context.ts'
+import { runProcessTask } from '../../../infrastructure/process-tasks.ts'
 import { getBusinessRoom, invalidateResource } from '../../../infrastructure/realtime.ts'
 import { acquireAdvisoryLock, runInTransaction } from '../../../infrastructure/transactions.ts'
-import { runWorkerTask } from '../../../infrastructure/worker-tasks.ts'
 import { getBusiness } from '../../businesses/businesses.ts'
 import { restoreOptOuts } from '../retained-opt-outs.ts'
 import type { ParseRequest, ParseResult } from './parse-file-task.ts'
@@ -70,7 +70,7 @@ async function importContacts(context: ServerContext, businessId: string, contac
 
 export async function importCustomers(context: ServerContext, businessId: string, request: ImportRequest): Promise<ImportResult> {
   const { country } = await getBusiness(context, businessId)
-  const file = await runWorkerTask<ParseRequest, ParseResult>(context, PARSE_FILE_TASK, { bytes: request.bytes, defaultCountry: country })
+  const file = await runProcessTask<ParseRequest, ParseResult>(context, PARSE_FILE_TASK, { bytes: request.bytes, defaultCountry: country })
   if ('failure' in file) {
     throw new ApiError(file.failure.code, file.failure.message, file.failure.details)
   }

@@ -37,7 +37,7 @@ async function readContactFile(bytes: Uint8Array): Promise<ContactFile> {
   throw new ApiError('import_not_utf8', 'The file is not encoded as UTF-8. Save it as "CSV UTF-8" or as XLSX')
 }
 
-/** A worker task, because parsing 50,000 rows takes seconds. */
+/** Runs in a child process, because parsing 50,000 rows takes seconds. */
 export default async function parseFile({ bytes, defaultCountry }: ParseRequest): Promise<ParseResult> {
   try {
     const { records, ignoredColumns } = await readContactFile(bytes)

@@ -106,7 +106,7 @@ describe('photos', () => {
   })
 })
 
-describe('worker limits', () => {
+describe('parser limits', () => {
   it('fails a file whose parsing exceeds the timeout', async () => {
     const timeoutController = new AbortController()
     const timeoutSpy = vi.spyOn(AbortSignal, 'timeout').mockImplementationOnce(() => {

@@ -4,7 +4,7 @@ import type { Locale } from '@recado/contracts/businesses'
 
 import { ApiError } from '../../../http/errors.ts'
 import type { ServerContext } from '../../../infrastructure/context.ts'
-import { isWorkerLimitError, runWorkerTask } from '../../../infrastructure/worker-tasks.ts'
+import { runProcessTask, TaskLimitError } from '../../../infrastructure/process-tasks.ts'
 import { resizeImage } from '../../media/images.ts'
 import type { DocumentPart } from './document-part.ts'
 import { ExtractionError } from './extraction-error.ts'
@@ -45,8 +45,8 @@ function cleanText(text: string): string {
 
 /** Returns text that is never blank, or throws an `ExtractionError`. */
 export async function extractText(context: ServerContext, file: DocumentFile, locale: Locale): Promise<string> {
-  const result = await runWorkerTask<DocumentFile, ParseResult>(context, PARSE_DOCUMENT_TASK, file).catch((error: unknown) => {
-    throw isWorkerLimitError(error) ? new ExtractionError('too_complex') : error
+  const result = await runProcessTask<DocumentFile, ParseResult>(context, PARSE_DOCUMENT_TASK, file).catch((error: unknown) => {
+    throw error instanceof TaskLimitError ? new ExtractionError('too_complex') : error
   })
   if ('errorCode' in result) {
     throw new ExtractionError(result.errorCode)

@@ -37,7 +37,7 @@ async function parseParts({ bytes, mime }: DocumentFile): Promise<DocumentPart[]
   }
 }
 
-/** Runs in a worker thread. */
+/** Runs in a child process. */
 export default async function parseDocument(file: DocumentFile): Promise<ParseResult> {
   try {
     return { parts: await parseParts(file) }

@@ -45,7 +45,8 @@ async function listIllustrations(pdf: PdfDocument, pageTexts: string[], maxCount
 }
 
 export async function parsePdf(bytes: Uint8Array): Promise<DocumentPart[]> {
-  const pdf = await getDocumentProxy(bytes, { verbosity: 0, maxImageSize: MAX_IMAGE_PIXEL_COUNT }).catch((error: Error) => {
+  // PDF.js refuses a Buffer.
+  const pdf = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0, maxImageSize: MAX_IMAGE_PIXEL_COUNT }).catch((error: Error) => {
     throw new ExtractionError(error.name === 'PasswordException' ? 'encrypted' : 'corrupt')
   })
   try {
