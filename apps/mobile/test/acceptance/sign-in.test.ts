@@ -6,18 +6,31 @@ import { fillField, pressButton } from '../user-actions'
 
 const server = setUpRealServer()
 
+async function signInWithEmailedCode(address) {
+  await fillField('Email', address)
+  await pressButton('Continue with email')
+  await screen.findByText('Check your email')
+  const emails = await server.callMethod('smtp.listEmails', address)
+  await fillField('Code', emails.at(-1).text.match(/\d{6}/)[0])
+  await pressButton('Sign in')
+}
+
 describe('signing in', () => {
   it('leads a new user from the emailed code to business set-up', async () => {
     await renderApp(server)
-    await fillField('Email', 'nueva@example.test')
-    await pressButton('Continue with email')
-    await screen.findByText('Check your email')
-    const [email] = await server.callMethod('smtp.listEmails', 'nueva@example.test')
 
-    await fillField('Code', email.text.match(/\d{6}/)[0])
-    await pressButton('Sign in')
+    await signInWithEmailedCode('nueva@example.test')
 
     expect(await screen.findByText('Your business')).toBeOnTheScreen()
+  })
+
+  it('leads a member from the emailed code to the Inbox', async () => {
+    await server.runFactory('createBusiness', { email: 'socia@example.test' })
+    await renderApp(server)
+
+    await signInWithEmailedCode('socia@example.test')
+
+    expect(await screen.findByRole('heading', { name: 'Inbox' })).toBeOnTheScreen()
   })
 
   it('creates a business with the currency and time zone of its country', async () => {

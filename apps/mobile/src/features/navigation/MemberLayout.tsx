@@ -2,7 +2,10 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet'
 import { Stack } from 'expo-router'
 import type { ReactNode } from 'react'
 
+import { QueryContent } from '@/components/common/QueryContent'
+import { Screen } from '@/components/common/Screen'
 import { useAccountQuery } from '@/features/auth/account-queries'
+import { BusinessSetupContainer } from '@/features/business/BusinessSetupContainer'
 import { useOutboxSender } from '@/features/outbox/use-outbox-sender'
 import { useLocalReminders } from '@/features/reminders/use-local-reminders'
 import { AccountContext } from '@/lib/account-context'
@@ -26,14 +29,18 @@ function MemberStack(): ReactNode {
   )
 }
 
-/** The root of every screen that needs a member and a business. */
+/** The root of every signed-in screen. A user who has no business gets the set-up form instead. */
 export function MemberLayout(): ReactNode {
-  const { data } = useAccountQuery()
-  if (!data?.member || !data.business) {
-    return null
+  const accountQuery = useAccountQuery()
+  if (!accountQuery.data) {
+    return <Screen><QueryContent query={accountQuery}>{() => null}</QueryContent></Screen>
+  }
+  const { member, business } = accountQuery.data
+  if (!member || !business) {
+    return <BusinessSetupContainer />
   }
   return (
-    <AccountContext value={{ member: data.member, business: data.business }}>
+    <AccountContext value={{ member, business }}>
       {/* Sheets render at their provider, so this one gives them the account. */}
       <BottomSheetModalProvider>
         <MemberStack />

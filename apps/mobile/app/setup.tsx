@@ -1,1 +1,0 @@
-export { BusinessSetupContainer as default } from '@/features/business/BusinessSetupContainer'
