@@ -6,6 +6,7 @@ import { Avatar } from '@/components/common/Avatar'
 import { ListRow } from '@/components/ui/ListRow'
 import { StatusLabel } from '@/components/ui/StatusLabel'
 import { getCustomerName } from '@/lib/customer-name'
+import { formatPhone } from '@/lib/phone'
 import type { Tone } from '@/theme/tokens'
 
 const STATUS_TONES: Record<RecipientStatus, Tone> = { queued: 'warning', sent: 'neutral', delivered: 'success', read: 'success', failed: 'danger', cancelled: 'neutral' }
@@ -21,7 +22,7 @@ export function RecipientRow({ recipient: { customer, conversationId, status, er
   return (
     <ListRow
       title={getCustomerName(customer)}
-      description={errorText ?? customer.phone ?? undefined}
+      description={errorText ?? formatPhone(customer.phone)}
       leading={<Avatar name={customer.displayName} />}
       accessory={<StatusLabel label={t(`recipientStatuses.${status}`)} tone={STATUS_TONES[status]} />}
       onPress={conversationId ? () => onOpenChat(conversationId) : undefined}

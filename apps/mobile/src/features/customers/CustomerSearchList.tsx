@@ -15,6 +15,7 @@ import { ListRow } from '@/components/ui/ListRow'
 import { Placeholder } from '@/components/ui/Placeholder'
 import { SearchField } from '@/components/ui/SearchField'
 import { getCustomerName } from '@/lib/customer-name'
+import { formatPhone } from '@/lib/phone'
 import { useDebouncedValue } from '@/lib/use-debounced-value'
 import { SPACING } from '@/theme/tokens'
 
@@ -48,7 +49,7 @@ export function CustomerSearchList({ onSelect, onEdit }: CustomerSearchListProps
         renderItem={({ item }) => (
           <View style={styles.row}>
             <View style={styles.customer}>
-              <ListRow title={getCustomerName(item)} description={item.phone ?? undefined} leading={<Avatar name={item.displayName} />} accessory={false} onPress={() => onSelect(item)} />
+              <ListRow title={getCustomerName(item)} description={formatPhone(item.phone)} leading={<Avatar name={item.displayName} />} accessory={false} onPress={() => onSelect(item)} />
             </View>
             <IconButton icon={Pencil} label={t('editCustomer')} onPress={() => onEdit(item)} />
           </View>

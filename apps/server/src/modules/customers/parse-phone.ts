@@ -1,3 +1,4 @@
+import { getDialablePhone } from '@recado/contracts/phone'
 import { isSupportedCountry, isValidPhoneNumber, parsePhoneNumberFromString } from 'libphonenumber-js/max'
 
 // Mexico dropped the dialing prefixes 01, 044 and 045 in 2019, and address books still have them.
@@ -10,7 +11,5 @@ export function parsePhone(text: string, defaultCountry: string): string | null 
   if (!phone) {
     return null
   }
-  // WhatsApp shows mobiles in forms that the numbering plans have dropped: with Mexico's 1, and without Brazil's ninth digit.
-  const currentForm = phone.number.replace(/^\+521(?=\d{10}$)/, '+52').replace(/^\+55\d{2}(?=[6-9]\d{7}$)/, '$&9')
-  return phone.isValid() || isValidPhoneNumber(currentForm) ? phone.number : null
+  return phone.isValid() || isValidPhoneNumber(getDialablePhone(phone.number)) ? phone.number : null
 }
