@@ -32,7 +32,7 @@ export const itemSchema = z.object({
   durationMin: z.int().nullable(),
   isOnline: z.boolean(),
   isPrepaid: z.boolean(),
-  /** A booking by the assistant gets `videoLink` if the service is online, and `location` otherwise. */
+  /** A booking gets `videoLink` if the service is online, and `location` otherwise. */
   location: z.string().nullable(),
   videoLink: z.string().nullable(),
 })

@@ -128,6 +128,52 @@ describe('the agenda', () => {
     expect(await screen.findByRole('button', { name: /Meal plan.*\$50\.00.*Paid/ })).toBeOnTheScreen()
   })
 
+  it('books a prepaid online service with its type, video link and price', async () => {
+    const { owner, conversation } = await server.runFactory('createConversation')
+    await server.runFactory('connectPaymentProviders', owner)
+    await owner.post('/api/items', { name: 'Video visit', kind: 'service', price: '800', durationMin: 50, isOnline: true, isPrepaid: true, videoLink: 'https://meet.example.com/sol' })
+    await renderApp(server, { user: owner, location: `/chat/${conversation.id}` })
+
+    await pressButton('Book appointment')
+    await pressButton('Video visit')
+    await pressButton('Save')
+    await screen.findByRole('button', { name: /Video visit.*\$800\.00/ })
+
+    const { body: events } = await owner.get(`/api/events?customerId=${conversation.customerId}`)
+    expect(events.items).toMatchObject([{ type: 'consultation', durationMin: 50, videoLink: 'https://meet.example.com/sol', status: 'pending_payment' }])
+  })
+
+  it('shows the day of a new event after saving it', async () => {
+    const { owner } = await server.runFactory('createBusiness')
+    await renderApp(server, { user: owner, location: `/event-editor?startAt=${getStartAt(10)}` })
+
+    await fillField('Title', 'Follow-up')
+    await pressButton('Save')
+
+    expect(await screen.findByRole('button', { name: 'Follow-up, 10:00–11:00, Confirmed' })).toBeOnTheScreen()
+  })
+
+  it('accepts a video link without a scheme', async () => {
+    const { owner } = await server.runFactory('createBusiness')
+    const { body: event } = await owner.post('/api/events', { title: 'Call', type: 'consultation', startAt: getStartAt(3), durationMin: 60 })
+    await renderApp(server, { user: owner, location: `/event-editor?eventId=${event.id}` })
+
+    await fillField('Video link', 'meet.example.com/abc')
+    await pressButton('Save')
+    await screen.findByText('Event saved')
+
+    expect((await owner.get(`/api/events/${event.id}`)).body.videoLink).toBe('https://meet.example.com/abc')
+  })
+
+  it('leads an owner without a payment provider from Prepay to the providers', async () => {
+    const { owner } = await server.runFactory('createBusiness')
+    await renderApp(server, { user: owner, location: '/event-editor' })
+
+    await pressButton('Payment providers')
+
+    expect(await screen.findByRole('button', { name: 'Connect Mercado Pago' })).toBeOnTheScreen()
+  })
+
   it('saves business hours with a split shift', async () => {
     const { owner } = await server.runFactory('createBusiness')
     await renderApp(server, { user: owner, location: '/business-hours' })

@@ -4,6 +4,7 @@ import { daysInWeek } from 'date-fns/constants'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useState } from 'react'
+import { z } from 'zod'
 
 import { useBusinessHoursQuery } from '@/features/business-hours/hours-queries'
 import { useEventsQuery } from '@/features/events/event-queries'
@@ -15,14 +16,14 @@ import { buildWeek } from './agenda-days'
 import { AgendaView } from './AgendaView'
 import type { AgendaMode } from './timeline-metrics'
 
-export function AgendaContainer(): ReactNode {
+/** `date` is the selected calendar date, and defaults to today. */
+export function AgendaContainer({ date }: { date?: string }): ReactNode {
   const { timezone } = useAccount().business
   const now = useNow()
   const isOffline = useIsOffline()
   const today = formatCalendarDate(now, timezone)
   const [mode, setMode] = useState<AgendaMode>('day')
-  const [chosenDate, setChosenDate] = useState<string>()
-  const selectedDate = chosenDate ?? today
+  const selectedDate = z.iso.date().catch(today).parse(date)
   const firstDate = addCalendarDays(selectedDate, -getWeekdayIndex(selectedDate))
 
   const weekQuery = useEventsQuery({
@@ -43,9 +44,9 @@ export function AgendaContainer(): ReactNode {
       currentMinute={getMinuteOfDay(now, timezone)}
       isOffline={isOffline}
       onChangeMode={setMode}
-      onSelectDate={setChosenDate}
+      onSelectDate={nextDate => router.setParams({ date: nextDate })}
       onOpenEvent={event => router.push(`/events/${event.id}`)}
-      onCreateEvent={(date, minute) => router.push({ pathname: '/event-editor', params: { startAt: resolveInstant(date, minute, timezone).toISOString() } })}
+      onCreateEvent={(startDate, minute) => router.push({ pathname: '/event-editor', params: { startAt: resolveInstant(startDate, minute, timezone).toISOString() } })}
     />
   )
 }

@@ -1,5 +1,5 @@
 import type { Item, ItemFields, ItemUpdate } from '@recado/contracts/catalog'
-import { ITEM_KINDS, itemFieldsSchema } from '@recado/contracts/catalog'
+import { ITEM_KINDS } from '@recado/contracts/catalog'
 import { MAX_EVENT_LOCATION_LENGTH } from '@recado/contracts/events'
 import type { ReactNode } from 'react'
 import { useFormState, useWatch } from 'react-hook-form'
@@ -13,14 +13,12 @@ import { FormSwitchField } from '@/components/form/FormSwitchField'
 import { FormTextField } from '@/components/form/FormTextField'
 import { useSchemaForm } from '@/components/form/use-schema-form'
 import { listCurrencyOptions } from '@/features/business/region-options'
-import { VENUE_FORM_SHAPE } from '@/features/events/venue-form'
 import { VideoLinkField } from '@/features/events/VideoLinkField'
 import { useAccount } from '@/lib/account-context'
 import { useLocale } from '@/lib/i18n'
 
+import { itemFormSchema } from './item-form'
 import { ItemImagesField } from './ItemImagesField'
-
-const itemFormSchema = itemFieldsSchema.extend(VENUE_FORM_SHAPE)
 
 const NEW_ITEM: Omit<ItemFields, 'currency'> = {
   name: '',

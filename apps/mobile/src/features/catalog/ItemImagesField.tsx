@@ -1,10 +1,8 @@
-import type { ItemFields } from '@recado/contracts/catalog'
 import { MAX_ITEM_IMAGE_COUNT } from '@recado/contracts/catalog'
 import { useMutation } from '@tanstack/react-query'
 import ImagePlus from 'lucide-react-native/icons/image-plus'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
-import type { Control } from 'react-hook-form'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -20,6 +18,7 @@ import { createThemedStyles } from '@/theme/theme'
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/tokens'
 
 import { ITEM_IMAGE_MUTATION_KEY, pickItemImage } from './catalog-mutations'
+import type { ItemControl } from './item-form'
 
 const useStyles = createThemedStyles(colors => ({
   images: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
@@ -29,7 +28,7 @@ const useStyles = createThemedStyles(colors => ({
   removeCircle: { padding: SPACING.xs, borderRadius: RADIUS.full, backgroundColor: colors.surface },
 }))
 
-export function ItemImagesField({ control }: { control: Control<ItemFields> }): ReactNode {
+export function ItemImagesField({ control }: { control: ItemControl }): ReactNode {
   const { t } = useTranslation(['catalog', 'common'])
   const styles = useStyles()
   const uploadFile = useUploadFile()

@@ -19,7 +19,10 @@ export function EventContainer({ eventId }: { eventId: string }): ReactNode {
   const { requestConfirmation } = useDeviceServices()
   const eventQuery = useEventQuery(eventId)
   const isOffline = useIsOffline()
-  const statusMutation = useMutation({ mutationFn: (status: RequestedStatus) => updateEvent(eventId, { status }), onSuccess: () => showSuccess(t('saved')) })
+  const statusMutation = useMutation({
+    mutationFn: (status: RequestedStatus) => updateEvent(eventId, { status }),
+    onSuccess: (_event, status) => showSuccess(t(`actions.${status}.success`)),
+  })
 
   function buildConfirmation(status: RequestedStatus): Confirmation {
     const isCancellation = status === 'cancelled'

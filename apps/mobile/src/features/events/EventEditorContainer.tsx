@@ -1,3 +1,4 @@
+import { formatCalendarDate } from '@recado/contracts/calendar'
 import type { AgendaEvent, OverlapDetails } from '@recado/contracts/events'
 import { overlapDetailsSchema } from '@recado/contracts/events'
 import { useMutation } from '@tanstack/react-query'
@@ -10,6 +11,7 @@ import { useBusinessHoursQuery } from '@/features/business-hours/hours-queries'
 import { useItemsQuery } from '@/features/catalog/catalog-queries'
 import { useConnectedProvidersQuery } from '@/features/payment-providers/provider-queries'
 import { useProviderOutage } from '@/features/payments/use-provider-outage'
+import { useAccount, usePermission } from '@/lib/account-context'
 import { ApiError } from '@/lib/api-error'
 import { showSuccess } from '@/lib/feedback'
 import { listPagedItems } from '@/lib/paged-data'
@@ -25,6 +27,7 @@ import { EventEditorView } from './EventEditorView'
 /** Without `eventId`, the other values prefill a new event. */
 interface EventEditorProps {
   eventId?: string
+  /** Set when the Agenda opens the editor. */
   startAt?: string
   customerId?: string
   conversationId?: string
@@ -37,6 +40,8 @@ function getOverlap(error: Error | null): OverlapDetails | undefined {
 export function EventEditorContainer({ eventId, startAt, customerId, conversationId }: EventEditorProps): ReactNode {
   const { t } = useTranslation('agenda')
   const now = useNow()
+  const { timezone } = useAccount().business
+  const canConnectProvider = usePermission('paymentProviders.manage')
   const eventQuery = useEventQuery(eventId)
   const hours = useBusinessHoursQuery().data
   const services = listPagedItems(useItemsQuery({ kind: 'service', active: true }).data)
@@ -53,6 +58,19 @@ export function EventEditorContainer({ eventId, startAt, customerId, conversatio
   const saveMutation = useMutation({ mutationFn: saveEvent, onSuccess: () => showSuccess(t('saved')) })
   const outage = useProviderOutage(saveMutation)
 
+  function closeEditor(event: AgendaEvent): void {
+    if (!eventId && event.hasUnsentNotice) {
+      // The detail screen explains that the customer was not told.
+      router.replace(`/events/${event.id}`)
+    }
+    else if (startAt) {
+      router.dismissTo({ pathname: '/agenda', params: { date: formatCalendarDate(new Date(event.startAt), timezone) } })
+    }
+    else {
+      router.back()
+    }
+  }
+
   if (eventId && !eventQuery.data) {
     return <PendingEditor title={t('editEvent')} query={eventQuery} />
   }
@@ -66,9 +84,9 @@ export function EventEditorContainer({ eventId, startAt, customerId, conversatio
       providers={providers}
       overlap={getOverlap(saveMutation.error)}
       outage={outage}
+      onOpenProviders={canConnectProvider ? () => router.push('/payment-providers') : undefined}
       onSubmit={saveMutation.mutateAsync}
-      // The detail screen explains that the customer was not told.
-      onSaved={event => !eventId && event.hasUnsentNotice ? router.replace(`/events/${event.id}`) : router.back()}
+      onSaved={closeEditor}
     />
   )
 }

@@ -12,6 +12,7 @@ import { Section } from '@/components/ui/Section'
 import { AttachedLinkRow } from '@/features/payments/AttachedLinkRow'
 import { getCustomerName } from '@/lib/customer-name'
 import { useMinutesFormatter } from '@/lib/durations'
+import { formatPhone } from '@/lib/phone'
 
 export interface EventLinkProps {
   onOpenChat: (conversationId: string) => void
@@ -31,8 +32,8 @@ export function EventFacts({ event, onOpenChat, onOpenPaymentLink, onOpenVideoLi
         {videoLink !== null && <ListRow icon={Video} title={t('joinVideoCall')} description={new URL(videoLink).hostname} onPress={() => onOpenVideoLink(videoLink)} />}
       </Section>
       {customer && (
-        <Section footer={event.status === 'pending_payment' ? t('prepayHint') : undefined}>
-          <ListRow icon={User} title={getCustomerName(customer)} description={customer.phone ?? undefined} />
+        <Section footer={event.status === 'pending_payment' ? t(videoLink ? 'prepayVideoHint' : 'prepayHint') : undefined}>
+          <ListRow icon={User} title={getCustomerName(customer)} description={formatPhone(customer.phone)} />
           {conversationId !== null && <ListRow icon={MessageCircle} title={t('openChat')} onPress={() => onOpenChat(conversationId)} />}
           {paymentLinkId !== null && <AttachedLinkRow linkId={paymentLinkId} onPress={onOpenPaymentLink} />}
         </Section>

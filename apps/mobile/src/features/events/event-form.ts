@@ -1,10 +1,11 @@
+import type { Item } from '@recado/contracts/catalog'
 import type { AgendaEvent } from '@recado/contracts/events'
 import { eventFieldsSchema, hasPayerIfPrepaid, MISSING_PAYER_ISSUE } from '@recado/contracts/events'
 import { amountSchema } from '@recado/contracts/money'
 import { paymentProviderKindSchema } from '@recado/contracts/payment-providers'
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes'
 import type { UseFormReturn } from 'react-hook-form'
-import { z } from 'zod'
+import type { z } from 'zod'
 
 import { VENUE_FORM_SHAPE } from './venue-form'
 
@@ -20,6 +21,11 @@ export const eventFormSchema = eventFieldsSchema
 export type EventFormValues = z.input<typeof eventFormSchema>
 export type EventFormOutput = z.output<typeof eventFormSchema>
 export type EventForm = UseFormReturn<EventFormValues, unknown, EventFormOutput>
+
+/** The price of `service`, or an empty amount when it has none in the business's `currency`. */
+export function getDefaultPrepayAmount(service: Item | undefined, currency: string): string {
+  return service?.currency === currency ? service.price : ''
+}
 
 /** `event` is the event to edit, or what is known of a new one. */
 export function buildFormValues(event: Partial<AgendaEvent>, now: Date): EventFormValues {

@@ -1,1 +1,9 @@
-export { AgendaContainer as default } from '@/features/agenda/AgendaContainer'
+import { useLocalSearchParams } from 'expo-router'
+import type { ReactNode } from 'react'
+
+import { AgendaContainer } from '@/features/agenda/AgendaContainer'
+
+export default function AgendaRoute(): ReactNode {
+  const { date } = useLocalSearchParams<{ date?: string }>()
+  return <AgendaContainer date={date} />
+}
