@@ -61,6 +61,15 @@ describe('channels', () => {
     expect(services.requestConfirmation).toHaveBeenCalledWith(expect.objectContaining({ title: 'Discard changes?' }))
   })
 
+  it('offers the plan instead of a connection at the channel limit', async () => {
+    const { owner } = await server.runFactory('createConnectedBusiness')
+
+    await renderApp(server, { user: owner, location: '/settings/channels' })
+
+    expect(await screen.findByText(/^Your plan includes 1 channel/)).toBeOnTheScreen()
+    expect(screen.queryByText('Connect Instagram')).not.toBeOnTheScreen()
+  })
+
   it('is hidden from an agent', async () => {
     const { business } = await server.runFactory('createBusiness')
 

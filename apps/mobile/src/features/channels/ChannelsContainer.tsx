@@ -1,10 +1,12 @@
 import type { Channel, ChannelKind } from '@recado/contracts/channels'
+import { PLAN_LIMITS } from '@recado/contracts/plans'
 import { useMutation } from '@tanstack/react-query'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useDeviceServices } from '@/device/device-services'
+import { useAccount } from '@/lib/account-context'
 import { showSuccess } from '@/lib/feedback'
 
 import { connectLoginAccount, disconnectChannel, logInAtMeta } from './channel-mutations'
@@ -19,6 +21,7 @@ function openCredentialsForm({ kind, externalAccountId, businessAccountId }: Con
 export function ChannelsContainer(): ReactNode {
   const { t } = useTranslation('channels')
   const { requestConfirmation, openBrowserLogin } = useDeviceServices()
+  const { plan } = useAccount().business
   const channelsQuery = useChannelsQuery()
   const disconnectMutation = useMutation({ mutationFn: disconnectChannel, onSuccess: () => showSuccess(t('disconnected')) })
   const connectMutation = useMutation({ mutationFn: connectLoginAccount, onSuccess: () => showSuccess(t('connected')) })
@@ -40,12 +43,14 @@ export function ChannelsContainer(): ReactNode {
     <ChannelsView
       channelsQuery={channelsQuery}
       login={loginMutation.data ?? null}
+      maxChannelCount={PLAN_LIMITS[plan].channelCount}
       isConnecting={loginMutation.isPending || connectMutation.isPending}
       onLogIn={loginMutation.mutate}
       onEnterCredentials={openCredentialsForm}
       onChooseAccount={(loginId, externalAccountId) => connectMutation.mutate({ loginId, externalAccountId })}
       onDismissLogin={loginMutation.reset}
       onDisconnect={confirmDisconnect}
+      onOpenPlan={() => router.push('/plan')}
     />
   )
 }

@@ -1,5 +1,6 @@
 import type { Channel, ChannelKind, ChannelLogin } from '@recado/contracts/channels'
 import { CHANNEL_KINDS } from '@recado/contracts/channels'
+import Gem from 'lucide-react-native/icons/gem'
 import KeyRound from 'lucide-react-native/icons/key-round'
 import LogIn from 'lucide-react-native/icons/log-in'
 import MessagesSquare from 'lucide-react-native/icons/messages-square'
@@ -26,16 +27,21 @@ interface ChannelsViewProps {
   channelsQuery: QueryState<Channel[]>
   /** A finished login whose account the owner has yet to choose. */
   login: ChannelLogin | null
+  /** The plan's limit, which counts every channel that is not disconnected. */
+  maxChannelCount: number
   isConnecting: boolean
   onLogIn: (kind: ChannelKind) => void
   onEnterCredentials: (target: ConnectionTarget) => void
   onChooseAccount: (loginId: string, externalAccountId: string) => void
   onDismissLogin: () => void
   onDisconnect: (channel: Channel) => void
+  onOpenPlan: () => void
 }
 
-export function ChannelsView({ channelsQuery, login, isConnecting, onLogIn, onEnterCredentials, onChooseAccount, onDismissLogin, onDisconnect }: ChannelsViewProps): ReactNode {
-  const { t } = useTranslation('channels')
+export function ChannelsView(
+  { channelsQuery, login, maxChannelCount, isConnecting, onLogIn, onEnterCredentials, onChooseAccount, onDismissLogin, onDisconnect, onOpenPlan }: ChannelsViewProps,
+): ReactNode {
+  const { t } = useTranslation(['channels', 'plan'])
   const [target, setTarget] = useState<ConnectionTarget>({ kind: 'whatsapp' })
   const [isMethodSheetOpen, setIsMethodSheetOpen] = useState(false)
 
@@ -45,12 +51,15 @@ export function ChannelsView({ channelsQuery, login, isConnecting, onLogIn, onEn
   }
 
   function renderChannels(channels: Channel[]): ReactNode {
+    const isAtLimit = channels.filter(channel => channel.status !== 'disconnected').length >= maxChannelCount
     return (
       <ScrollContent>
         {channels.length === 0 && <Placeholder icon={MessagesSquare} title={t('emptyTitle')} description={t('emptyDescription')} />}
         {channels.map(channel => <ChannelCard key={channel.id} channel={channel} onReconnect={() => chooseMethod(channel)} onDisconnect={() => onDisconnect(channel)} />)}
-        <Section title={t('addChannel')}>
-          {CHANNEL_KINDS.map(kind => <ListRow key={kind} title={t(`kinds.${kind}.connect`)} leading={<ChannelIcon kind={kind} size={28} />} onPress={() => chooseMethod({ kind })} />)}
+        <Section title={t('addChannel')} footer={isAtLimit ? t('limitHint', { count: maxChannelCount }) : undefined}>
+          {isAtLimit
+            ? <ListRow icon={Gem} title={t('plan:open')} onPress={onOpenPlan} />
+            : CHANNEL_KINDS.map(kind => <ListRow key={kind} title={t(`kinds.${kind}.connect`)} leading={<ChannelIcon kind={kind} size={28} />} onPress={() => chooseMethod({ kind })} />)}
         </Section>
       </ScrollContent>
     )

@@ -24,7 +24,8 @@ export interface ReplyAreaProps {
 function RestrictionNotice({ conversation: { channel }, onUseTemplate, onOpenChannels }: Omit<ReplyAreaProps, 'onSend'>): ReactNode {
   const { t } = useTranslation(['chat', 'channels', 'common'])
   if (channel.status !== 'connected') {
-    return <Banner tone="danger" message={t('channels:errors.channel_not_connected')} action={onOpenChannels && { label: t('channels:reconnect'), onPress: onOpenChannels }} />
+    const message = t(onOpenChannels ? 'channels:reconnectToReply' : 'channels:errors.channel_not_connected')
+    return <Banner tone="danger" message={message} action={onOpenChannels && { label: t('channels:reconnect'), onPress: onOpenChannels }} />
   }
   if (channel.kind === 'whatsapp') {
     return <Banner tone="warning" message={t('window.templateRequired')} action={{ label: t('window.useTemplate'), onPress: onUseTemplate }} />
