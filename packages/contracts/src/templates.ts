@@ -44,7 +44,7 @@ export const templateSchema = templateContentSchema.extend({
   mediaKey: idSchema.nullable(),
   /** False when it has a component that Recado cannot fill, such as a carousel. */
   isSupported: z.boolean(),
-  /** Whether Recado submitted it for reminders, booking updates, payment links or receipts. */
+  /** Whether Recado submitted it, under one of `AUTOMATIC_TEMPLATE_NAMES`. */
   isAutomatic: z.boolean(),
 })
 export type Template = z.infer<typeof templateSchema>
@@ -57,9 +57,16 @@ export const AUTOMATIC_TEMPLATE_NAMES = {
   paymentLink: 'recado_payment_link',
   receipt: 'recado_receipt',
   order: 'recado_order',
+  /** Only members send it, so that a business without templates of its own can answer after the window closes. */
+  answer: 'recado_answer',
 }
 
-export const templateQuerySchema = pageQuerySchema.extend({ sendable: z.stringbool().optional(), channelId: idSchema.optional(), name: z.string().max(512).optional() })
+export const templateQuerySchema = pageQuerySchema.extend({
+  sendable: z.stringbool().optional(),
+  excludeAutomatic: z.stringbool().optional(),
+  channelId: idSchema.optional(),
+  name: z.string().max(512).optional(),
+})
 export type TemplateQuery = z.infer<typeof templateQuerySchema>
 
 const lineSchema = z.string().trim().max(MAX_TEMPLATE_LINE_LENGTH).default('')

@@ -50,6 +50,16 @@ describe('campaigns', () => {
     expect(await screen.findByRole('button', { name: /Ximena.*can’t receive your messages.*Failed/ })).toBeOnTheScreen()
   })
 
+  it('offers no automatic template', async () => {
+    const business = await server.runFactory('createConnectedBusiness')
+    await server.runFactory('approveAutomaticTemplates', business)
+    await renderApp(server, { user: business.owner, location: '/campaign-editor' })
+
+    await pressButton(/^Template/)
+
+    expect(await screen.findByText(/no approved templates/i)).toBeOnTheScreen()
+  })
+
   it('cannot be sent offline', async () => {
     await reviewCampaign()
     await screen.findByText('2 recipients')
@@ -73,6 +83,23 @@ describe('templates', () => {
     await server.runFactory('receiveStatus', channel, '5215555550142', 'delivered')
 
     expect(await screen.findByLabelText('Delivered')).toBeOnTheScreen()
+  })
+
+  it('answers after 25 hours without a template of the business’s own', async () => {
+    const { owner, business, channel } = await server.runFactory('createConnectedBusiness')
+    await server.runFactory('approveAutomaticTemplates', { owner, channel })
+    await server.runFactory('receiveText', { channel, text: 'Hola', sentAt: new Date(Date.now() - 25 * 60 * 60 * 1000) })
+    const { body } = await owner.get('/api/conversations')
+    await renderApp(server, { user: owner, location: `/chat/${body.items[0].id}` })
+
+    await pressButton('Use a template')
+    await pressButton(/^Answer to an inquiry/)
+    await fillField('Your answer', 'We open at 9.')
+    await pressButton('Send template')
+    await screen.findByLabelText('Sent')
+
+    const [message] = await server.callMethod('meta.listSentMessages', channel)
+    expect(message.text).toContain(`${business.name} to your inquiry: We open at 9.`)
   })
 
   it('starts a conversation with a customer who has never written', async () => {

@@ -34,7 +34,7 @@ export function TemplateField({ control, template, onSelect }: TemplateFieldProp
     <>
       <PickerField label={t('template')} valueLabel={template && formatTemplateName(template.name)} error={fieldState.error?.message} onPress={() => setIsOpen(true)} />
       <Sheet title={t('title')} isOpen={isOpen} isFullHeight onClose={() => setIsOpen(false)}>
-        <SendableTemplateList onSelect={selectTemplate} onLeave={() => setIsOpen(false)} />
+        <SendableTemplateList excludeAutomatic onSelect={selectTemplate} onLeave={() => setIsOpen(false)} />
       </Sheet>
     </>
   )

@@ -15,15 +15,16 @@ import { TemplateRow } from './TemplateRow'
 interface SendableTemplateListProps {
   /** Restricts the list to one WhatsApp number. */
   channelId?: string
+  excludeAutomatic?: boolean
   onSelect: (template: Template) => void
   /** Closes the sheet before another screen opens. */
   onLeave: () => void
 }
 
 /** The approved templates, as the content of a full-height sheet. */
-export function SendableTemplateList({ channelId, onSelect, onLeave }: SendableTemplateListProps): ReactNode {
+export function SendableTemplateList({ channelId, excludeAutomatic, onSelect, onLeave }: SendableTemplateListProps): ReactNode {
   const { t } = useTranslation('templates')
-  const templatesQuery = useTemplatesQuery({ sendable: true, channelId })
+  const templatesQuery = useTemplatesQuery({ sendable: true, channelId, excludeAutomatic })
   const canManage = usePermission('templates.manage')
   const renderScrollComponent = useBottomSheetScrollableCreator()
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { Text } from '@/components/ui/Text'
 
 import { StatusRow } from './StatusRow'
-import { formatTemplateLanguage, formatTemplateName, useTemplateLabels } from './use-template-labels'
+import { formatTemplateLanguage, useTemplateLabels } from './use-template-labels'
 
 interface TemplateRowProps {
   template: Template
@@ -14,11 +14,11 @@ interface TemplateRowProps {
 
 export function TemplateRow({ template, onPress }: TemplateRowProps): ReactNode {
   const { t } = useTranslation('templates')
-  const { getApprovalStatus } = useTemplateLabels()
+  const { getApprovalStatus, getTemplateName, renderPreview } = useTemplateLabels()
   const kindLabel = template.isAutomatic ? t('automatic') : t(`categories.${template.category}`)
   return (
-    <StatusRow title={formatTemplateName(template.name)} status={getApprovalStatus(template.approval)} onPress={() => onPress(template)}>
-      <Text size="secondary" numberOfLines={2}>{template.body}</Text>
+    <StatusRow title={getTemplateName(template)} status={getApprovalStatus(template.approval)} onPress={() => onPress(template)}>
+      <Text size="secondary" numberOfLines={2}>{renderPreview(template).body}</Text>
       <Text size="caption" color="textSecondary">{`${kindLabel} · ${formatTemplateLanguage(template.language)}`}</Text>
     </StatusRow>
   )

@@ -14,7 +14,7 @@ import { Section } from '@/components/ui/Section'
 import { StatusLabel } from '@/components/ui/StatusLabel'
 
 import { TemplatePreview } from './TemplatePreview'
-import { formatTemplateLanguage, formatTemplateName, useTemplateLabels } from './use-template-labels'
+import { formatTemplateLanguage, useTemplateLabels } from './use-template-labels'
 
 const REJECTION_REASONS = ['ABUSIVE_CONTENT', 'INCORRECT_CATEGORY', 'INVALID_FORMAT', 'PROMOTIONAL', 'SCAM', 'TAG_CONTENT_MISMATCH'] as const
 
@@ -38,15 +38,15 @@ function ApprovalNotice({ template: { approval, rejectionReason, reviewNote } }:
 
 export function TemplateView({ templateQuery, areActionsDisabled, onDuplicate, onDelete }: TemplateViewProps): ReactNode {
   const { t } = useTranslation('templates')
-  const { getApprovalStatus } = useTemplateLabels()
+  const { getApprovalStatus, getTemplateName, renderPreview } = useTemplateLabels()
   return (
-    <Screen header={<StackHeader title={templateQuery.data ? formatTemplateName(templateQuery.data.name) : t('template')} />} isGrouped>
+    <Screen header={<StackHeader title={templateQuery.data ? getTemplateName(templateQuery.data) : t('template')} />} isGrouped>
       <QueryContent query={templateQuery}>
         {template => (
           <ScrollContent>
             <ApprovalNotice template={template} />
             {!template.isSupported && <Banner tone="warning" message={t('unsupportedNotice')} />}
-            <Section isPadded><TemplatePreview content={template} mediaKey={template.mediaKey} /></Section>
+            <Section isPadded><TemplatePreview content={renderPreview(template)} mediaKey={template.mediaKey} /></Section>
             <Section footer={template.isAutomatic ? t('automaticNotice') : undefined}>
               <ListRow title={t('status')} accessory={<StatusLabel {...getApprovalStatus(template.approval)} />} />
               <ListRow title={t('category')} value={t(`categories.${template.category}`)} />

@@ -7,7 +7,7 @@ import { requestApi } from '@/lib/api-client'
 import type { PagedData } from '@/lib/paged-data'
 import { CURSOR_PAGINATION } from '@/lib/paged-data'
 
-export function useTemplatesQuery(filters: Pick<TemplateQuery, 'sendable' | 'channelId' | 'name'> = {}): UseInfiniteQueryResult<PagedData<Template>> {
+export function useTemplatesQuery(filters: Pick<TemplateQuery, 'sendable' | 'excludeAutomatic' | 'channelId' | 'name'> = {}): UseInfiniteQueryResult<PagedData<Template>> {
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,
     queryKey: ['templates', 'list', filters],

@@ -1,6 +1,6 @@
-import type { TemplateVariable } from '@recado/contracts/template-content'
-import { isPositionalName } from '@recado/contracts/template-content'
-import type { TemplateApproval } from '@recado/contracts/templates'
+import type { TemplateContent, TemplateValues, TemplateVariable } from '@recado/contracts/template-content'
+import { isPositionalName, listTemplateVariables, renderTemplate } from '@recado/contracts/template-content'
+import type { Template, TemplateApproval } from '@recado/contracts/templates'
 import { getTemplateLanguage } from '@recado/contracts/templates'
 import { useTranslation } from 'react-i18next'
 
@@ -12,7 +12,10 @@ const APPROVAL_TONES: Record<TemplateApproval, Tone> = { pending: 'warning', app
 
 interface TemplateLabels {
   getApprovalStatus: (approval: TemplateApproval) => StatusAppearance
-  getVariableLabel: (variable: TemplateVariable) => string
+  getTemplateName: (template: Template) => string
+  getVariableLabel: (variable: TemplateVariable, template?: Template) => string
+  /** The content with `values`. An automatic template shows the label of each variable that has no value. */
+  renderPreview: (template: Template, values?: Partial<TemplateValues>) => TemplateContent
 }
 
 /** Turns `monthly_offer` into "Monthly offer". */
@@ -28,15 +31,32 @@ export function formatTemplateLanguage(language: string): string {
   return option?.label ?? (baseOption ? `${baseOption.label} (${region})` : language.replace('_', '-').toUpperCase())
 }
 
+/** An automatic template has English identifiers in every language, so its name and variables are translated. */
 export function useTemplateLabels(): TemplateLabels {
   const { t } = useTranslation('templates')
+
+  function getVariableLabel({ component, name }: TemplateVariable, template?: Template): string {
+    if (template?.isAutomatic) {
+      return t(`automaticVariables.${name}`, { defaultValue: name })
+    }
+    if (component === 'header' || component === 'body') {
+      return t(`variables.${component}`, { name: isPositionalName(name) ? name : `“${name}”` })
+    }
+    return t('variables.button', { position: Number(component.replace('button', '')) + 1 })
+  }
+
+  function renderPreview(template: Template, values: Partial<TemplateValues> = {}): TemplateContent {
+    if (!template.isAutomatic) {
+      return renderTemplate(template, values)
+    }
+    const entries = listTemplateVariables(template).map(variable => [variable.key, values[variable.key] || `[${getVariableLabel(variable, template)}]`])
+    return renderTemplate(template, Object.fromEntries(entries))
+  }
+
   return {
     getApprovalStatus: approval => ({ label: t(`approvals.${approval}`), tone: APPROVAL_TONES[approval] }),
-    getVariableLabel({ component, name }) {
-      if (component === 'header' || component === 'body') {
-        return t(`variables.${component}`, { name: isPositionalName(name) ? name : `“${name}”` })
-      }
-      return t('variables.button', { position: Number(component.replace('button', '')) + 1 })
-    },
+    getTemplateName: ({ name, isAutomatic }) => isAutomatic ? t(`automaticNames.${name}`, { defaultValue: name }) : formatTemplateName(name),
+    getVariableLabel,
+    renderPreview,
   }
 }

@@ -22,7 +22,7 @@ export type AutomaticTemplate
     | { kind: 'paymentLink', values: { description: string, amount: string, url: string } }
     | { kind: 'receipt' | 'order', values: { description: string, amount: string } }
 
-const VARIABLE_NAMES = ['business', 'title', 'time', 'details', 'update', 'description', 'amount', 'url']
+const VARIABLE_NAMES = ['business', 'title', 'time', 'details', 'update', 'description', 'amount', 'url', 'answer']
 
 // i18next and Meta share the placeholder syntax, so each placeholder is interpolated with itself.
 const PLACEHOLDERS = Object.fromEntries(VARIABLE_NAMES.map(name => [name, `{{${name}}}`]))

@@ -105,7 +105,7 @@ describe('synchronizing templates', () => {
     await server.runJobs()
 
     expect(listAccountTemplates(server.meta.state, channel)).toMatchObject(
-      ['recado_reminder', 'recado_booking_update', 'recado_payment_link', 'recado_receipt', 'recado_order'].map(name => ({ name, language, category: 'UTILITY' })),
+      ['recado_reminder', 'recado_booking_update', 'recado_payment_link', 'recado_receipt', 'recado_order', 'recado_answer'].map(name => ({ name, language, category: 'UTILITY' })),
     )
   })
 

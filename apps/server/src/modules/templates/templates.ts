@@ -4,7 +4,7 @@ import type { Template, TemplateQuery } from '@recado/contracts/templates'
 import { AUTOMATIC_TEMPLATE_NAMES } from '@recado/contracts/templates'
 import type { TemplateRow } from '@recado/db/schema'
 import { channels, templates } from '@recado/db/schema'
-import { and, eq, getTableColumns, ne } from 'drizzle-orm'
+import { and, eq, getTableColumns, ne, notInArray } from 'drizzle-orm'
 
 import { ApiError } from '../../http/errors.ts'
 import type { Keyset } from '../../http/pagination.ts'
@@ -55,6 +55,7 @@ export async function listTemplates(context: ServerContext, businessId: string, 
     .where(and(
       eq(templates.businessId, businessId),
       query.sendable ? SENDABLE_CONDITION : ne(channels.status, 'disconnected'),
+      query.excludeAutomatic ? notInArray(templates.name, Object.values(AUTOMATIC_TEMPLATE_NAMES)) : undefined,
       channel && eq(templates.channelId, channel.id),
       query.name ? eq(templates.name, query.name) : undefined,
       buildCursorCondition(NAME_KEYSET, query.cursor),
