@@ -49,6 +49,16 @@ describe('payment links', () => {
     expect(await screen.findByRole('button', { name: /Meal plan.*\$1,500\.50.*Paid/ })).toBeOnTheScreen()
   })
 
+  it('opens the customer’s chat from a link', async () => {
+    const { owner, business, conversation } = await createShop()
+    const { body: link } = await owner.post('/api/payment-links', { customerId: conversation.customerId, amount: '50', description: 'Meal plan', provider: 'paypal' })
+    await renderApp(server, { user: await server.runFactory('createAgent', business), location: `/payments/${link.id}` })
+
+    await pressButton('Open chat')
+
+    expect(await screen.findByLabelText('Message')).toBeOnTheScreen()
+  })
+
   it('explains under the field that Colombian pesos take no fraction', async () => {
     await fillLinkInChat('45000,50', { currency: 'COP', country: 'CO' })
 

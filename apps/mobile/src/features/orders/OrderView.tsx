@@ -12,8 +12,8 @@ import { ScrollContent } from '@/components/ui/ScrollContent'
 import { Section } from '@/components/ui/Section'
 import { Text } from '@/components/ui/Text'
 import { AttachedLinkRow } from '@/features/payments/AttachedLinkRow'
+import { CustomerSection } from '@/features/sales/CustomerSection'
 import { SaleHeading } from '@/features/sales/SaleHeading'
-import { getCustomerName } from '@/lib/customer-name'
 import { useDateFormatter } from '@/lib/dates'
 import { useMoneyFormatter } from '@/lib/money'
 
@@ -27,7 +27,7 @@ interface OrderViewProps extends OrderActionProps {
 }
 
 export function OrderView({ orderQuery, onOpenLink, ...actionProps }: OrderViewProps): ReactNode {
-  const { t } = useTranslation(['orders', 'customers', 'payments'])
+  const { t } = useTranslation('orders')
   const formatAmount = useMoneyFormatter()
   const { formatDate } = useDateFormatter()
   const getStatus = useOrderStatus()
@@ -37,11 +37,8 @@ export function OrderView({ orderQuery, onOpenLink, ...actionProps }: OrderViewP
       <QueryContent query={orderQuery}>
         {order => (
           <ScrollContent>
-            <SaleHeading amount={formatAmount(order.total)} status={getStatus(order.status)} />
-            <Section>
-              <ListRow title={t('customers:customer')} value={getCustomerName(order.customer)} />
-              <ListRow title={t('payments:createdAt')} value={formatDate(order.createdAt, 'dateTime')} />
-            </Section>
+            <SaleHeading amount={formatAmount(order.total)} description={formatDate(order.createdAt, 'dateTime')} status={getStatus(order.status)} />
+            <CustomerSection customer={order.customer} />
             <Section title={t('items')}>
               {order.lines.map(line => (
                 <ListRow

@@ -6,19 +6,17 @@ import { useTranslation } from 'react-i18next'
 
 import { ListRow } from '@/components/ui/ListRow'
 import { Section } from '@/components/ui/Section'
-import { getCustomerName } from '@/lib/customer-name'
 import { useDateFormatter } from '@/lib/dates'
 import { useMoneyFormatter } from '@/lib/money'
 
 export function LinkFacts({ link }: { link: PaymentLink }): ReactNode {
-  const { t } = useTranslation(['payments', 'customers'])
+  const { t } = useTranslation('payments')
   const formatAmount = useMoneyFormatter()
   const { formatDate } = useDateFormatter()
   const providerName = PAYMENT_PROVIDERS[link.provider].name
   const hasOtherAmount = isPositiveAmount(link.receivedAmount) && link.receivedAmount !== link.amount
   return (
     <Section footer={link.receivedAmount === link.refundedAmount ? undefined : t('refundHint', { providerName })}>
-      <ListRow title={t('customers:customer')} value={getCustomerName(link.customer)} />
       <ListRow title={t('provider')} value={providerName} />
       <ListRow title={t('createdAt')} value={formatDate(link.createdAt, 'dateTime')} />
       {link.status === 'created' && <ListRow title={t('expiresAt')} value={formatDate(link.expiresAt, 'dateTime')} />}

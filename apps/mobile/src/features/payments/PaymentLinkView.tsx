@@ -10,6 +10,7 @@ import { StackHeader } from '@/components/common/ScreenHeader'
 import { Banner } from '@/components/ui/Banner'
 import { Button } from '@/components/ui/Button'
 import { ScrollContent } from '@/components/ui/ScrollContent'
+import { CustomerSection } from '@/features/sales/CustomerSection'
 import { SaleHeading } from '@/features/sales/SaleHeading'
 import { useMoneyFormatter } from '@/lib/money'
 
@@ -35,6 +36,7 @@ function LinkContent({ link, areActionsDisabled, onSend, onCancel, onMarkReviewe
       <SaleHeading amount={formatAmount(link.amount, link.currency)} description={link.description} status={getStatus(link)} />
       {link.flagReason && <Banner tone="danger" message={t(`flags.${link.flagReason}`)} action={onMarkReviewed && { label: t('markReviewed'), onPress: onMarkReviewed }} />}
       {link.failureReason && <Banner tone={isOpen ? 'warning' : 'danger'} message={isOpen ? t('lastAttemptDeclined') : t(`failureReasons.${link.failureReason}`)} />}
+      <CustomerSection customer={link.customer} />
       <LinkFacts link={link} />
       {isOpen && (
         <>
