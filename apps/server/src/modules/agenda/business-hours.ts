@@ -1,16 +1,22 @@
 import type { BusinessHours } from '@recado/contracts/business-hours'
 import { businessHours } from '@recado/db/schema'
-import { eq } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 
 import type { ServerContext } from '../../infrastructure/context.ts'
+import { definePreparedQuery } from '../../infrastructure/queries.ts'
 import { getBusinessRoom, invalidateResource } from '../../infrastructure/realtime.ts'
 
 const DEFAULT_HOURS: BusinessHours = { weeklyShifts: [[], [], [], [], [], [], []], closedDates: [], minNoticeMin: 60 }
 
+const getHoursQuery = definePreparedQuery(database => database
+  .select({ weeklyShifts: businessHours.weeklyShifts, closedDates: businessHours.closedDates, minNoticeMin: businessHours.minNoticeMin })
+  .from(businessHours)
+  .where(eq(businessHours.businessId, sql.placeholder('businessId')))
+  .prepare('get_business_hours'))
+
 /** A business has no shifts until its owner saves some. */
 export async function getBusinessHours(context: ServerContext, businessId: string): Promise<BusinessHours> {
-  const { weeklyShifts, closedDates, minNoticeMin } = businessHours
-  const [hours] = await context.database.select({ weeklyShifts, closedDates, minNoticeMin }).from(businessHours).where(eq(businessHours.businessId, businessId))
+  const [hours] = await getHoursQuery(context.database).execute({ businessId })
   return hours ?? DEFAULT_HOURS
 }
 

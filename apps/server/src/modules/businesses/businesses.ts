@@ -2,15 +2,17 @@ import type { Account, Business, BusinessSetup, BusinessUpdate } from '@recado/c
 import { formatCalendarDate } from '@recado/contracts/calendar'
 import type { BusinessRow, MemberRow } from '@recado/db/schema'
 import { businesses } from '@recado/db/schema'
-import { eq } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 
 import { ApiError } from '../../http/errors.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
-import { getOnlyRow, requireRow } from '../../infrastructure/queries.ts'
+import { definePreparedQuery, getOnlyRow, requireRow } from '../../infrastructure/queries.ts'
 import { getBusinessRoom, invalidateResource } from '../../infrastructure/realtime.ts'
 import { runInTransaction } from '../../infrastructure/transactions.ts'
 import { getNextPeriod } from './billing-period.ts'
 import { addMember, serializeMember } from './members.ts'
+
+const getBusinessQuery = definePreparedQuery(database => database.select().from(businesses).where(eq(businesses.id, sql.placeholder('businessId'))).prepare('get_business'))
 
 function serializeBusiness(row: BusinessRow): Business {
   return {
@@ -30,7 +32,7 @@ function serializeBusiness(row: BusinessRow): Business {
 }
 
 export async function getBusiness(context: ServerContext, businessId: string): Promise<BusinessRow> {
-  const rows = await context.database.select().from(businesses).where(eq(businesses.id, businessId))
+  const rows = await getBusinessQuery(context.database).execute({ businessId })
   return requireRow(rows, 'Business', businessId)
 }
 

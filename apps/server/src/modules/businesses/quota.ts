@@ -6,12 +6,20 @@ import { subDays } from 'date-fns/subDays'
 import { and, eq, lt, lte, sql } from 'drizzle-orm'
 
 import type { ServerContext } from '../../infrastructure/context.ts'
+import { definePreparedQuery } from '../../infrastructure/queries.ts'
 import { getBusinessRoom, invalidateResource } from '../../infrastructure/realtime.ts'
 import { getPeriodOnDate } from './billing-period.ts'
 import { lockBusiness } from './businesses.ts'
 
 // The shortest month, less a day for the time zones ahead of UTC.
 const MIN_PERIOD_DAYS = 27
+
+const getQuotaUpdateQuery = definePreparedQuery(database => database
+  .update(businesses)
+  .set({ aiRepliesUsed: sql`${businesses.aiRepliesUsed} + 1` })
+  .where(and(eq(businesses.id, sql.placeholder('businessId')), lt(businesses.aiRepliesUsed, sql.placeholder('limit'))))
+  .returning()
+  .prepare('consume_reply_quota'))
 
 export class ReplyQuotaError extends Error {}
 
@@ -21,11 +29,7 @@ export function hasReplyQuota(business: BusinessRow): boolean {
 
 /** Takes one AI reply and returns the updated business, or throws `ReplyQuotaError` at the limit. The conditional update keeps the count exact under concurrency. */
 export async function consumeReplyQuota(context: ServerContext, business: BusinessRow): Promise<BusinessRow> {
-  const [updatedBusiness] = await context.database
-    .update(businesses)
-    .set({ aiRepliesUsed: sql`${businesses.aiRepliesUsed} + 1` })
-    .where(and(eq(businesses.id, business.id), lt(businesses.aiRepliesUsed, PLAN_LIMITS[business.plan].aiReplyCount)))
-    .returning()
+  const [updatedBusiness] = await getQuotaUpdateQuery(context.database).execute({ businessId: business.id, limit: PLAN_LIMITS[business.plan].aiReplyCount })
   if (!updatedBusiness) {
     throw new ReplyQuotaError(`Business ${business.id} has reached the AI reply limit of plan ${business.plan}`)
   }

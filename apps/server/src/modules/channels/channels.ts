@@ -20,6 +20,12 @@ const getActiveChannelQuery = definePreparedQuery(database => database
   ))
   .prepare('find_active_channel'))
 
+const getChannelQuery = definePreparedQuery(database => database
+  .select()
+  .from(channels)
+  .where(and(eq(channels.businessId, sql.placeholder('businessId')), eq(channels.id, sql.placeholder('channelId'))))
+  .prepare('get_channel'))
+
 export function serializeChannel(context: ServerContext, row: ChannelRow): Channel {
   return {
     id: row.id,
@@ -45,7 +51,7 @@ export async function listChannelSummaries(context: ServerContext, businessId: s
 }
 
 export async function getChannel(context: ServerContext, businessId: string, channelId: string): Promise<ChannelRow> {
-  const rows = await context.database.select().from(channels).where(and(eq(channels.businessId, businessId), eq(channels.id, channelId)))
+  const rows = await getChannelQuery(context.database).execute({ businessId, channelId })
   return requireRow(rows, 'Channel', channelId)
 }
 

@@ -7,6 +7,7 @@ import { and, asc, eq, isNull, lt, sql } from 'drizzle-orm'
 
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { enqueueJob } from '../../infrastructure/jobs.ts'
+import { definePreparedQuery } from '../../infrastructure/queries.ts'
 import type { DeliveryFailure, UploadedAttachment } from '../../integrations/meta/channel-adapter.ts'
 import { getChannelAccess } from '../channels/channel-secrets.ts'
 import { markChannelError } from '../channels/channel-status.ts'
@@ -27,6 +28,20 @@ const CONFIRMATION_TIMEOUT_MINUTES = 2
 const PENDING_CONDITION = sql`${messages.status} = 'pending'`
 export const UNSENT_CONDITION = and(PENDING_CONDITION, isNull(messages.sendAttemptedAt))
 
+const getUnsentMessagesQuery = definePreparedQuery(database => database
+  .select()
+  .from(messages)
+  .where(and(eq(messages.conversationId, sql.placeholder('conversationId')), isNull(messages.campaignId), UNSENT_CONDITION))
+  .orderBy(asc(messages.sequence))
+  .prepare('list_unsent_messages'))
+
+const getClaimQuery = definePreparedQuery(database => database
+  .update(messages)
+  .set({ sendAttemptedAt: sql`${sql.placeholder('attemptedAt')}`, sendAttemptCount: sql`${messages.sendAttemptCount} + 1` })
+  .where(and(eq(messages.id, sql.placeholder('messageId')), UNSENT_CONDITION))
+  .returning({ id: messages.id })
+  .prepare('claim_message'))
+
 interface SendOptions {
   /** The message's file, when it is already uploaded. */
   attachment?: UploadedAttachment | null
@@ -43,11 +58,7 @@ interface SendOutcome {
 
 /** Meta has no idempotency key. Committing the attempt first prevents a second send after a crash. */
 async function claimMessage(context: ServerContext, messageId: string, attemptedAt: Date): Promise<boolean> {
-  const claimedRows = await context.database
-    .update(messages)
-    .set({ sendAttemptedAt: attemptedAt, sendAttemptCount: sql`${messages.sendAttemptCount} + 1` })
-    .where(and(eq(messages.id, messageId), UNSENT_CONDITION))
-    .returning({ id: messages.id })
+  const claimedRows = await getClaimQuery(context.database).execute({ messageId, attemptedAt })
   return claimedRows.length > 0
 }
 
@@ -110,11 +121,7 @@ export async function sendPendingMessage(context: ServerContext, message: Messag
 }
 
 async function listUnsentMessages(context: ServerContext, job: ConversationJob): Promise<MessageRow[]> {
-  return context.database
-    .select()
-    .from(messages)
-    .where(and(eq(messages.conversationId, job.conversationId), isNull(messages.campaignId), UNSENT_CONDITION))
-    .orderBy(asc(messages.sequence))
+  return getUnsentMessagesQuery(context.database).execute({ conversationId: job.conversationId })
 }
 
 /** Sends a conversation's unsent messages in order. A retry delays the messages after it. */
