@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 
 import { setUpRealServer } from '../real-server'
 import { renderApp } from '../render-app'
@@ -31,6 +31,15 @@ describe('signing in', () => {
     await signInWithEmailedCode('socia@example.test')
 
     expect(await screen.findByRole('heading', { name: 'Inbox' })).toBeOnTheScreen()
+  })
+
+  it('requests the code with the keyboard’s return key', async () => {
+    await renderApp(server)
+    await fillField('Email', 'tecla@example.test')
+
+    await fireEvent(screen.getByLabelText('Email'), 'submitEditing')
+
+    expect(await screen.findByText('Check your email')).toBeOnTheScreen()
   })
 
   it('creates a business with the currency and time zone of its country', async () => {

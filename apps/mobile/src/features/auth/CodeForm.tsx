@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { FormTextField } from '@/components/form/FormTextField'
-import { SubmitButton } from '@/components/form/SubmitButton'
+import { useFormSubmission } from '@/components/form/use-form-submission'
 import { useSchemaForm } from '@/components/form/use-schema-form'
 import { Button } from '@/components/ui/Button'
 
@@ -19,10 +19,20 @@ interface CodeFormProps {
 export function CodeForm({ email, isResending, onSubmit, onResend, onChangeEmail }: CodeFormProps): ReactNode {
   const { t } = useTranslation('auth')
   const form = useSchemaForm(sessionRequestSchema, { email, code: '' })
+  const { isSubmitting, submitForm } = useFormSubmission(form, onSubmit)
   return (
     <>
-      <FormTextField control={form.control} name="code" label={t('code')} inputMode="numeric" autoComplete="one-time-code" maxLength={SIGN_IN_CODE_LENGTH} autoFocus />
-      <SubmitButton form={form} label={t('signIn')} onSubmit={onSubmit} />
+      <FormTextField
+        control={form.control}
+        name="code"
+        label={t('code')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        maxLength={SIGN_IN_CODE_LENGTH}
+        autoFocus
+        onSubmitEditing={submitForm}
+      />
+      <Button label={t('signIn')} isLoading={isSubmitting} onPress={submitForm} />
       <Button label={t('resendCode')} variant="secondary" isLoading={isResending} onPress={onResend} />
       <Button label={t('changeEmail')} variant="secondary" onPress={onChangeEmail} />
     </>

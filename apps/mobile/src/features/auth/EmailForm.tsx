@@ -4,8 +4,9 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { FormTextField } from '@/components/form/FormTextField'
-import { SubmitButton } from '@/components/form/SubmitButton'
+import { useFormSubmission } from '@/components/form/use-form-submission'
 import { useSchemaForm } from '@/components/form/use-schema-form'
+import { Button } from '@/components/ui/Button'
 
 interface EmailFormProps {
   defaultEmail: string
@@ -15,6 +16,7 @@ interface EmailFormProps {
 export function EmailForm({ defaultEmail, onSubmit }: EmailFormProps): ReactNode {
   const { t } = useTranslation('auth')
   const form = useSchemaForm(signInCodeRequestSchema, { email: defaultEmail })
+  const { isSubmitting, submitForm } = useFormSubmission(form, onSubmit)
   return (
     <>
       <FormTextField
@@ -26,8 +28,10 @@ export function EmailForm({ defaultEmail, onSubmit }: EmailFormProps): ReactNode
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={submitForm}
       />
-      <SubmitButton form={form} label={t('continueWithEmail')} onSubmit={onSubmit} />
+      <Button label={t('continueWithEmail')} isLoading={isSubmitting} onPress={submitForm} />
     </>
   )
 }

@@ -37,7 +37,7 @@ export function BusinessSetupContainer(): ReactNode {
   const { businessName } = invitationQuery.data
   const defaultForm = businessName ? 'join' : 'create'
   if ((chosenForm ?? defaultForm) === 'join') {
-    return <JoinTeamView businessName={businessName} onSubmit={joinMutation.mutateAsync} onCreateInstead={() => setChosenForm('create')} />
+    return <JoinTeamView businessName={businessName} onSubmit={joinMutation.mutateAsync} onCreateInstead={() => setChosenForm('create')} onSignOut={endSession} />
   }
   return <BusinessSetupView defaultValues={readDeviceDefaults(locale)} onSubmit={setupMutation.mutateAsync} onJoinInstead={() => setChosenForm('join')} onSignOut={endSession} />
 }

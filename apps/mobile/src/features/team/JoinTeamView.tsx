@@ -16,10 +16,11 @@ interface JoinTeamViewProps {
   businessName: string | null
   onSubmit: (acceptance: InvitationAcceptance) => Promise<unknown>
   onCreateInstead: () => void
+  onSignOut: () => void
 }
 
-export function JoinTeamView({ businessName, onSubmit, onCreateInstead }: JoinTeamViewProps): ReactNode {
-  const { t } = useTranslation(['team', 'business'])
+export function JoinTeamView({ businessName, onSubmit, onCreateInstead, onSignOut }: JoinTeamViewProps): ReactNode {
+  const { t } = useTranslation(['team', 'business', 'auth'])
   const form = useSchemaForm(invitationAcceptanceSchema, { code: '', name: '' })
   return (
     <Screen header={<TabHeader title={t('joinTitle')} />}>
@@ -29,6 +30,7 @@ export function JoinTeamView({ businessName, onSubmit, onCreateInstead }: JoinTe
         <FormTextField control={form.control} name="code" label={t('invitationCode')} autoCapitalize="characters" autoCorrect={false} />
         <SubmitButton form={form} label={t('join')} onSubmit={onSubmit} />
         <Button label={t('createInstead')} variant="secondary" onPress={onCreateInstead} />
+        <Button label={t('auth:signOut')} variant="secondary" onPress={onSignOut} />
       </ScrollContent>
     </Screen>
   )
