@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import type { FieldProps } from './Field'
 import { Field } from './Field'
@@ -19,12 +20,21 @@ interface PickerFieldProps extends FieldProps {
 export function PickerField({ valueLabel, onPress, isDisabled, ...fieldProps }: PickerFieldProps): ReactNode {
   const { t } = useTranslation()
   const styles = useInputStyles()
+  if (isDisabled) {
+    // A dimmed control would make the value hard to read.
+    return (
+      <Field {...fieldProps}>
+        <View style={styles.frame}>
+          <Text color="textSecondary" style={styles.value}>{valueLabel}</Text>
+        </View>
+      </Field>
+    )
+  }
   return (
     <Field {...fieldProps}>
       <Touchable
         aria-label={fieldProps.label}
         aria-valuetext={valueLabel}
-        disabled={isDisabled}
         style={[styles.frame, fieldProps.error !== undefined && styles.invalidFrame]}
         onPress={onPress}
       >

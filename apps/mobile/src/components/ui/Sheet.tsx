@@ -1,5 +1,5 @@
-import type { BottomSheetBackdropProps } from '@gorhom/bottom-sheet'
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import type { BottomSheetBackdropProps, BottomSheetBackgroundProps, BottomSheetHandleProps } from '@gorhom/bottom-sheet'
+import { BottomSheetBackdrop, BottomSheetHandle, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import X from 'lucide-react-native/icons/x'
 import type { PropsWithChildren, ReactNode } from 'react'
 import { useEffect, useRef } from 'react'
@@ -33,8 +33,17 @@ export interface SheetProps {
   hasOwnGestures?: boolean
 }
 
+// The library's backdrop, background and handle have English screen-reader labels, so these three are not accessible.
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   return <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+}
+
+function Background({ style, pointerEvents }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, { pointerEvents }]} />
+}
+
+function Handle(props: BottomSheetHandleProps): ReactNode {
+  return <BottomSheetHandle {...props} accessible={false} />
 }
 
 /** A component of its own, so that it reads the insets of the window and not those of the tab that opened it. */
@@ -95,6 +104,8 @@ export function Sheet({ isOpen, hasOwnGestures, ...contentProps }: PropsWithChil
       keyboardBehavior={contentProps.isFullHeight ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
       onDismiss={isOpen ? contentProps.onClose : undefined}
