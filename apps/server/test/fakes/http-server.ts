@@ -27,6 +27,8 @@ export interface FakeHttpServer {
   holdNextResponse: (pathSuffix: string) => Barrier
   /** Handles the request and closes the connection without a response. */
   dropNextResponse: (pathSuffix: string) => void
+  /** Handles the request and sends response headers, but never ends the body. */
+  stallNextResponseBody: (pathSuffix: string) => void
   /** Responds to every request without handling it, until the outage ends. */
   startOutage: (status: number, body?: object) => Outage
   /** Handles every request and delays its response until `waitForRelease` resolves. */
@@ -64,6 +66,10 @@ export async function startFakeHttpServer(): Promise<FakeHttpServer> {
     dropNextResponse: pathSuffix => addFault(pathSuffix, async (c, next) => {
       await next()
       c.env.incoming.socket.destroy()
+    }),
+    stallNextResponseBody: pathSuffix => addFault(pathSuffix, async (c, next) => {
+      await next()
+      c.res = new Response(new ReadableStream({ start: controller => controller.enqueue(Buffer.from('{')) }))
     }),
     startOutage(status, body = {}) {
       let requestCount = 0

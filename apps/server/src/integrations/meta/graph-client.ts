@@ -8,8 +8,8 @@ const GRAPH_TIMEOUT_MS = 12_000
 const UPLOAD_TIMEOUT_MS = 60_000
 
 export const INVALID_PARAMETER_CODE = 100
-const TRANSIENT_CODES = [1, 2, 4, 17, 32, 613, 80006, 80007, 130429, 131000, 131016, 133004]
-const AUTHORIZATION_CODES = [0, 10, 190, 200]
+const TRANSIENT_CODES = [1, 2, 4, 17, 32, 613, 80006, 80007, 130429, 131000, 131016, 131056, 131057, 133004]
+const AUTHORIZATION_CODES = [0, 3, 10, 190, 131005]
 
 // These failures occur before any byte of the request is sent.
 const CONNECT_ERROR_CODES = ['ECONNREFUSED', 'ENOTFOUND', 'EAI_AGAIN', 'ENETUNREACH', 'UND_ERR_CONNECT_TIMEOUT']
@@ -49,9 +49,13 @@ export function isGraphRefusal(error: unknown): boolean {
   return error instanceof GraphError && !TRANSIENT_CODES.includes(error.code)
 }
 
-/** Whether the token has expired, was revoked or lacks a permission. */
+/** Whether the token has expired, was revoked or lacks a permission. Codes 200 to 299 each name a permission. */
+export function isAuthorizationCode(code: number): boolean {
+  return AUTHORIZATION_CODES.includes(code) || (code >= 200 && code <= 299)
+}
+
 export function isAuthorizationError(error: unknown): boolean {
-  return error instanceof GraphError && AUTHORIZATION_CODES.includes(error.code)
+  return error instanceof GraphError && isAuthorizationCode(error.code)
 }
 
 export interface GraphAccess {
@@ -84,7 +88,8 @@ export function createGraphClient(baseUrl: string): GraphClient {
       body,
       query: { ...query, appsecret_proof: appSecretProof },
       headers: access && { Authorization: `Bearer ${access.accessToken}`, ...headers },
-      timeout: body instanceof FormData || body instanceof File ? UPLOAD_TIMEOUT_MS : GRAPH_TIMEOUT_MS,
+      // The `timeout` option of ofetch does not cover the response body.
+      signal: AbortSignal.timeout(body instanceof FormData || body instanceof File ? UPLOAD_TIMEOUT_MS : GRAPH_TIMEOUT_MS),
     }).catch((error: unknown) => {
       // The error of ofetch is not attached as the cause: its message contains the URL with the proof.
       throw new GraphUnavailableError('no response', !connectFailureSchema.safeParse(error).success)

@@ -1,9 +1,9 @@
 import type { DeliveryFailure } from './channel-adapter.ts'
+import { isAuthorizationCode } from './graph-client.ts'
 
 const FAILURES: (DeliveryFailure & { graphCodes: number[] })[] = [
   { graphCodes: [1, 2, 131000, 131016, 131057, 133004], errorCode: 'provider_unavailable', isRetryable: true },
   { graphCodes: [4, 80007, 130429, 131056], errorCode: 'rate_limited', isRetryable: true },
-  { graphCodes: [0, 3, 10, 190, 131005], errorCode: 'channel_unauthorized', isRetryable: false },
   { graphCodes: [33, 368, 130497, 131031, 131037, 131045, 133010], errorCode: 'account_restricted', isRetryable: false },
   { graphCodes: [131042], errorCode: 'billing_error', isRetryable: false },
   { graphCodes: [131048, 131064], errorCode: 'messaging_limit', isRetryable: false },
@@ -19,8 +19,7 @@ const FAILURES: (DeliveryFailure & { graphCodes: number[] })[] = [
 
 /** The same codes arrive in a send response and in a `failed` status. The HTTP status is not reliable. */
 export function classifyWhatsAppError(graphCode: number): DeliveryFailure {
-  const isPermissionError = graphCode >= 200 && graphCode <= 299
-  if (isPermissionError) {
+  if (isAuthorizationCode(graphCode)) {
     return { errorCode: 'channel_unauthorized', isRetryable: false }
   }
   const failure = FAILURES.find(({ graphCodes }) => graphCodes.includes(graphCode))

@@ -18,7 +18,9 @@ export interface ProviderResponse {
 /** Returns a success or a refusal, and throws `PaymentUnavailableError` for every temporary failure. */
 export async function sendProviderRequest(url: string, options: ProviderRequestOptions): Promise<ProviderResponse> {
   const { host } = new URL(url)
-  const response = await ofetch.raw<unknown>(url, { ...options, timeout: REQUEST_TIMEOUT_MS, retry: false, ignoreResponseError: true }).catch(() => {
+  // The `timeout` option of ofetch does not cover the response body.
+  const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS)
+  const response = await ofetch.raw<unknown>(url, { ...options, signal, retry: false, ignoreResponseError: true }).catch(() => {
     // The error of ofetch is not attached as the cause: it holds the Authorization header.
     throw new PaymentUnavailableError(`${host} gave no response`)
   })

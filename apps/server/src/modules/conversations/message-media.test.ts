@@ -4,6 +4,7 @@ import { createBusiness } from '../../../test/factories/businesses.ts'
 import { createConversation, getConversation, listMessages, receiveMedia } from '../../../test/factories/conversations.ts'
 import { buildImageBytes, uploadMedia, VOICE_NOTE_BYTES } from '../../../test/factories/media.ts'
 import { startFakeHttpServer } from '../../../test/fakes/http-server.ts'
+import { buildGraphError } from '../../../test/fakes/meta/graph-state.ts'
 import { buildDirectMessageWebhook } from '../../../test/fakes/meta/messenger-webhooks.ts'
 import { postWebhook } from '../../../test/fakes/meta/webhook-delivery.ts'
 import { buildMessageWebhook } from '../../../test/fakes/meta/whatsapp-webhooks.ts'
@@ -20,6 +21,16 @@ describe('inbound media', () => {
     await server.runJobs('download-media')
 
     expect((await listMessages(owner, conversation))[1]).toMatchObject({ mediaStatus: 'ready', media: { mime: 'image/png', width: 800 } })
+  })
+
+  it('downloads an image after the number was in maintenance', async () => {
+    const { owner, channel, conversation } = await createConversation(server)
+    await receiveMedia(server, { channel, type: 'image', bytes: await buildImageBytes() })
+    server.meta.overrideNextResponse('', 500, buildGraphError(131057))
+
+    await server.runJobs('download-media')
+
+    expect((await listMessages(owner, conversation))[1]).toMatchObject({ mediaStatus: 'ready' })
   })
 
   it('stores the transcript of a voice note', async () => {
