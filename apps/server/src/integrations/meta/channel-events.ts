@@ -103,8 +103,8 @@ export interface WatermarkEvent extends ChannelAddress {
 
 export type ChannelEvent = InboundMessageEvent | EchoEvent | HistoryEvent | RevisionEvent | ReactionEvent | ContactChangeEvent | OptOutEvent | StatusEvent | WatermarkEvent
 
-interface RevocationEvent {
-  type: 'access-revoked'
+interface AccessEvent {
+  type: 'access-revoked' | 'access-restored'
   businessAccountId: string
 }
 
@@ -117,6 +117,6 @@ export interface TemplateEvent {
 }
 
 /** Concerns every number of a WhatsApp Business account. */
-export type AccountEvent = RevocationEvent | TemplateEvent
+export type AccountEvent = AccessEvent | TemplateEvent
 
 export type WebhookEvent = ChannelEvent | AccountEvent

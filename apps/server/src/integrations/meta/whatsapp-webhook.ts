@@ -30,10 +30,10 @@ const messageChangeSchema = z.object({
   }),
 })
 
-const revocationChangeSchema = z.object({
+const accessChangeSchema = z.object({
   field: z.literal('account_update'),
   value: z.object({
-    event: z.enum(['PARTNER_REMOVED', 'PARTNER_APP_UNINSTALLED', 'ACCOUNT_DELETED', 'ACCOUNT_OFFBOARDED']),
+    event: z.enum(['PARTNER_REMOVED', 'PARTNER_APP_UNINSTALLED', 'ACCOUNT_DELETED', 'ACCOUNT_OFFBOARDED', 'ACCOUNT_RECONNECTED']),
     waba_info: z.object({ waba_id: optionalExternalIdSchema }).nullish(),
   }),
 })
@@ -45,7 +45,7 @@ const preferenceChangeSchema = z.object({
   }),
 })
 
-const changeSchema = z.discriminatedUnion('field', [messageChangeSchema, revocationChangeSchema, preferenceChangeSchema, templateChangeSchema])
+const changeSchema = z.discriminatedUnion('field', [messageChangeSchema, accessChangeSchema, preferenceChangeSchema, templateChangeSchema])
 
 const entriesSchema = createBatchSchema(z.object({ id: optionalExternalIdSchema, changes: createBatchSchema(changeSchema) }))
 
@@ -82,9 +82,10 @@ function convertMessageChange({ field, value }: z.infer<typeof messageChangeSche
   ]
 }
 
-function convertRevocation(entryId: string | null, { value }: z.infer<typeof revocationChangeSchema>): AccountEvent[] {
+function convertAccessChange(entryId: string | null, { value }: z.infer<typeof accessChangeSchema>): AccountEvent[] {
   const businessAccountId = value.waba_info?.waba_id ?? entryId
-  return businessAccountId ? [{ type: 'access-revoked', businessAccountId }] : []
+  const type = value.event === 'ACCOUNT_RECONNECTED' ? 'access-restored' : 'access-revoked'
+  return businessAccountId ? [{ type, businessAccountId }] : []
 }
 
 function convertPreferenceChange({ value }: z.infer<typeof preferenceChangeSchema>): ChannelEvent[] {
@@ -96,7 +97,7 @@ function convertPreferenceChange({ value }: z.infer<typeof preferenceChangeSchem
 function convertChange(entryId: string | null, change: z.infer<typeof changeSchema>): WebhookEvent[] {
   switch (change.field) {
     case 'account_update':
-      return convertRevocation(entryId, change)
+      return convertAccessChange(entryId, change)
     case 'user_preferences':
       return convertPreferenceChange(change)
     case 'message_template_status_update':

@@ -48,3 +48,9 @@ export async function markChannelError(context: ServerContext, { id, businessId,
     publishChannelChange(transactionContext, businessId)
   })
 }
+
+/** WhatsApp suspends a number while its Business app moves to another phone, and restores it without a new token. */
+export async function clearChannelError(context: ServerContext, { id, businessId }: ChannelRow): Promise<void> {
+  await context.database.update(channels).set({ status: 'connected' }).where(and(eq(channels.id, id), eq(channels.status, 'error')))
+  publishChannelChange(context, businessId)
+}

@@ -1,4 +1,6 @@
+import { channels } from '@recado/db/schema'
 import { getUnixTime } from 'date-fns/getUnixTime'
+import { eq } from 'drizzle-orm'
 import { describe, expect, it } from 'vitest'
 
 import { createConnectedBusiness } from '../../../test/factories/channels.ts'
@@ -36,6 +38,18 @@ describe.each(['whatsapp', 'instagram', 'messenger'])('a reply from Meta\'s own 
     await server.runJobs()
 
     expect(server.meta.listSentMessages(channel)).toEqual([])
+  })
+})
+
+describe('an echo with our own app id', () => {
+  it('is not a takeover when the id exceeds 2^53', async () => {
+    const { owner, channel, conversation } = await createConversation(server, { channelKind: 'messenger' })
+    const appId = '24681357924680135'
+    await server.context.database.update(channels).set({ appId }).where(eq(channels.id, channel.id))
+
+    await postWebhook(server, buildEchoWebhook({ channel }, { text: 'Hola', app_id: JSON.rawJSON(appId) }))
+
+    expect(await getConversation(owner, conversation)).toMatchObject({ mode: 'ai' })
   })
 })
 

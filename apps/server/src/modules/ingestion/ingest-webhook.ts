@@ -7,14 +7,19 @@ import type { AccountEvent, ChannelEvent } from '../../integrations/meta/channel
 import { parseWebhook } from '../../integrations/meta/parse-webhook.ts'
 import { hasValidSignature } from '../../integrations/meta/webhook-signature.ts'
 import type { WebhookEndpoint } from '../channels/channel-secrets.ts'
-import { markChannelError } from '../channels/channel-status.ts'
+import { clearChannelError, markChannelError } from '../channels/channel-status.ts'
 import { findActiveChannel, listAccountChannels } from '../channels/channels.ts'
 import { recordTemplateEvent } from '../templates/synchronize-templates.ts'
 import { ingestEvent } from './ingest-event.ts'
 
+/** Meta sends `app_id` and `message_template_id` as JSON numbers, which lose digits above 2^53. */
+function reviveLargeId(_key: string, value: unknown, context?: { source: string }): unknown {
+  return typeof value === 'number' && value > Number.MAX_SAFE_INTEGER ? context?.source : value
+}
+
 function parseJsonBody(rawBody: Buffer): unknown {
   try {
-    return JSON.parse(rawBody.toString())
+    return JSON.parse(rawBody.toString(), reviveLargeId)
   }
   catch {
     throw new ApiError('invalid_request', 'The webhook body is not valid JSON')
@@ -32,10 +37,21 @@ async function ingestChannelEvents(context: ServerContext, channel: ChannelRow, 
   }
 }
 
+async function applyAccountEvent(context: ServerContext, channel: ChannelRow, event: AccountEvent): Promise<void> {
+  switch (event.type) {
+    case 'template-change':
+      return recordTemplateEvent(context, channel, event)
+    case 'access-revoked':
+      return markChannelError(context, channel)
+    case 'access-restored':
+      return clearChannelError(context, channel)
+  }
+}
+
 async function ingestAccountEvent(context: ServerContext, endpoint: WebhookEndpoint, event: AccountEvent): Promise<void> {
   const channels = await listAccountChannels(context, event.businessAccountId)
   for (const channel of channels.filter(endpoint.canWriteToChannel)) {
-    await (event.type === 'template-change' ? recordTemplateEvent(context, channel, event) : markChannelError(context, channel))
+    await applyAccountEvent(context, channel, event)
   }
 }
 
