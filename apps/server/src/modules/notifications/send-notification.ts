@@ -19,8 +19,13 @@ const getClaimQuery = definePreparedQuery(database => database
 
 const getDeleteQuery = definePreparedQuery(database => database.delete(pendingNotifications).where(ID_CONDITION).prepare('delete_pending_notification'))
 
-export async function sendNotification(context: ServerContext, { notificationId }: NotificationJob): Promise<void> {
-  const [row] = await getClaimQuery(context.database).execute({ notificationId })
+/** A row that outlived its job would absorb every later push with its key. */
+export async function deleteNotification(context: ServerContext, { notificationId }: NotificationJob): Promise<void> {
+  await getDeleteQuery(context.database).execute({ notificationId })
+}
+
+export async function sendNotification(context: ServerContext, job: NotificationJob): Promise<void> {
+  const [row] = await getClaimQuery(context.database).execute(job)
   if (!row) {
     return
   }
@@ -31,5 +36,5 @@ export async function sendNotification(context: ServerContext, { notificationId 
   else {
     await context.integrations.mailer.sendEmail({ ...content, to: recipient.email, locale: recipient.locale })
   }
-  await getDeleteQuery(context.database).execute({ notificationId })
+  await deleteNotification(context, job)
 }
