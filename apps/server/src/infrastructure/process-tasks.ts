@@ -8,7 +8,7 @@ const TASK_TIMEOUT_MS = 60_000
 
 export type TaskResult<Output> = { output: Output } | { error: unknown }
 
-/** The task was stopped at its time or heap limit. */
+/** The task was stopped at its time or memory limit. */
 export class TaskLimitError extends Error {}
 
 async function forkTask<Output>(taskUrl: URL, input: object): Promise<Output> {
@@ -22,18 +22,19 @@ async function forkTask<Output>(taskUrl: URL, input: object): Promise<Output> {
   })
   child.on('message', (result: TaskResult<Output>) => 'output' in result ? resolve(result.output) : reject(result.error))
   child.on('error', error => reject(error.name === 'AbortError' ? new TaskLimitError(`The task exceeded its timeout of ${TASK_TIMEOUT_MS} ms`) : error))
-  child.on('exit', (exitCode, signal) => reject(signal === 'SIGABRT'
-    ? new TaskLimitError(`The task exceeded its heap limit of ${MAX_HEAP_MEGABYTES} MB`)
+  // V8 raises SIGABRT at the heap limit, and the memory watchdog SIGKILL.
+  child.on('exit', (exitCode, signal) => reject(signal === 'SIGABRT' || signal === 'SIGKILL'
+    ? new TaskLimitError(`The task exceeded its memory limit and ended with signal ${signal}`)
     : new Error(`The task process ended with exitCode ${exitCode} and signal ${signal}`)))
   child.send(input)
   return promise.finally(() => child.kill())
 }
 
 /**
- * Runs the default export of `taskUrl` in a child process, with bounded time and heap. Use it when the input can fill
+ * Runs the default export of `taskUrl` in a child process, with bounded time and memory. Use it when the input can fill
  * the heap, which in a worker thread can abort the whole server. A thrown error loses its class between processes,
  * so a task returns its expected failures as values.
  */
 export async function runProcessTask<Input extends object, Output>(context: ServerContext, taskUrl: URL, input: Input): Promise<Output> {
-  return context.workerPool.limitConcurrency(() => forkTask<Output>(taskUrl, input))
+  return context.workerPool.limitProcesses(() => forkTask<Output>(taskUrl, input))
 }

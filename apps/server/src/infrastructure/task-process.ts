@@ -1,4 +1,6 @@
 // The entry point of `runProcessTask`. Its argument is the URL of the task module.
+import { Worker } from 'node:worker_threads'
+
 import type { TaskResult } from './process-tasks.ts'
 
 async function runTask(input: unknown): Promise<TaskResult<unknown>> {
@@ -11,4 +13,5 @@ async function runTask(input: unknown): Promise<TaskResult<unknown>> {
   }
 }
 
+new Worker(new URL('memory-watchdog.ts', import.meta.url)).unref()
 process.on('message', input => void runTask(input).then(result => process.send?.(result)))

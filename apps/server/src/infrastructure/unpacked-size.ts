@@ -7,7 +7,7 @@ export class UnpackedSizeError extends Error {}
 
 /**
  * Unpacks a ZIP container, such as DOCX or XLSX, without keeping its content, because the sizes that
- * it declares can be false. It blocks the thread, so call it in a worker task.
+ * it declares can be false. It blocks the thread, so call it in a process task.
  */
 export function assertUnpackedSize(bytes: Uint8Array, maxBytes: number): void {
   let unpackedBytes = 0

@@ -19,9 +19,13 @@ afterAll(() => cappedProcess.stop())
 const { owner: { token }, conversation } = await createConversation(server)
 const owner = createApiClient(cappedProcess, token)
 
+function replaceEntry(containerBytes, entryName, entryBytes) {
+  return zipSync({ ...unzipSync(containerBytes), [entryName]: entryBytes }, { level: 1 })
+}
+
 /** Replaces one entry of a ZIP container with 110 MB of spaces, which compress to about 110 kB. */
 function inflateEntry(containerBytes, entryName) {
-  return zipSync({ ...unzipSync(containerBytes), [entryName]: Buffer.alloc(110 * 1024 * 1024, ' ') }, { level: 1 })
+  return replaceEntry(containerBytes, entryName, Buffer.alloc(110 * 1024 * 1024, ' '))
 }
 
 async function sendHeadersOnly(path, headers) {
@@ -65,6 +69,14 @@ describe('a process with a 192 MB heap', () => {
 
   it('refuses an XLSX that unpacks to 110 MB', async () => {
     const workbookBytes = inflateEntry(await writeXlsxFile([['phone']]).toBuffer(), 'xl/worksheets/sheet1.xml')
+
+    expect(await owner.post('/api/customers/imports', buildUploadForm(workbookBytes, 'contacts.xlsx'))).toMatchObject({ body: { code: 'import_unpacked_too_large' } })
+  })
+
+  it('refuses an XLSX whose parsing exhausts the heap', async () => {
+    // The parser fills in every empty cell before this one, which is the last of a sheet.
+    const sheetBytes = Buffer.from('<worksheet><sheetData><row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData></worksheet>')
+    const workbookBytes = replaceEntry(await writeXlsxFile([['phone']]).toBuffer(), 'xl/worksheets/sheet1.xml', sheetBytes)
 
     expect(await owner.post('/api/customers/imports', buildUploadForm(workbookBytes, 'contacts.xlsx'))).toMatchObject({ body: { code: 'import_unpacked_too_large' } })
   })

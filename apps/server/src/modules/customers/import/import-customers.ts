@@ -5,7 +5,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core'
 
 import { ApiError } from '../../../http/errors.ts'
 import type { ServerContext } from '../../../infrastructure/context.ts'
-import { runProcessTask } from '../../../infrastructure/process-tasks.ts'
+import { runProcessTask, TaskLimitError } from '../../../infrastructure/process-tasks.ts'
 import { getBusinessRoom, invalidateResource } from '../../../infrastructure/realtime.ts'
 import { acquireAdvisoryLock, runInTransaction } from '../../../infrastructure/transactions.ts'
 import { getBusiness } from '../../businesses/businesses.ts'
@@ -70,7 +70,9 @@ async function importContacts(context: ServerContext, businessId: string, contac
 
 export async function importCustomers(context: ServerContext, businessId: string, request: ImportRequest): Promise<ImportResult> {
   const { country } = await getBusiness(context, businessId)
-  const file = await runProcessTask<ParseRequest, ParseResult>(context, PARSE_FILE_TASK, { bytes: request.bytes, defaultCountry: country })
+  const file = await runProcessTask<ParseRequest, ParseResult>(context, PARSE_FILE_TASK, { bytes: request.bytes, defaultCountry: country }).catch((error: unknown) => {
+    throw error instanceof TaskLimitError ? new ApiError('import_unpacked_too_large', error.message) : error
+  })
   if ('failure' in file) {
     throw new ApiError(file.failure.code, file.failure.message, file.failure.details)
   }
