@@ -1,7 +1,8 @@
-import { describe, expect, it } from 'vitest'
+import { describe, expect, it, onTestFinished, vi } from 'vitest'
 
 import { createBusiness } from '../../test/factories/businesses.ts'
 import { buildUploadForm, uploadMedia } from '../../test/factories/media.ts'
+import { createBarrier } from '../../test/fakes/barrier.ts'
 import { setUpServer } from '../../test/server-fixture.ts'
 
 const server = await setUpServer({ environment: { TRUSTED_PROXY_COUNT: '1' } })
@@ -33,6 +34,22 @@ describe('public pages behind a proxy', () => {
 })
 
 describe('uploads', () => {
+  it('lets another user overtake a user\'s fourth concurrent upload', async () => {
+    const [busyTenant, otherTenant] = await Promise.all([createBusiness(server), createBusiness(server)])
+    const barrier = createBarrier()
+    const putSpy = vi.spyOn(server.context.integrations.storage, 'put').mockImplementation(barrier.waitForRelease)
+    onTestFinished(() => putSpy.mockRestore())
+    const listStoredTexts = () => putSpy.mock.calls.map(([, bytes]) => bytes.toString())
+    const uploads = Array.from({ length: 4 }, () => uploadMedia(busyTenant.owner, 'busy'))
+    await expect.poll(() => listStoredTexts().length).toBeGreaterThanOrEqual(3)
+
+    uploads.push(uploadMedia(otherTenant.owner, 'other'))
+
+    await expect.poll(listStoredTexts).toEqual(['busy', 'busy', 'busy', 'other'])
+    barrier.release()
+    await Promise.all(uploads)
+  })
+
   it('refuses a user\'s 101st upload', async () => {
     const { owner } = await createBusiness(server)
     await Promise.all(Array.from({ length: 100 }, () => uploadMedia(owner, 'text')))

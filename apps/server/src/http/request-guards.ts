@@ -1,6 +1,9 @@
 import { resolveLocale } from '@recado/contracts/businesses'
 import type { MiddlewareHandler } from 'hono'
 import { html } from 'hono/html'
+import { LRUCache } from 'lru-cache'
+import type { LimitFunction } from 'p-limit'
+import pLimit from 'p-limit'
 
 import type { ServerContext } from '../infrastructure/context.ts'
 import { translateText } from '../infrastructure/i18n.ts'
@@ -15,14 +18,21 @@ const UPLOADS_PER_USER: RateLimit = { name: 'uploads', maxCount: 100, windowSeco
 const PAGE_VIEWS_PER_ADDRESS: RateLimit = { name: 'page-views', maxCount: 120, windowSeconds: 60 }
 const PAYMENT_NOTIFICATIONS_PER_SENDER: RateLimit = { name: 'payment-notifications', maxCount: 120, windowSeconds: 60 }
 
+const MAX_CONCURRENT_UPLOAD_COUNT = 3
+const MAX_UPLOADING_USER_COUNT = 1000
+
 const NON_PAGE_PATH_PATTERN = /^\/(?:api|webhooks)\//
 
+/** An upload is parsed in memory, so a user's further uploads wait with their bodies unread. */
 export function limitUploadRate(context: ServerContext): MiddlewareHandler<RouterEnvironment> {
+  const limitersByUserId = new LRUCache<string, LimitFunction>({ max: MAX_UPLOADING_USER_COUNT, memoMethod: () => pLimit(MAX_CONCURRENT_UPLOAD_COUNT) })
   return async (c, next) => {
-    if (isUploadRequest(c)) {
-      await consumeRateLimit(context, UPLOADS_PER_USER, c.var.user.id)
+    if (!isUploadRequest(c)) {
+      return next()
     }
-    await next()
+    await consumeRateLimit(context, UPLOADS_PER_USER, c.var.user.id)
+    const limitConcurrency = limitersByUserId.memo(c.var.user.id)
+    await limitConcurrency(next)
   }
 }
 

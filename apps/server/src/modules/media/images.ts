@@ -1,7 +1,11 @@
 import { MAX_IMAGE_MEGAPIXELS } from '@recado/contracts/media'
+import pLimit from 'p-limit'
 import type { Sharp } from 'sharp'
 
 import { ApiError } from '../../http/errors.ts'
+
+// A progressive JPEG is decoded whole, which takes about 200 MB at the pixel limit.
+const limitDecoding = pLimit(2)
 
 export interface ImageSize {
   width: number
@@ -11,6 +15,8 @@ export interface ImageSize {
 /** sharp is loaded on first use, because of its size in memory. It decodes off the event loop. */
 async function openImage(bytes: Uint8Array): Promise<Sharp> {
   const { default: sharp } = await import('sharp')
+  // The cache of libvips would keep the decoders of finished images.
+  sharp.cache(false)
   return sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: false })
 }
 
@@ -36,10 +42,10 @@ export async function readImageSize(bytes: Uint8Array): Promise<ImageSize> {
 export async function resizeImage(bytes: Uint8Array, maxEdge: number): Promise<Buffer> {
   await readImageSize(bytes)
   const image = await openImage(bytes)
-  return image
+  return limitDecoding(() => image
     .resize(maxEdge, maxEdge, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: '#ffffff' })
     .jpeg({ quality: 82 })
     .toBuffer()
-    .catch(rejectImage)
+    .catch(rejectImage))
 }
