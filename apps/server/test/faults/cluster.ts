@@ -31,10 +31,17 @@ export interface Cluster {
   sendWithRetry: <Result extends { status: number }>(sendRequest: (target: ServerProcess) => Promise<Result>) => Promise<Result>
 }
 
+interface ClusterOptions {
+  environment?: Environment
+  /** The host and port at which the two processes reach PostgreSQL. */
+  databaseHost?: string
+}
+
 /** Gives each test two production processes on one database. With the test server they open at most 39 connections. */
-export async function setUpCluster(environment: Environment = {}): Promise<Cluster> {
+export async function setUpCluster({ environment, databaseHost }: ClusterOptions = {}): Promise<Cluster> {
   const server = await setUpServer()
   const databaseUrl = new URL(server.context.config.DATABASE_URL)
+  databaseUrl.host = databaseHost ?? databaseUrl.host
   databaseUrl.searchParams.set('application_name', APPLICATION_NAME)
   const processes: ServerProcess[] = []
   const sendEvents = new EventEmitter()

@@ -16,6 +16,7 @@ const TOTALS_QUERY = `select
   (select count(*)::int from messages where business_id = $1 and error_code = 'unconfirmed') as "unconfirmedMessageCount",
   (select count(*)::int from messages where business_id = $1 and error_code <> 'unconfirmed') as "rejectedMessageCount",
   (select count(*)::int from conversations where business_id = $1 and mode = 'ai' and unanswered_since is not null) as "unansweredCount",
+  (select count(*)::int from conversations where business_id = $1 and mode = 'human') as "humanModeCount",
   (select sum(unread_count)::int from conversations where business_id = $1) as "unreadCount",
   (select ai_replies_used from businesses where id = $1) as "aiRepliesUsed",
   (select count(*)::int from orders where business_id = $1 and status = 'paid') as "paidOrderCount",
@@ -39,8 +40,11 @@ async function waitUntilIdle(server: TestServer, shop: ConnectedBusiness, load?:
   await expect.poll(() => getTotals(server, shop)).toMatchObject({ unfinishedJobCount: 0, unrecordedSendCount: 0 })
 }
 
+/** For a fault that can interrupt a send between its record and its request, which then fails as unconfirmed. */
+export const INTERRUPTED_SEND_TOTALS = { unconfirmedMessageCount: expect.any(Number) }
+
 /** Waits for a `runMixedLoad` call and its jobs, and checks that nothing was lost, repeated or miscounted. */
-export async function expectExactTotals({ server }: Cluster, shop: ConnectedBusiness, load?: Promise<unknown>): Promise<void> {
+export async function expectExactTotals({ server }: Cluster, shop: ConnectedBusiness, load?: Promise<unknown>, expectedOverrides: object = {}): Promise<void> {
   await printDuration('Recovery', waitUntilIdle(server, shop, load))
   // A send that was interrupted before it reached Meta gets no status. This skips its confirmation timeout.
   server.clock.advanceTime({ minutes: 2 })
@@ -52,16 +56,19 @@ export async function expectExactTotals({ server }: Cluster, shop: ConnectedBusi
     inboundMessageCount: 60,
     unreadCount: 60,
     unansweredCount: 0,
+    humanModeCount: 5,
     ownerReplyCount: 5,
     aiRepliesUsed: totals.assistantReplyCount,
     campaignStatus: 'done',
     campaignMessageCount: 20,
     duplicateSendCount: 0,
     pendingMessageCount: 0,
+    unconfirmedMessageCount: 0,
     rejectedMessageCount: 0,
     paidOrderCount: 20,
     stock: 60,
     totalPaid: '2000.00',
     deadlockCount: 0,
+    ...expectedOverrides,
   })
 }

@@ -12,7 +12,7 @@ const SDK_REQUEST_COUNT = 3
 const storage = await startFakeS3Server()
 afterEach(storage.resetState)
 afterAll(storage.stop)
-const { server, processes } = await setUpCluster(storage.environment)
+const { server, processes } = await setUpCluster({ environment: storage.environment })
 
 async function receiveDocument(channel) {
   await receiveMedia(server, { channel, type: 'document', bytes: Buffer.from('Price list'), fileName: 'prices.txt' })

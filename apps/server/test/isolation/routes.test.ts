@@ -32,6 +32,10 @@ function countDocumentedIds(route) {
   return JSON.stringify([parameters, requestBody]).split('"format":"uuid"').length - 1
 }
 
+function hasRequiredQuery(route) {
+  return operationsByRoute.get(route).parameters?.some(parameter => parameter.in === 'query' && parameter.required)
+}
+
 function sendRequest(client, route, request = {}, ids = {}) {
   const { method, path, body } = resolveRequest(route, request, ids)
   return client[method.toLowerCase()](path, body)
@@ -62,6 +66,17 @@ describe('access', () => {
 
   it.each(listRoutes('member'))('$route admits an agent', async ({ route }) => {
     expect((await sendRequest(tenant.agent, route)).status).toBeOneOf([200, 400, 404])
+  })
+})
+
+describe('a read', () => {
+  const readRoutes = listRoutes('user', 'member', 'owner').filter(({ route }) => route.startsWith('GET') && !hasRequiredQuery(route))
+
+  it.each(readRoutes)('of $route returns no id of another business', async ({ route, request }) => {
+    // A filter in the query would hide a missing business condition.
+    const body = await requireSuccess(sendRequest(tenant.owner, route, { path: request.path }, tenant.ids))
+
+    expect(Object.values(otherTenant.ids).filter(id => JSON.stringify(body).includes(id))).toEqual([])
   })
 })
 
