@@ -111,6 +111,7 @@ describe('templates', () => {
     await sendFollowUp('Ximena')
 
     expect(await screen.findByLabelText('Sent')).toBeOnTheScreen()
+    expect(screen.getByText('Hasn’t written yet')).toBeOnTheScreen()
   })
 
   it('explains a rule of Meta’s review before submitting', async () => {

@@ -33,7 +33,8 @@ export function ChatHeader({ conversation, isUpdating, onChangeMode, onOpenCusto
   const styles = useStyles()
   const formatDuration = useDurationFormatter()
   const remainingMs = getWindowRemainingMs(conversation.lastInboundAt, useNow())
-  const windowLabel = remainingMs > 0 ? t('timeLeft', { duration: formatDuration(remainingMs) }) : t('windowClosed')
+  const closedLabel = t(conversation.lastInboundAt ? 'windowClosed' : 'noInboundMessage')
+  const windowLabel = remainingMs > 0 ? t('timeLeft', { duration: formatDuration(remainingMs) }) : closedLabel
   const nextMode = conversation.mode === 'ai' ? 'human' : 'ai'
 
   return (
