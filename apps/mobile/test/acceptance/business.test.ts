@@ -25,6 +25,15 @@ describe('the CRM', () => {
     expect(await screen.findByText(/The assistant resolved \d of 5 conversations/)).toBeOnTheScreen()
   })
 
+  it('labels a customer who opted out', async () => {
+    const { owner } = await server.runFactory('createBusiness')
+    await owner.post('/api/customers', { displayName: 'Teo Vidal', tags: ['optout'] })
+
+    await renderApp(server, { user: owner, location: '/crm?section=customers' })
+
+    expect(await screen.findByRole('button', { name: /Teo Vidal.*Opted out/ })).toBeOnTheScreen()
+  })
+
   it('says when there is too little data for an insight', async () => {
     const { owner } = await server.runFactory('createBusiness')
 

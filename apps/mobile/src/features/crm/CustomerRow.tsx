@@ -7,6 +7,7 @@ import { Avatar } from '@/components/common/Avatar'
 import { Badge } from '@/components/ui/Badge'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
+import { useTagFormatter } from '@/features/customers/use-tag-formatter'
 import { getCustomerName } from '@/lib/customer-name'
 import { useMoneyFormatter } from '@/lib/money'
 import { createThemedStyles } from '@/theme/theme'
@@ -27,6 +28,7 @@ export function CustomerRow({ customer, onPress }: { customer: Customer, onPress
   const styles = useStyles()
   const formatAmount = useMoneyFormatter()
   const lastContact = useLastContact(customer)
+  const formatTag = useTagFormatter()
   const hiddenTagCount = customer.tags.length - MAX_VISIBLE_TAG_COUNT
   return (
     <Touchable style={styles.row} onPress={() => onPress(customer.id)}>
@@ -39,7 +41,7 @@ export function CustomerRow({ customer, onPress }: { customer: Customer, onPress
         <Text size="secondary" color="textSecondary" numberOfLines={1}>{lastContact}</Text>
         {customer.tags.length > 0 && (
           <View style={styles.line}>
-            {customer.tags.slice(0, MAX_VISIBLE_TAG_COUNT).map(tag => <Badge key={tag} label={tag} />)}
+            {customer.tags.slice(0, MAX_VISIBLE_TAG_COUNT).map(tag => <Badge key={tag} label={formatTag(tag)} />)}
             {hiddenTagCount > 0 && <Text size="caption" color="textSecondary">{`+${hiddenTagCount}`}</Text>}
           </View>
         )}

@@ -7,6 +7,7 @@ import type { PagedQueryState } from '@/components/common/PagedList'
 import { PagedList } from '@/components/common/PagedList'
 import { Placeholder } from '@/components/ui/Placeholder'
 import { SearchField } from '@/components/ui/SearchField'
+import { useTagFormatter } from '@/features/customers/use-tag-formatter'
 import { FilterChips } from '@/features/sales/FilterChips'
 
 import { CustomerRow } from './CustomerRow'
@@ -24,6 +25,7 @@ interface CustomersViewProps {
 
 export function CustomersView({ customersQuery, search, tags, selectedTag, onChangeSearch, onSelectTag, onOpenCustomer, onImport }: CustomersViewProps): ReactNode {
   const { t } = useTranslation(['crm', 'customers', 'common'])
+  const formatTag = useTagFormatter()
 
   function clearFilters(): void {
     onChangeSearch('')
@@ -37,7 +39,7 @@ export function CustomersView({ customersQuery, search, tags, selectedTag, onCha
   return (
     <>
       <SearchField placeholder={t('common:searchNameOrPhone')} value={search} onChange={onChangeSearch} />
-      {tags.length > 0 && <FilterChips options={tags.map(tag => ({ value: tag, label: tag }))} value={selectedTag} onChange={onSelectTag} />}
+      {tags.length > 0 && <FilterChips options={tags.map(tag => ({ value: tag, label: formatTag(tag) }))} value={selectedTag} onChange={onSelectTag} />}
       <PagedList query={customersQuery} renderItem={({ item }) => <CustomerRow customer={item} onPress={onOpenCustomer} />} emptyState={emptyState} />
     </>
   )

@@ -7,6 +7,8 @@ import { copyText } from '@/lib/clipboard'
 import { useMoneyFormatter } from '@/lib/money'
 import { formatPhone } from '@/lib/phone'
 
+import { useTagFormatter } from './use-tag-formatter'
+
 function DetailRow({ label, value }: { label: string, value?: string | null }): ReactNode {
   const { t } = useTranslation('customers')
   return <ListRow title={label} value={value || t('notSet')} accessory={false} onPress={value ? () => copyText(value) : undefined} />
@@ -15,13 +17,14 @@ function DetailRow({ label, value }: { label: string, value?: string | null }): 
 /** A customer's contact data, collected details and tags as list rows. A tap copies a value. */
 export function CustomerDetails({ customer }: { customer: Customer }): ReactNode {
   const { t } = useTranslation('customers')
+  const formatTag = useTagFormatter()
   const formatAmount = useMoneyFormatter()
   return (
     <>
       <DetailRow label={t('phone')} value={formatPhone(customer.phone)} />
       <DetailRow label={t('email')} value={customer.email} />
       {Object.entries(customer.data).map(([label, value]) => <DetailRow key={label} label={label} value={value} />)}
-      <DetailRow label={t('tags')} value={customer.tags.join(', ')} />
+      <DetailRow label={t('tags')} value={customer.tags.map(formatTag).join(', ')} />
       <DetailRow label={t('totalPaid')} value={formatAmount(customer.totalPaid)} />
     </>
   )

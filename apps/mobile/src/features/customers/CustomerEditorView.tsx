@@ -1,3 +1,4 @@
+import { OPT_OUT_TAG } from '@recado/contracts/customer-tags'
 import type { Customer, CustomerInput, CustomerUpdate } from '@recado/contracts/customers'
 import type { ReactNode } from 'react'
 import { useState } from 'react'
@@ -29,7 +30,7 @@ export function CustomerEditorView({ customer, onCreate, onUpdate }: CustomerEdi
       onSubmit={input => initialCustomer ? onUpdate(getCustomerChanges(initialCustomer, input, customer)) : onCreate(input)}
     >
       <ContactFields control={form.control} />
-      <FormListField control={form.control} name="tags" label={t('tags')} placeholder={t('addTag')} />
+      <FormListField control={form.control} name="tags" label={t('tags')} hint={t('optOutHint', { tag: OPT_OUT_TAG })} placeholder={t('addTag')} />
       <CustomerDataFields control={form.control} />
     </EditorScreen>
   )
