@@ -16,9 +16,9 @@ export interface ServerProcess {
 }
 
 /** Starts the production entry point as a child process that shares the database, files and fake providers of `server`. */
-export async function startServerProcess(server: TestServer, environment: Environment = {}): Promise<ServerProcess> {
+export async function startServerProcess(server: TestServer, environment: Environment = {}, nodeFlags: string[] = []): Promise<ServerProcess> {
   const { DATABASE_URL, STORAGE_DIRECTORY, PUBLIC_URL } = server.context.config
-  const child = spawn(process.execPath, [path.join(import.meta.dirname, '../src/main.ts')], {
+  const child = spawn(process.execPath, [...nodeFlags, path.join(import.meta.dirname, '../src/main.ts')], {
     env: { ...server.environment, DATABASE_URL, STORAGE_DIRECTORY, PUBLIC_URL, PORT: '0', ...environment, LOG_LEVEL: 'info' },
     stdio: ['ignore', 'pipe', 'inherit'],
   })
