@@ -10,10 +10,12 @@ import { createApiClient, requireSuccess } from '../api-client.ts'
 import { createEmptyDatabase, dropDatabase, getDatabaseUrl } from '../databases.ts'
 import { BUSINESS_SETUP } from '../factories/businesses.ts'
 import { connectChannel } from '../factories/channels.ts'
+import { buildUploadForm } from '../factories/media.ts'
 import { startFakeServices } from '../fakes/fake-services.ts'
 import { postWebhook } from '../fakes/meta/webhook-delivery.ts'
 import { buildTextWebhook } from '../fakes/meta/whatsapp-webhooks.ts'
 import { findFreePort } from '../free-port.ts'
+import { buildPdf } from '../sample-documents.ts'
 
 const REPOSITORY_DIRECTORY = path.join(import.meta.dirname, '../../../..')
 /** A release without `dev/`, `test/` and the phone app's source. */
@@ -61,6 +63,15 @@ describe('npm start with production dependencies', () => {
     await postWebhook(server, buildTextWebhook({ channel, text: 'Hola' }))
 
     await expect.poll(() => fakes.meta.listSentMessages(channel)).toMatchObject([{ text: 'Hello! How can I help?' }])
+  })
+
+  it('reads a PDF in a child process', async () => {
+    const owner = await signInOverSmtp('bruno@example.test')
+    await requireSuccess(owner.post('/api/business', BUSINESS_SETUP))
+
+    const { id } = await requireSuccess(owner.post('/api/knowledge-files', buildUploadForm(await buildPdf(['Corte $80']), 'prices.pdf')))
+
+    await expect.poll(() => requireSuccess(owner.get(`/api/knowledge-files/${id}`))).toMatchObject({ status: 'ready' })
   })
 
   it.each([['get', '/dev'], ['post', '/dev/tokens'], ['get', '/metrics']])('has no route %s %s', async (method, routePath) => {

@@ -23,7 +23,7 @@ export interface Cluster {
   startProcesses: () => Promise<void>
   stopProcess: (serverProcess: ServerProcess, signal: NodeJS.Signals) => Promise<number | null>
   killProcesses: () => Promise<void>
-  /** Kills both processes when Meta has accepted a message of `messageType`, before it responds. */
+  /** Kills both processes when Meta has accepted a message of `messageType`, before it responds. Its status arrives after the jobs have run again. */
   killProcessesOnSend: (messageType: string) => Promise<void>
   /** Terminates the connections of both processes whose last query matches the LIKE pattern. Returns their number. */
   terminateConnections: (queryPattern?: string) => Promise<number>
@@ -84,10 +84,18 @@ export async function setUpCluster({ environment, databaseHost }: ClusterOptions
     await cluster.sendWithRetry(target => postWebhook(target, webhook))
   }
 
+  async function waitForJobs(): Promise<void> {
+    await vi.waitUntil(async () => {
+      const { rows } = await server.context.pool.query(`select 1 from pgboss.job where group_id is not null and state < 'completed'`)
+      return rows.length === 0
+    }, { timeout: 90_000, interval: 250 })
+  }
+
   const statusDeliveries: Promise<void>[] = []
   server.meta.state.onMessageSent = (message) => {
-    sendEvents.emit(String(message.body.type))
-    statusDeliveries.push(postDeliveredStatus(message))
+    const isInterrupted = sendEvents.emit(String(message.body.type))
+    // An early status would settle the message, and hide a job that sends it again.
+    statusDeliveries.push(isInterrupted ? waitForJobs().then(() => postDeliveredStatus(message)) : postDeliveredStatus(message))
   }
 
   beforeEach(async ({ onTestFailed }) => {
