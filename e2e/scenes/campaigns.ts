@@ -22,6 +22,7 @@ export const SCENES = [
   { name: 'campaigns-list', location: LIST_LOCATION },
   { name: 'campaigns-list-empty', location: LIST_LOCATION, email: TEST_LOGINS.emptyOwner },
   { name: 'campaigns-detail', location: LIST_LOCATION, prepareScene: pressTexts('Free shaker') },
+  { name: 'campaigns-draft', location: LIST_LOCATION, prepareScene: pressTexts('Spring workshop') },
   { name: 'campaigns-detail-stopped', location: LIST_LOCATION, prepareScene: pressTexts('Workshop follow-up') },
   { name: 'campaigns-chat', location: LIST_LOCATION, prepareScene: pressTexts('Free shaker', 'Bernardo Gil') },
   { name: 'campaigns-editor', location: '/campaign-editor', prepareScene: fillCampaign },

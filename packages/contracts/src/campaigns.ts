@@ -8,6 +8,7 @@ import { templateContentSchema } from './template-content.ts'
 
 export const CAMPAIGN_ERROR_STATUSES = {
   campaign_not_cancellable: 409,
+  campaign_not_draft: 409,
   campaign_not_resumable: 409,
   campaign_message_not_retryable: 409,
   campaign_without_recipients: 422,
@@ -16,8 +17,8 @@ export const CAMPAIGN_ERROR_STATUSES = {
 
 export const MAX_CAMPAIGN_NAME_LENGTH = 80
 
-/** A `failed` campaign has a `stopReason` and can be resumed. */
-export const CAMPAIGN_STATUSES = ['scheduled', 'sending', 'done', 'failed', 'cancelled'] as const
+/** A `draft` has no recipients yet. A `failed` campaign has a `stopReason` and can be resumed. */
+export const CAMPAIGN_STATUSES = ['draft', 'scheduled', 'sending', 'done', 'failed', 'cancelled'] as const
 export type CampaignStatus = typeof CAMPAIGN_STATUSES[number]
 
 export const CANCELLABLE_STATUSES: CampaignStatus[] = ['scheduled', 'sending', 'failed']
@@ -61,6 +62,8 @@ export const campaignInputSchema = z.object({
   audience: audienceSchema,
   /** Absent to send now. */
   scheduledAt: timestampSchema.nullish(),
+  /** True to save the campaign without starting or scheduling it. */
+  isDraft: z.boolean().optional(),
   idempotencyKey: z.string().min(1).max(64).optional(),
 })
 export type CampaignFields = z.input<typeof campaignInputSchema>

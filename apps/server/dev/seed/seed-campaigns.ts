@@ -82,5 +82,6 @@ export async function seedCampaigns(server: TestServer, demo: DemoBusiness): Pro
 
   const scheduledAt = getStartTime(3, business.timezone).toISOString()
   await createCampaign(owner, followUp, { name: 'Monthly check-in', audience: { tags: ['newsletter'] }, scheduledAt })
+  await createCampaign(owner, followUp, { name: 'Spring workshop', audience: { tags: ['workshop'] }, isDraft: true })
   await server.runJobs()
 }

@@ -24,11 +24,11 @@ export async function createCampaignBusiness(server: TestServer, templateOverrid
   return { ...business, template: await createApprovedTemplate(server, business, templateOverrides) }
 }
 
-export function buildCampaignFields(template: Template, overrides: Partial<CampaignFields> = {}): CampaignFields {
+export function buildCampaignFields(template: { id: string }, overrides: Partial<CampaignFields> = {}): CampaignFields {
   return { templateId: template.id, variables: { body_1: { field: 'firstName', text: 'there' } }, audience: { tags: ['vip'] }, ...overrides }
 }
 
-export async function createCampaign(owner: ApiClient, template: Template, overrides?: Partial<CampaignFields>): Promise<Campaign> {
+export async function createCampaign(owner: ApiClient, template: { id: string }, overrides?: Partial<CampaignFields>): Promise<Campaign> {
   return requireSuccess(owner.post('/api/campaigns', buildCampaignFields(template, overrides)))
 }
 

@@ -45,6 +45,8 @@ export const ROUTE_TABLE: [route: string, access: Access, request?: RequestTempl
   ['POST /api/campaigns', 'owner', { body: CAMPAIGN_BODY }],
   ['POST /api/campaigns/preview', 'owner', { body: CAMPAIGN_BODY }],
   ['GET /api/campaigns/{id}', 'owner', { path: { id: ':campaign' } }],
+  ['PUT /api/campaigns/{id}', 'owner', { path: { id: ':draft' }, body: { ...CAMPAIGN_BODY, isDraft: true } }],
+  ['DELETE /api/campaigns/{id}', 'owner', { path: { id: ':draft' } }],
   ['POST /api/campaigns/{id}/cancel', 'owner', { path: { id: ':campaign' } }],
   ['GET /api/campaigns/{id}/recipients', 'owner', { path: { id: ':campaign' } }],
   ['POST /api/campaigns/{id}/resume', 'owner', { path: { id: ':campaign' } }],

@@ -55,5 +55,6 @@ export async function createTenant(server: TestServer): Promise<Tenant> {
     template: await createApprovedTemplate(server, { owner, channel }, { headerType: 'image', mediaKey: media.id }),
   }
   const campaign = await createCampaign(owner, rows.template, { mediaKey: media.id })
-  return { owner, agent, ids: Object.fromEntries(Object.entries({ ...rows, campaign }).map(([name, row]) => [name, row.id])) }
+  const draft = await createCampaign(owner, rows.template, { mediaKey: media.id, isDraft: true })
+  return { owner, agent, ids: Object.fromEntries(Object.entries({ ...rows, campaign, draft }).map(([name, row]) => [name, row.id])) }
 }

@@ -12,6 +12,7 @@ import { showSuccess } from '@/lib/feedback'
 import { cancelCampaign, resumeCampaign } from './campaign-mutations'
 import { useCampaignQuery, useRecipientsQuery } from './campaign-queries'
 import { CampaignView } from './CampaignView'
+import { DraftContainer } from './DraftContainer'
 
 export function CampaignContainer({ campaignId }: { campaignId: string }): ReactNode {
   const { t } = useTranslation('campaigns')
@@ -29,6 +30,9 @@ export function CampaignContainer({ campaignId }: { campaignId: string }): React
     }
   }
 
+  if (campaignQuery.data?.status === 'draft') {
+    return <DraftContainer draft={campaignQuery.data} />
+  }
   return (
     <CampaignView
       campaignQuery={campaignQuery}

@@ -18,11 +18,13 @@ import { formatTemplateName } from '@/features/templates/use-template-labels'
 
 import type { AudienceOptions } from './AudienceField'
 import { AudienceField } from './AudienceField'
-import { buildEmptyVariables, INITIAL_CAMPAIGN_FIELDS } from './campaign-form'
+import { buildCampaignFields, buildEmptyVariables } from './campaign-form'
 import { MessageFields } from './MessageFields'
 import { TemplateField } from './TemplateField'
 
 interface CampaignEditorViewProps {
+  draft: Campaign | undefined
+  draftTemplate: Template | undefined
   audienceOptions: AudienceOptions
   /** The keys of the custom customer fields. */
   dataKeys: string[]
@@ -34,10 +36,10 @@ function getDefaultStartTime(): string {
   return startOfHour(addHours(new Date(), 2)).toISOString()
 }
 
-export function CampaignEditorView({ audienceOptions, dataKeys, onSubmit, onSaved }: CampaignEditorViewProps): ReactNode {
+export function CampaignEditorView({ draft, draftTemplate, audienceOptions, dataKeys, onSubmit, onSaved }: CampaignEditorViewProps): ReactNode {
   const { t } = useTranslation('campaigns')
-  const [template, setTemplate] = useState<Template>()
-  const form = useSchemaForm(campaignInputSchema.check(requireHeaderFile(template?.headerType ?? 'none')), INITIAL_CAMPAIGN_FIELDS)
+  const [template, setTemplate] = useState(draftTemplate)
+  const form = useSchemaForm(campaignInputSchema.check(requireHeaderFile(template?.headerType ?? 'none')), buildCampaignFields(draft))
   const { control } = form
   const { field: scheduleField } = useController({ control, name: 'scheduledAt' })
   const isScheduled = Boolean(scheduleField.value)

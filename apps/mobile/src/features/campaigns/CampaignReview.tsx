@@ -17,8 +17,10 @@ interface CampaignReviewProps {
   input: CampaignInput
   preview: CampaignPreview
   isOffline: boolean
-  isSending: boolean
+  /** The body of the request in progress. */
+  pendingInput: CampaignInput | undefined
   onConfirm: () => void
+  onSaveDraft: () => void
 }
 
 function ExclusionNotice({ exclusion: { reason, count, customers } }: { exclusion: CampaignPreview['exclusions'][number] }): ReactNode {
@@ -33,10 +35,11 @@ function ExclusionNotice({ exclusion: { reason, count, customers } }: { exclusio
 }
 
 /** What the owner confirms before a campaign is created. */
-export function CampaignReview({ input: { mediaKey, scheduledAt }, preview, isOffline, isSending, onConfirm }: CampaignReviewProps): ReactNode {
+export function CampaignReview({ input: { mediaKey, scheduledAt }, preview, isOffline, pendingInput, onConfirm, onSaveDraft }: CampaignReviewProps): ReactNode {
   const { t } = useTranslation('campaigns')
   const { formatDate } = useDateFormatter()
   const { recipientCount, exclusions, content, remainingDailyCount } = preview
+  const isDisabled = isOffline || pendingInput !== undefined
   return (
     <View style={styles.review}>
       <Text size="figure" font="semibold">{t('recipientCount', { count: recipientCount })}</Text>
@@ -47,10 +50,11 @@ export function CampaignReview({ input: { mediaKey, scheduledAt }, preview, isOf
       <Text size="secondary" color="textSecondary">{t('consentNotice')}</Text>
       <Button
         label={scheduledAt ? t('scheduleFor', { time: formatDate(scheduledAt, 'dateTime') }) : t('sendNow')}
-        isLoading={isSending}
-        isDisabled={isOffline || recipientCount === 0}
+        isLoading={pendingInput?.isDraft === false}
+        isDisabled={isDisabled || recipientCount === 0}
         onPress={onConfirm}
       />
+      <Button label={t('draft.save')} variant="secondary" isLoading={pendingInput?.isDraft} isDisabled={isDisabled} onPress={onSaveDraft} />
     </View>
   )
 }

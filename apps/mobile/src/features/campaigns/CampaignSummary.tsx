@@ -7,17 +7,16 @@ import { View } from 'react-native'
 import { Banner } from '@/components/ui/Banner'
 import { Button } from '@/components/ui/Button'
 import { ProgressBar } from '@/components/ui/ProgressBar'
-import { StatusLabel } from '@/components/ui/StatusLabel'
 import { Text } from '@/components/ui/Text'
 import { useLocale } from '@/lib/i18n'
 import { createThemedStyles } from '@/theme/theme'
 import { RADIUS, SPACING } from '@/theme/tokens'
 
-import { SUMMARY_COUNT_NAMES, useCampaignFacts } from './use-campaign-facts'
+import { CampaignFactList } from './CampaignFactList'
+import { SUMMARY_COUNT_NAMES } from './use-campaign-facts'
 
 const useStyles = createThemedStyles(colors => ({
   summary: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-  facts: { gap: 2 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: { flexGrow: 1, flexBasis: '40%', padding: SPACING.md, borderRadius: RADIUS.lg, backgroundColor: colors.neutralTint },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
@@ -46,15 +45,10 @@ function CountTile({ label, count, totalCount }: { label: string, count: number,
 export function CampaignSummary({ campaign, areActionsDisabled, onResume, onCancel }: CampaignActions & { campaign: Campaign }): ReactNode {
   const { t } = useTranslation('campaigns')
   const styles = useStyles()
-  const facts = useCampaignFacts(campaign)
-  const { status, stopReason, templateId, audience, counts, recipientCount } = campaign
+  const { status, stopReason, templateId, counts, recipientCount } = campaign
   return (
     <View style={styles.summary}>
-      <View style={styles.facts}>
-        <StatusLabel {...facts.status} />
-        <Text>{facts.description}</Text>
-        <Text size="secondary" color="textSecondary">{`${t('recipients')}: ${[...audience.tags, ...audience.categories].join(', ') || t('allCustomers')}`}</Text>
-      </View>
+      <CampaignFactList campaign={campaign} />
       {status === 'sending' && <ProgressBar label={t('progress')} fraction={1 - counts.queued / Math.max(1, recipientCount)} />}
       {stopReason && <Banner tone="danger" message={t(`stopReasons.${stopReason}`)} />}
       {status === 'failed' && templateId !== null && <Button label={t('resume')} isDisabled={areActionsDisabled} onPress={onResume} />}

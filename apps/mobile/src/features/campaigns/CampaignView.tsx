@@ -1,7 +1,5 @@
-import { resolveVariables } from '@recado/contracts/campaign-variables'
 import type { Campaign, CampaignRecipient, RecipientStatus } from '@recado/contracts/campaigns'
 import { RECIPIENT_STATUSES } from '@recado/contracts/campaigns'
-import { renderTemplate } from '@recado/contracts/template-content'
 import Eye from 'lucide-react-native/icons/eye'
 import Users from 'lucide-react-native/icons/users'
 import type { ReactNode } from 'react'
@@ -19,9 +17,9 @@ import { IconButton } from '@/components/ui/IconButton'
 import { Placeholder } from '@/components/ui/Placeholder'
 import { Sheet } from '@/components/ui/Sheet'
 import { FilterChips } from '@/features/sales/FilterChips'
-import { TemplatePreview } from '@/features/templates/TemplatePreview'
 import { SPACING } from '@/theme/tokens'
 
+import { CampaignMessage } from './CampaignMessage'
 import type { CampaignActions } from './CampaignSummary'
 import { CampaignSummary } from './CampaignSummary'
 import { RecipientRow } from './RecipientRow'
@@ -36,14 +34,14 @@ interface CampaignViewProps extends CampaignActions {
   onOpenChat: (conversationId: string) => void
 }
 
-function MessageButton({ campaign: { content, variables, mediaKey } }: { campaign: Campaign }): ReactNode {
+function MessageButton({ campaign }: { campaign: Campaign }): ReactNode {
   const { t } = useTranslation('campaigns')
   const [isOpen, setIsOpen] = useState(false)
   return (
     <>
       <IconButton icon={Eye} label={t('showMessage')} onPress={() => setIsOpen(true)} />
       <Sheet title={t('message')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <View style={styles.message}><TemplatePreview content={renderTemplate(content, resolveVariables(variables))} mediaKey={mediaKey} /></View>
+        <View style={styles.message}><CampaignMessage campaign={campaign} /></View>
       </Sheet>
     </>
   )

@@ -8,7 +8,7 @@ import { invalidateCache } from '@/lib/cache-invalidation'
 
 export const CAMPAIGN_LIST_KEY = ['campaigns', 'list']
 
-export function getCampaignKey(campaignId: string): QueryKey {
+export function getCampaignKey(campaignId: string | undefined): QueryKey {
   return ['campaigns', 'detail', campaignId]
 }
 

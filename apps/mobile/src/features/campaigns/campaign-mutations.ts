@@ -1,12 +1,14 @@
 import type { Campaign, CampaignInput, CampaignPreview } from '@recado/contracts/campaigns'
 import { campaignPreviewSchema, campaignSchema } from '@recado/contracts/campaigns'
+import { z } from 'zod'
 
 import { requestApi } from '@/lib/api-client'
+import { invalidateCache } from '@/lib/cache-invalidation'
 
-import { applyCampaign } from './campaign-cache'
+import { applyCampaign, CAMPAIGN_LIST_KEY } from './campaign-cache'
 
-async function requestCampaignChange(path: string, body?: CampaignInput): Promise<Campaign> {
-  const campaign = await requestApi(path, { method: 'POST', body, schema: campaignSchema })
+async function requestCampaignChange(path: string, method: 'POST' | 'PUT' = 'POST', body?: CampaignInput): Promise<Campaign> {
+  const campaign = await requestApi(path, { method, body, schema: campaignSchema })
   applyCampaign(campaign)
   return campaign
 }
@@ -15,8 +17,14 @@ export function previewCampaign(body: CampaignInput): Promise<CampaignPreview> {
   return requestApi('/api/campaigns/preview', { method: 'POST', body, schema: campaignPreviewSchema })
 }
 
-export function createCampaign(body: CampaignInput): Promise<Campaign> {
-  return requestCampaignChange('/api/campaigns', body)
+/** Creates a campaign, or replaces the draft `draftId` with it. */
+export function saveCampaign(draftId: string | undefined, body: CampaignInput): Promise<Campaign> {
+  return draftId ? requestCampaignChange(`/api/campaigns/${draftId}`, 'PUT', body) : requestCampaignChange('/api/campaigns', 'POST', body)
+}
+
+export async function deleteDraft(draftId: string): Promise<void> {
+  await requestApi(`/api/campaigns/${draftId}`, { method: 'DELETE', schema: z.unknown() })
+  void invalidateCache({ queryKey: CAMPAIGN_LIST_KEY })
 }
 
 export function cancelCampaign(campaignId: string): Promise<Campaign> {

@@ -17,10 +17,11 @@ export function useCampaignsQuery(): UseInfiniteQueryResult<PagedData<Campaign>>
   })
 }
 
-export function useCampaignQuery(campaignId: string): UseQueryResult<Campaign> {
+export function useCampaignQuery(campaignId: string | undefined): UseQueryResult<Campaign> {
   return useQuery({
     queryKey: getCampaignKey(campaignId),
     queryFn: ({ signal }) => requestApi(`/api/campaigns/${campaignId}`, { schema: campaignSchema, signal }),
+    enabled: campaignId !== undefined,
   })
 }
 

@@ -8,21 +8,15 @@ import { ApiError } from '../../http/errors.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { translateText } from '../../infrastructure/i18n.ts'
 import { enqueueJob } from '../../infrastructure/jobs.ts'
-import { requireRow } from '../../infrastructure/queries.ts'
 import { runInTransaction } from '../../infrastructure/transactions.ts'
 import { getBusiness } from '../businesses/businesses.ts'
 import { cancelUnsentCampaignMessages, listUnsentCampaignMessages, resetStoppedCampaignMessages } from '../conversations/campaign-messages.ts'
 import { emailOwners } from '../notifications/notifications.ts'
 import { getSendableTemplate } from '../templates/templates.ts'
 import { publishCampaign, requestProgressEvent } from './campaign-progress.ts'
-import { buildCampaignIdCondition } from './campaigns.ts'
+import { lockCampaign } from './campaigns.ts'
 import { CAMPAIGN_SEND_QUEUE } from './queues.ts'
 import { buildQueuedCondition } from './recipients.ts'
-
-async function lockCampaign(transactionContext: ServerContext, businessId: string, campaignId: string): Promise<CampaignRow> {
-  const rows = await transactionContext.database.select().from(campaigns).where(buildCampaignIdCondition(businessId, campaignId)).for('no key update')
-  return requireRow(rows, 'Campaign', campaignId)
-}
 
 async function saveCampaignChanges(transactionContext: ServerContext, { id, businessId }: CampaignRow, changes: Partial<CampaignRow>): Promise<Campaign> {
   await transactionContext.database.update(campaigns).set(changes).where(eq(campaigns.id, id))

@@ -61,6 +61,11 @@ export function buildCampaignIdCondition(businessId: string, campaignId: string)
   return and(eq(campaigns.businessId, businessId), eq(campaigns.id, campaignId))
 }
 
+export async function lockCampaign(transactionContext: ServerContext, businessId: string, campaignId: string): Promise<CampaignRow> {
+  const rows = await transactionContext.database.select().from(campaigns).where(buildCampaignIdCondition(businessId, campaignId)).for('no key update')
+  return requireRow(rows, 'Campaign', campaignId)
+}
+
 export async function getCampaign(context: ServerContext, businessId: string, campaignId: string): Promise<Campaign> {
   const rows = await context.database.select(CAMPAIGN_COLUMNS).from(campaigns).where(buildCampaignIdCondition(businessId, campaignId))
   return serializeCampaign(requireRow(rows, 'Campaign', campaignId))

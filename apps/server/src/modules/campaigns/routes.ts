@@ -4,12 +4,12 @@ import { idParamsSchema, pageQuerySchema } from '@recado/contracts/common'
 
 import { requirePermission } from '../../http/authorization.ts'
 import type { Router } from '../../http/router.ts'
-import { createRouter, describeJsonBody, describeJsonResponse } from '../../http/router.ts'
+import { createRouter, describeJsonBody, describeJsonResponse, NO_CONTENT_RESPONSE } from '../../http/router.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { cancelCampaign, resumeCampaign } from './campaign-status.ts'
 import { getCampaign, listCampaigns } from './campaigns.ts'
-import { createCampaign, previewCampaign } from './create-campaign.ts'
 import { listRecipients } from './recipients.ts'
+import { deleteDraft, previewCampaign, saveCampaign } from './save-campaign.ts'
 
 export function createCampaignRoutes(context: ServerContext): Router {
   const router = createRouter()
@@ -26,11 +26,11 @@ export function createCampaignRoutes(context: ServerContext): Router {
   router.openapi(createRoute({
     method: 'post',
     path: '/api/campaigns',
-    summary: 'Start or schedule a campaign',
+    summary: 'Start or schedule a campaign, or save it as a draft',
     ...requirePermission('campaigns.manage'),
     request: { body: describeJsonBody(campaignInputSchema) },
     responses: { 201: describeJsonResponse(campaignSchema) },
-  }), async c => c.json(await createCampaign(context, c.var.member.businessId, c.req.valid('json')), 201))
+  }), async c => c.json(await saveCampaign(context, c.var.member.businessId, c.req.valid('json')), 201))
 
   router.openapi(createRoute({
     method: 'post',
@@ -49,6 +49,27 @@ export function createCampaignRoutes(context: ServerContext): Router {
     request: { params: idParamsSchema },
     responses: { 200: describeJsonResponse(campaignSchema) },
   }), async c => c.json(await getCampaign(context, c.var.member.businessId, c.req.valid('param').id), 200))
+
+  router.openapi(createRoute({
+    method: 'put',
+    path: '/api/campaigns/{id}',
+    summary: 'Replace a draft, and start or schedule it unless isDraft is set',
+    ...requirePermission('campaigns.manage'),
+    request: { params: idParamsSchema, body: describeJsonBody(campaignInputSchema) },
+    responses: { 200: describeJsonResponse(campaignSchema) },
+  }), async c => c.json(await saveCampaign(context, c.var.member.businessId, c.req.valid('json'), c.req.valid('param').id), 200))
+
+  router.openapi(createRoute({
+    method: 'delete',
+    path: '/api/campaigns/{id}',
+    summary: 'Delete a draft',
+    ...requirePermission('campaigns.manage'),
+    request: { params: idParamsSchema },
+    responses: { 204: NO_CONTENT_RESPONSE },
+  }), async (c) => {
+    await deleteDraft(context, c.var.member.businessId, c.req.valid('param').id)
+    return c.body(null, 204)
+  })
 
   router.openapi(createRoute({
     method: 'get',

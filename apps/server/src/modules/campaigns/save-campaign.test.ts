@@ -114,3 +114,53 @@ describe('creating a campaign', () => {
     expect((await otherOwner[method](`/api/campaigns/${campaign.id}${pathSuffix}`)).status).toBe(404)
   })
 })
+
+describe('a draft', () => {
+  it('is not sent at its scheduled time', async () => {
+    const { owner, channel, template } = await createCampaignBusiness(server)
+    await createCampaign(owner, template, { isDraft: true, scheduledAt: addHours(server.clock.now(), 1).toISOString() })
+
+    server.clock.setTime(addHours(server.clock.now(), 2))
+    await server.runRecurringJob('start-due-campaigns')
+    await server.runJobs()
+
+    expect(server.meta.listSentMessages(channel)).toEqual([])
+  })
+
+  it('is sent with its edited fields', async () => {
+    const { owner, channel, template } = await createCampaignBusiness(server)
+    const draft = await createCampaign(owner, template, { isDraft: true })
+    await createCustomer(owner, { displayName: 'Dora', phone: '+525555550104', tags: ['new'] })
+
+    await owner.put(`/api/campaigns/${draft.id}`, buildCampaignFields(template, { audience: { tags: ['new'] } }))
+    await server.runJobs()
+
+    expect(server.meta.listSentMessages(channel)).toMatchObject([{ recipientId: '525555550104' }])
+  })
+
+  it('starts once when two devices send it', async () => {
+    const { owner, template } = await createCampaignBusiness(server)
+    const draft = await createCampaign(owner, template, { isDraft: true })
+    const sendDraft = () => owner.put(`/api/campaigns/${draft.id}`, buildCampaignFields(template))
+
+    const responses = await Promise.all([sendDraft(), sendDraft()])
+
+    expect(responses.map(({ status }) => status).toSorted()).toEqual([200, 409])
+  })
+
+  it('can be deleted', async () => {
+    const { owner, template } = await createCampaignBusiness(server)
+    const draft = await createCampaign(owner, template, { isDraft: true })
+
+    await owner.delete(`/api/campaigns/${draft.id}`)
+
+    expect((await owner.get('/api/campaigns')).body.items).toEqual([])
+  })
+
+  it('cannot be deleted once it has started', async () => {
+    const { owner, template } = await createCampaignBusiness(server)
+    const campaign = await createCampaign(owner, template)
+
+    expect(await owner.delete(`/api/campaigns/${campaign.id}`)).toMatchObject({ status: 409, body: { code: 'campaign_not_draft' } })
+  })
+})
