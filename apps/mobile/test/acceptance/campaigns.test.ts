@@ -70,6 +70,41 @@ describe('campaigns', () => {
   })
 })
 
+describe('a campaign draft', () => {
+  async function openDraft() {
+    const { owner, template } = await server.runFactory('createCampaignBusiness')
+    await owner.post('/api/campaigns', { name: 'Spring offer', templateId: template.id, variables: { body_1: { text: 'there' } }, audience: {}, isDraft: true })
+    await renderApp(server, { user: owner, location: '/crm?section=campaigns' })
+    await pressButton(/^Spring offer/)
+  }
+
+  it('is saved from the review', async () => {
+    await reviewCampaign()
+
+    await pressButton('Save as draft')
+
+    expect(await screen.findByText('Draft')).toBeOnTheScreen()
+  })
+
+  it('is sent with its saved fields', async () => {
+    await openDraft()
+
+    await pressButton('Edit and send')
+    await userEvent.press(await screen.findByRole('button', { name: 'Review campaign' }))
+    await pressButton('Send now')
+
+    expect(await screen.findByRole('button', { name: /Ximena.*Sent/ })).toBeOnTheScreen()
+  })
+
+  it('leaves the list when it is deleted', async () => {
+    await openDraft()
+
+    await pressButton('Delete draft')
+
+    expect(await screen.findByText('No campaigns yet')).toBeOnTheScreen()
+  })
+})
+
 describe('templates', () => {
   it('delivers a template from the picker 25 hours after the customer wrote', async () => {
     const { owner, channel } = await server.runFactory('createCampaignBusiness')
