@@ -1,7 +1,7 @@
-import { limitRequestBody } from './http/body-limit.ts'
+import { limitAuthenticatedBody, limitPublicBody } from './http/body-limit.ts'
 import { ApiError, createErrorHandler } from './http/errors.ts'
 import { createMonitoringRoutes } from './http/monitoring-routes.ts'
-import { guardPublicPages, limitUploadRate } from './http/request-guards.ts'
+import { guardPublicPages, limitUploads } from './http/request-guards.ts'
 import { logRequests } from './http/request-log.ts'
 import type { Router } from './http/router.ts'
 import { createRouter, serveOpenApiDocument } from './http/router.ts'
@@ -42,7 +42,7 @@ export function createApp(context: ServerContext): Router {
     throw new ApiError('not_found', `No route matches ${c.req.method} ${c.req.path}`)
   })
   app.use(logRequests(context))
-  app.use(limitRequestBody)
+  app.use(limitPublicBody)
 
   serveOpenApiDocument(app)
   app.route('/', createMonitoringRoutes(context))
@@ -57,7 +57,7 @@ export function createApp(context: ServerContext): Router {
   app.route('/', createPublicBillingRoutes(context))
   app.route('/', createPublicCheckoutRoutes(context))
 
-  app.use('/api/*', authenticateRequests(context), limitUploadRate(context))
+  app.use('/api/*', authenticateRequests(context), limitUploads(context), limitAuthenticatedBody)
   app.route('/', createAccountDeletionRoutes(context))
   app.route('/', createAgendaRoutes(context))
   app.route('/', createAssistantRoutes(context))

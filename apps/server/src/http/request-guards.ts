@@ -24,7 +24,7 @@ const MAX_UPLOADING_USER_COUNT = 1000
 const NON_PAGE_PATH_PATTERN = /^\/(?:api|webhooks)\//
 
 /** An upload is parsed in memory, so a user's further uploads wait with their bodies unread. */
-export function limitUploadRate(context: ServerContext): MiddlewareHandler<RouterEnvironment> {
+export function limitUploads(context: ServerContext): MiddlewareHandler<RouterEnvironment> {
   const limitersByUserId = new LRUCache<string, LimitFunction>({ max: MAX_UPLOADING_USER_COUNT, memoMethod: () => pLimit(MAX_CONCURRENT_UPLOAD_COUNT) })
   return async (c, next) => {
     if (!isUploadRequest(c)) {

@@ -28,9 +28,11 @@ function inflateEntry(containerBytes, entryName) {
   return replaceEntry(containerBytes, entryName, Buffer.alloc(110 * 1024 * 1024, ' '))
 }
 
-async function sendHeadersOnly(path, headers) {
-  const request = http.request(cappedProcess.url + path, { method: 'POST', headers: { ...headers, Authorization: `Bearer ${token}` } })
+/** Sends the headers and `bodyStart`, and never ends the body. */
+async function sendIncompleteRequest(path, headers, bodyStart = '') {
+  const request = http.request(cappedProcess.url + path, { method: 'POST', headers })
   request.flushHeaders()
+  request.write(bodyStart)
   const [response] = await once(request, 'response')
   const body = await json(response)
   request.destroy()
@@ -42,15 +44,41 @@ describe('a process with a 192 MB heap', () => {
     ['application/json', 4_000_000, '/api/customers'],
     ['multipart/form-data', 30_000_000, '/api/media'],
   ])('refuses %s of %i bytes before the body arrives', async (contentType, contentLength, path) => {
-    const response = await sendHeadersOnly(path, { 'Content-Type': contentType, 'Content-Length': contentLength })
+    const response = await sendIncompleteRequest(path, { 'Authorization': `Bearer ${token}`, 'Content-Type': contentType, 'Content-Length': contentLength })
 
     expect(response).toMatchObject({ status: 413, body: { code: 'body_too_large' } })
   })
 
-  it('refuses a body over 3 MiB that has no Content-Length', async () => {
-    const body = new Blob([Buffer.alloc(3 * 1024 * 1024 + 1)]).stream()
+  it.each([
+    ['application/json', '/api/customers'],
+    ['multipart/form-data', '/api/media'],
+  ])('refuses chunked %s without a token before the body arrives', async (contentType, path) => {
+    const response = await sendIncompleteRequest(path, { 'Content-Type': contentType, 'Transfer-Encoding': 'chunked' })
 
-    expect(await fetch(`${cappedProcess.url}/webhooks/meta`, { method: 'POST', body, duplex: 'half' })).toMatchObject({ status: 413 })
+    expect(response).toMatchObject({ status: 401 })
+  })
+
+  it('does not give a sign-in request the size limit of an upload', async () => {
+    const response = await sendIncompleteRequest('/api/auth/codes', { 'Content-Type': 'multipart/form-data', 'Content-Length': 4_000_000 })
+
+    expect(response).toMatchObject({ status: 413 })
+  })
+
+  it('accepts a chunked upload of 4 MiB', async () => {
+    const encodedForm = new Response(buildUploadForm(Buffer.alloc(4 * 1024 * 1024, 'a'), 'large.txt'))
+    const headers = { 'Authorization': `Bearer ${token}`, 'Content-Type': encodedForm.headers.get('Content-Type') }
+
+    const response = await fetch(`${cappedProcess.url}/api/media`, { method: 'POST', headers, body: encodedForm.body, duplex: 'half' })
+
+    expect(response.status).toBe(201)
+  })
+
+  it.each([[3, '/webhooks/meta'], [26, '/api/media']])('refuses a chunked body over %i MiB at %s', async (maxMebibytes, path) => {
+    const headers = { 'Authorization': `Bearer ${token}`, 'Content-Type': 'multipart/form-data', 'Transfer-Encoding': 'chunked' }
+
+    const response = await sendIncompleteRequest(path, headers, Buffer.alloc(maxMebibytes * 1024 * 1024 + 1))
+
+    expect(response).toMatchObject({ status: 413 })
   })
 
   it('refuses a message of 4,097 characters', async () => {
