@@ -21,7 +21,7 @@ export function resolveLocale(languageTag: string | undefined): Locale {
   return LOCALES.find(locale => locale.slice(0, 2) === language) ?? 'en'
 }
 
-export function isValidTimeZone(timeZone: string): boolean {
+function isValidTimeZone(timeZone: string): boolean {
   // tzOffset also accepts any text that contains an offset such as "+03", so the IANA form is checked first.
   return /^[a-z_/-]+$/i.test(timeZone) && !Number.isNaN(tzOffset(timeZone, new Date(0)))
 }

@@ -29,7 +29,7 @@ export async function callTool({ tools }: ReplyRequest, name: string, input: obj
 }
 
 /** Quotes the source that shares most keywords with the last turn. The guidelines come first, so they win a tie. */
-export function quoteSource({ sources, turns }: ReplyRequest): ReplyDraft {
+function quoteSource({ sources, turns }: ReplyRequest): ReplyDraft {
   const keywords = listWords(turns.at(-1)?.text ?? '').filter(word => word.length >= MIN_KEYWORD_LENGTH)
 
   function countMatches({ title, text }: ReferenceSource): number {
