@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 import { campaignVariablesSchema } from './campaign-variables.ts'
-import { createPageSchema, idSchema, pageQuerySchema, timestampSchema } from './common.ts'
+import { createPageSchema, idSchema, pageQuerySchema, timestampInputSchema, timestampSchema } from './common.ts'
 import { customerSchema, tagSchema } from './customers.ts'
 import { DELIVERY_ERROR_CODES } from './messages.ts'
 import { templateContentSchema } from './template-content.ts'
@@ -61,7 +61,7 @@ export const campaignInputSchema = z.object({
   variables: campaignVariablesSchema.default({}),
   audience: audienceSchema,
   /** Absent to send now. */
-  scheduledAt: timestampSchema.nullish(),
+  scheduledAt: timestampInputSchema.nullish(),
   /** True to save the campaign without starting or scheduling it. */
   isDraft: z.boolean().optional(),
   idempotencyKey: z.string().min(1).max(64).optional(),

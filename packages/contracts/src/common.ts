@@ -3,9 +3,16 @@ import { z } from 'zod'
 export const MAX_PAGE_SIZE = 100
 const DEFAULT_PAGE_SIZE = 50
 
+/** ISO 8601 allows years that PostgreSQL refuses, such as 0000. */
+function isInSupportedYears(isoText: string): boolean {
+  return isoText >= '1970' && isoText < '2200'
+}
+
 export const idSchema = z.uuid()
 export const idParamsSchema = z.object({ id: idSchema })
 export const timestampSchema = z.iso.datetime({ offset: true })
+export const timestampInputSchema = timestampSchema.refine(isInSupportedYears)
+export const dateInputSchema = z.iso.date().refine(isInSupportedYears)
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email())
 export const searchSchema = z.string().trim().max(100)
 

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 import { CHANNEL_KINDS, channelSummarySchema } from './channels.ts'
-import { createPageSchema, idSchema, pageQuerySchema, searchSchema, timestampSchema } from './common.ts'
+import { createPageSchema, idSchema, pageQuerySchema, searchSchema, timestampInputSchema, timestampSchema } from './common.ts'
 import { customerSchema } from './customers.ts'
 import { messagePreviewSchema } from './messages.ts'
 
@@ -56,7 +56,7 @@ export type ConversationFilters = z.infer<typeof conversationFiltersSchema>
 
 export const conversationQuerySchema = pageQuerySchema.extend({
   ...conversationFiltersSchema.shape,
-  updatedSince: timestampSchema.optional(),
+  updatedSince: timestampInputSchema.optional(),
 })
 export type ConversationQuery = z.infer<typeof conversationQuerySchema>
 

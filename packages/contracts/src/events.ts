@@ -1,7 +1,7 @@
 import { minutesInDay } from 'date-fns/constants'
 import { z } from 'zod'
 
-import { createPageSchema, idSchema, pageQuerySchema, timestampSchema } from './common.ts'
+import { createPageSchema, dateInputSchema, idSchema, pageQuerySchema, timestampInputSchema, timestampSchema } from './common.ts'
 import { amountSchema } from './money.ts'
 import { paymentProviderKindSchema } from './payment-providers.ts'
 import { idempotencyKeySchema, payerSchema } from './payments.ts'
@@ -63,17 +63,12 @@ export type AgendaEvent = z.infer<typeof eventSchema>
 
 export const eventPageSchema = createPageSchema(eventSchema)
 
-function isInSupportedYears(isoText: string): boolean {
-  return isoText >= '1970' && isoText < '2200'
-}
-
-const eventTimeSchema = timestampSchema.refine(isInSupportedYears)
 const durationSchema = z.int().min(5).max(MAX_EVENT_DURATION_MIN)
 
 export const eventQuerySchema = pageQuerySchema.extend({
   /** Selects the events that end after `from` and start before `to`. */
-  from: eventTimeSchema.optional(),
-  to: eventTimeSchema.optional(),
+  from: timestampInputSchema.optional(),
+  to: timestampInputSchema.optional(),
   customerId: idSchema.optional(),
   status: z.enum(EVENT_STATUSES).optional(),
   needsNewTime: z.stringbool().optional(),
@@ -89,7 +84,7 @@ export const eventFieldsSchema = z.object({
   title: z.string().trim().min(1).max(MAX_EVENT_TITLE_LENGTH),
   type: z.enum(EVENT_TYPES),
   customerId: idSchema.nullish(),
-  startAt: eventTimeSchema,
+  startAt: timestampInputSchema,
   durationMin: durationSchema,
   ...venueSchema.shape,
 })
@@ -118,7 +113,7 @@ export type EventUpdate = z.infer<typeof eventUpdateSchema>
 
 export const availabilityQuerySchema = z.object({
   /** In the business's time zone. */
-  date: z.iso.date().refine(isInSupportedYears),
+  date: dateInputSchema,
   durationMin: z.coerce.number().pipe(durationSchema),
 })
 

@@ -1,4 +1,5 @@
 import type { Page } from '@recado/contracts/common'
+import { timestampInputSchema } from '@recado/contracts/common'
 import type { Column, SQL } from 'drizzle-orm'
 import { asc, desc, sql } from 'drizzle-orm'
 import { z } from 'zod'
@@ -16,10 +17,10 @@ export interface Keyset<Row> {
 
 function getValueSchema(column: Column): z.ZodType {
   if (column.dataType === 'date') {
-    return z.iso.datetime()
+    return timestampInputSchema
   }
   if (column.dataType === 'number') {
-    return z.int()
+    return column.columnType === 'PgInteger' ? z.int32() : z.int()
   }
   return column.columnType === 'PgUUID' ? z.uuid() : z.string()
 }

@@ -42,6 +42,12 @@ describe('inbox', () => {
     expect(await owner.get('/api/conversations?cursor=abc')).toMatchObject({ status: 400 })
   })
 
+  it('refuses an updatedSince that PostgreSQL cannot represent', async () => {
+    const { owner } = await createBusiness(server)
+
+    expect(await owner.get('/api/conversations?updatedSince=0000-01-01T00:00:00Z')).toMatchObject({ status: 400 })
+  })
+
   it.each([
     ['a name without its accent', 'IVAN', ['Iván Soto']],
     ['a phone with punctuation', '11 5555-0142', ['Marta Ríos']],
