@@ -6,12 +6,22 @@ import i18next from 'i18next'
 import type { LocalNotifications } from './device-services'
 
 let tapListener: ((path: string) => void) | undefined
+/** A tap that arrived before the app had subscribed. */
+let pendingTapPath: string | undefined
 let permissionPrompt: Promise<unknown> | undefined
+
+function flushPendingTap(): void {
+  if (tapListener && pendingTapPath) {
+    tapListener(pendingTapPath)
+    pendingTapPath = undefined
+  }
+}
 
 function reportTap(notification: NotifeeNotification | undefined): void {
   const path = notification?.data?.path
   if (typeof path === 'string') {
-    tapListener?.(path)
+    pendingTapPath = path
+    flushPendingTap()
   }
 }
 
@@ -67,6 +77,8 @@ export const notifeeNotifications: LocalNotifications = {
 
   subscribeToTaps(listener) {
     tapListener = listener
+    // iOS reports the tap that started the app as an event, and Android as the initial notification.
+    flushPendingTap()
     void notifee.getInitialNotification().then(initialTap => reportTap(initialTap?.notification))
     return () => {
       tapListener = undefined
