@@ -14,7 +14,7 @@ jest.mock('@react-native-community/netinfo', () => require('@react-native-commun
 jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest/async-storage-mock'))
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }))
 // On Android the picker requires its native module at import.
-jest.mock('@react-native-community/datetimepicker', () => require('react-native').Platform.OS === 'android' ? 'DateTimePicker' : jest.requireActual('@react-native-community/datetimepicker'))
+jest.mock('@react-native-community/datetimepicker', () => require('react-native').Platform.OS === 'android' ? { DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() } } : jest.requireActual('@react-native-community/datetimepicker'))
 jest.mock('expo-audio', () => require('./expo-audio-mock'))
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }))
 // The preset's mock of expo-image's native module lacks this method.

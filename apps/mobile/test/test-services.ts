@@ -1,6 +1,7 @@
-import { TextInput } from 'react-native'
+import { Platform, TextInput } from 'react-native'
 
-import { NativeDatePicker } from '@/device/NativeDatePicker'
+import { AndroidDatePicker } from '@/device/AndroidDatePicker'
+import { IosDatePicker } from '@/device/IosDatePicker'
 import { NativeImageViewer } from '@/device/NativeImageViewer'
 import { NativeTabNavigator } from '@/device/NativeTabNavigator'
 
@@ -37,7 +38,7 @@ export function createTestServices(token = null) {
     outboxFiles: memoryOutboxFiles,
     openBrowserLogin: jest.fn(async () => null),
     requestConfirmation: jest.fn(async () => true),
-    DatePicker: NativeDatePicker,
+    DatePicker: Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker,
     ImageViewer: NativeImageViewer,
     SheetTextInput: TextInput,
     TabNavigator: NativeTabNavigator,

@@ -1,11 +1,13 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet'
+import { Platform } from 'react-native'
 
+import { AndroidDatePicker } from './AndroidDatePicker'
 import { openBrowserLogin } from './browser-login'
 import { showConfirmationAlert } from './confirmation-alert'
 import type { DeviceServices } from './device-services'
+import { IosDatePicker } from './IosDatePicker'
 import { nativeFiles } from './native-files'
 import { nativeOutboxFiles } from './native-outbox-files'
-import { NativeDatePicker } from './NativeDatePicker'
 import { NativeImageViewer } from './NativeImageViewer'
 import { NativeTabNavigator } from './NativeTabNavigator'
 import { notifeeNotifications } from './notifee-notifications'
@@ -18,7 +20,7 @@ export const nativeServices: DeviceServices = {
   outboxFiles: nativeOutboxFiles,
   openBrowserLogin,
   requestConfirmation: showConfirmationAlert,
-  DatePicker: NativeDatePicker,
+  DatePicker: Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker,
   ImageViewer: NativeImageViewer,
   SheetTextInput: BottomSheetTextInput,
   TabNavigator: NativeTabNavigator,

@@ -1,7 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Platform, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/ui/Button'
 import { Sheet } from '@/components/ui/Sheet'
@@ -15,19 +15,11 @@ const styles = StyleSheet.create({
   picker: { alignSelf: 'center' },
 })
 
-/** Android's picker is a dialog of its own. The iOS picker is a view, so it is shown in a sheet. */
-export function NativeDatePicker({ title, mode, value, timeZone, isOpen, onChange, onClose }: DatePickerProps): ReactNode {
+/** The system picker is a view and not a dialog, so it is shown in a sheet. */
+export function IosDatePicker({ title, mode, value, timeZone, isOpen, onChange, onClose }: DatePickerProps): ReactNode {
   const { t } = useTranslation()
   const locale = useLocale()
 
-  function confirmValue(date: Date): void {
-    onClose()
-    onChange(date)
-  }
-
-  if (Platform.OS === 'android') {
-    return isOpen && <DateTimePicker mode={mode} value={value} timeZoneName={timeZone} is24Hour onValueChange={(_event, date) => confirmValue(date)} onDismiss={onClose} />
-  }
   return (
     <Sheet title={title} isOpen={isOpen} hasOwnGestures onClose={onClose}>
       <View style={styles.content}>
@@ -40,7 +32,7 @@ export function NativeDatePicker({ title, mode, value, timeZone, isOpen, onChang
           style={styles.picker}
           onValueChange={(_event, date) => onChange(date)}
         />
-        <Button label={t('done')} onPress={() => confirmValue(value)} />
+        <Button label={t('done')} onPress={onClose} />
       </View>
     </Sheet>
   )
