@@ -5,6 +5,15 @@ import type { LocalFile } from '@/device/device-services'
 
 import { requestDevicePermission } from './device-permissions'
 
+function describePhoto({ uri, fileName, mimeType, fileSize }: ImagePicker.ImagePickerAsset): LocalFile {
+  const name = fileName ?? 'photo.jpg'
+  // Android converts HEIC to a ".jpeg" file, but reports the name and type of the original.
+  if (uri.endsWith('.jpeg')) {
+    return { uri, name: name.replace(/\.\w+$/, '.jpg'), mimeType: 'image/jpeg', sizeBytes: fileSize }
+  }
+  return { uri, name, mimeType, sizeBytes: fileSize }
+}
+
 /** Returns null when the member cancels or refuses access. Hide the option while `useIsPermissionRefused('photos')`. */
 export async function pickPhoto(): Promise<LocalFile | null> {
   const isGranted = await requestDevicePermission('photos', async () => (await ImagePicker.requestMediaLibraryPermissionsAsync()).granted)
@@ -18,7 +27,7 @@ export async function pickPhoto(): Promise<LocalFile | null> {
     preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
   })
   const asset = assets?.[0]
-  return asset ? { uri: asset.uri, name: asset.fileName ?? 'photo.jpg', mimeType: asset.mimeType, sizeBytes: asset.fileSize } : null
+  return asset ? describePhoto(asset) : null
 }
 
 /** Returns null when the member cancels. */
