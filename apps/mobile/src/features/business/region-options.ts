@@ -1,5 +1,4 @@
 import type { Locale } from '@recado/contracts/businesses'
-import { isValidTimeZone } from '@recado/contracts/businesses'
 import { COUNTRY_CODES, CURRENCY_CODES, getCountryCurrency } from '@recado/contracts/regions'
 import { getAllTimezones, getCountry, getTimezone } from 'countries-and-timezones'
 import countryNamesEn from 'i18n-iso-countries/langs/en.json'
@@ -48,8 +47,9 @@ export function listCurrencyOptions(locale: Locale): Option<string>[] {
   })
 }
 
+/** The form validates the chosen zone. Validating all of them would create a native date formatter for each. */
 export function listTimeZoneOptions(locale: Locale): Option<string>[] {
-  const zones = Object.values(getAllTimezones()).filter(zone => zone.countries.length > 0 && isValidTimeZone(zone.name))
+  const zones = Object.values(getAllTimezones()).filter(zone => zone.countries.length > 0)
   return sortByLabel(zones.map(zone => ({
     value: zone.name,
     label: zone.name.replace(/.*\//, '').replaceAll('_', ' '),
