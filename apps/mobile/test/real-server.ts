@@ -19,6 +19,9 @@ export function setUpRealServer() {
   }
 
   async function sendCommand(command, name, parameters) {
+    if (!serverProcess.connected) {
+      throw new Error(`Cannot run ${name}: the server process has exited`)
+    }
     const id = randomUUID()
     serverProcess.send({ id, command, name, parameters })
     const [{ result, errorMessage }] = await once(replies, id)
@@ -43,8 +46,10 @@ export function setUpRealServer() {
   })
 
   afterAll(async () => {
-    serverProcess.disconnect()
-    await once(serverProcess, 'exit')
+    if (serverProcess.connected) {
+      serverProcess.disconnect()
+      await once(serverProcess, 'exit')
+    }
   })
 
   return server
