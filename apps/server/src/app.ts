@@ -18,14 +18,13 @@ import { createBillingRoutes } from './modules/billing/routes.ts'
 import { createBusinessRoutes } from './modules/businesses/routes.ts'
 import { createCampaignRoutes } from './modules/campaigns/routes.ts'
 import { createCatalogRoutes } from './modules/catalog/routes.ts'
-import { createChannelLoginPages } from './modules/channels/login-pages.ts'
+import { createPublicChannelRoutes } from './modules/channels/public-routes.ts'
 import { createChannelRoutes } from './modules/channels/routes.ts'
 import { createPublicCheckoutRoutes } from './modules/checkout/public-routes.ts'
 import { createCheckoutRoutes } from './modules/checkout/routes.ts'
 import { createConversationRoutes } from './modules/conversations/routes.ts'
 import { createCrmRoutes } from './modules/crm/routes.ts'
 import { createCustomerRoutes } from './modules/customers/routes.ts'
-import { createCustomerTagRoutes } from './modules/customers/tag-routes.ts'
 import { createIngestionRoutes } from './modules/ingestion/routes.ts'
 import { createKnowledgeRoutes } from './modules/knowledge/routes.ts'
 import { createMediaRoutes } from './modules/media/routes.ts'
@@ -50,11 +49,11 @@ export function createApp(context: ServerContext): Router {
   // Routes that take no session token.
   app.use(guardPublicPages(context))
   app.route('/', createAuthRoutes(context))
-  app.route('/', createChannelLoginPages(context))
   app.route('/', createDeletionPageRoutes(context))
   app.route('/', createIngestionRoutes(context))
   app.route('/', createMetaDeletionRoutes(context))
   app.route('/', createPublicBillingRoutes(context))
+  app.route('/', createPublicChannelRoutes(context))
   app.route('/', createPublicCheckoutRoutes(context))
 
   app.use('/api/*', authenticateRequests(context), limitUploads(context), limitAuthenticatedBody)
@@ -70,7 +69,6 @@ export function createApp(context: ServerContext): Router {
   app.route('/', createConversationRoutes(context))
   app.route('/', createCrmRoutes(context))
   app.route('/', createCustomerRoutes(context))
-  app.route('/', createCustomerTagRoutes(context))
   app.route('/', createKnowledgeRoutes(context))
   app.route('/', createMediaRoutes(context))
   app.route('/', createOnboardingRoutes(context))

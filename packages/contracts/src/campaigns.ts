@@ -2,7 +2,7 @@ import { z } from 'zod'
 
 import { campaignVariablesSchema } from './campaign-variables.ts'
 import { createPageSchema, idSchema, pageQuerySchema, timestampInputSchema, timestampSchema } from './common.ts'
-import { customerSchema, tagSchema } from './customers.ts'
+import { customerSummarySchema, tagSchema } from './customers.ts'
 import { DELIVERY_ERROR_CODES } from './messages.ts'
 import { templateContentSchema } from './template-content.ts'
 
@@ -92,8 +92,6 @@ export const campaignSchema = z.object({
 export type Campaign = z.infer<typeof campaignSchema>
 
 export const campaignPageSchema = createPageSchema(campaignSchema)
-
-const customerSummarySchema = customerSchema.pick({ id: true, displayName: true, phone: true })
 
 export const campaignPreviewSchema = z.object({
   recipientCount: z.int(),

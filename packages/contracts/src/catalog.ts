@@ -2,6 +2,7 @@ import { z } from 'zod'
 
 import { createPageSchema, idSchema, pageQuerySchema, searchSchema } from './common.ts'
 import { venueSchema } from './events.ts'
+import { MEGABYTE } from './media.ts'
 import { priceSchema } from './money.ts'
 import { CURRENCY_CODES } from './regions.ts'
 
@@ -10,7 +11,7 @@ export const CATALOG_ERROR_STATUSES = {
 } as const
 
 export const MAX_ITEM_IMAGE_COUNT = 5
-export const MAX_ITEM_IMAGE_BYTES = 15 * 1024 * 1024
+export const MAX_ITEM_IMAGE_BYTES = 15 * MEGABYTE
 
 export const ITEM_KINDS = ['product', 'service'] as const
 export type ItemKind = typeof ITEM_KINDS[number]

@@ -26,6 +26,7 @@ export const customerSchema = z.object({
 })
 export type Customer = z.infer<typeof customerSchema>
 
+export const customerSummarySchema = customerSchema.pick({ id: true, displayName: true, phone: true })
 export const customerPageSchema = createPageSchema(customerSchema)
 
 export const customerQuerySchema = pageQuerySchema.extend({ search: searchSchema.optional(), tag: tagSchema.optional() })

@@ -2,9 +2,10 @@ import { minutesInDay } from 'date-fns/constants'
 import { z } from 'zod'
 
 import { createPageSchema, dateInputSchema, idSchema, pageQuerySchema, timestampInputSchema, timestampSchema } from './common.ts'
+import { customerSummarySchema } from './customers.ts'
 import { amountSchema } from './money.ts'
 import { paymentProviderKindSchema } from './payment-providers.ts'
-import { idempotencyKeySchema, payerSchema } from './payments.ts'
+import { idempotencyKeySchema } from './payments.ts'
 import { reminderSchema } from './reminders.ts'
 
 export const EVENT_ERROR_STATUSES = {
@@ -35,7 +36,7 @@ export const eventSchema = z.object({
   id: idSchema,
   businessId: idSchema,
   customerId: idSchema.nullable(),
-  customer: payerSchema.nullable(),
+  customer: customerSummarySchema.nullable(),
   /** The conversation in which it was booked, or else the customer's latest. */
   conversationId: idSchema.nullable(),
   type: z.enum(EVENT_TYPES),

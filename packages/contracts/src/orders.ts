@@ -1,9 +1,10 @@
 import { z } from 'zod'
 
 import { createPageSchema, idSchema, pageQuerySchema, timestampSchema } from './common.ts'
+import { customerSummarySchema } from './customers.ts'
 import { multiplyAmount, sumAmounts } from './money.ts'
 import { paymentProviderKindSchema } from './payment-providers.ts'
-import { idempotencyKeySchema, payerSchema } from './payments.ts'
+import { idempotencyKeySchema } from './payments.ts'
 
 export const ORDER_ERROR_STATUSES = {
   item_not_orderable: 409,
@@ -47,7 +48,7 @@ export const orderSchema = z.object({
   /** Counts from 1 within a business. */
   number: z.int(),
   customerId: idSchema,
-  customer: payerSchema,
+  customer: customerSummarySchema,
   lines: z.array(orderLineSchema),
   total: z.string(),
   currency: z.string(),

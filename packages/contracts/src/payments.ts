@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 import { createPageSchema, idSchema, pageQuerySchema, timestampSchema } from './common.ts'
-import { customerSchema } from './customers.ts'
+import { customerSummarySchema } from './customers.ts'
 import { amountSchema } from './money.ts'
 import { paymentProviderKindSchema } from './payment-providers.ts'
 
@@ -31,8 +31,7 @@ export type PaymentFlagReason = typeof PAYMENT_FLAG_REASONS[number]
 
 export const TRANSACTION_KINDS = ['payment', 'refund', 'chargeback'] as const
 
-export const payerSchema = customerSchema.pick({ id: true, displayName: true, phone: true })
-export type Payer = z.infer<typeof payerSchema>
+export type Payer = z.infer<typeof customerSummarySchema>
 
 /** A repeated value returns what the first request created. */
 export const idempotencyKeySchema = z.string().min(1).max(200)
@@ -41,7 +40,7 @@ export const paymentLinkSchema = z.object({
   id: idSchema,
   businessId: idSchema,
   customerId: idSchema,
-  customer: payerSchema,
+  customer: customerSummarySchema,
   provider: paymentProviderKindSchema,
   amount: z.string(),
   /** The sum of the link's payments, and of its refunds and chargebacks. */
@@ -92,7 +91,7 @@ export type PaymentLinkInput = z.infer<typeof paymentLinkInputSchema>
 export const paymentTransactionSchema = z.object({
   id: idSchema,
   paymentLinkId: idSchema,
-  customer: payerSchema,
+  customer: customerSummarySchema,
   provider: paymentProviderKindSchema,
   description: z.string(),
   kind: z.enum(TRANSACTION_KINDS),

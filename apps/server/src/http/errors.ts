@@ -22,6 +22,10 @@ export class ApiError extends Error {
   }
 }
 
+export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
+  return error instanceof ApiError && error.code === code
+}
+
 function convertToApiError(error: Error): ApiError {
   if (error instanceof ApiError) {
     return error

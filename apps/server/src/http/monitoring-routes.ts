@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm'
 
 import type { ServerContext } from '../infrastructure/context.ts'
-import { isSameSecret } from '../infrastructure/encryption.ts'
+import { isSameSecret } from '../infrastructure/tokens.ts'
 import { ApiError } from './errors.ts'
 import type { Router } from './router.ts'
 import { createRouter } from './router.ts'

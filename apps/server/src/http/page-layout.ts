@@ -1,6 +1,8 @@
 import type { Locale } from '@recado/contracts/businesses'
 import { html, raw } from 'hono/html'
 
+import { translateText } from '../infrastructure/i18n.ts'
+
 export type Markup = ReturnType<typeof html>
 
 const PAGE_STYLES = `
@@ -51,4 +53,11 @@ export function renderPage({ locale, title, body }: PageContent): Markup {
     <footer>Recado</footer>
   </body>
 </html>`
+}
+
+/** A page with the translations `title` and `message` under `keyPrefix`, followed by an optional `action`. */
+export function renderMessagePage(locale: Locale, keyPrefix: string, action?: Markup): Markup {
+  const title = translateText(locale, `${keyPrefix}.title`)
+  const message = translateText(locale, `${keyPrefix}.message`)
+  return renderPage({ locale, title, body: html`<h1>${title}</h1><p>${message}</p>${action}` })
 }

@@ -28,8 +28,8 @@ describe('public pages behind a proxy', () => {
     expect((await requestPage('203.0.113.3')).status).toBe(404)
   })
 
-  it('forbids framing', async () => {
-    expect((await requestPage('203.0.113.4')).headers.get('X-Frame-Options')).toBe('DENY')
+  it.each([['X-Frame-Options', 'DENY'], ['Cache-Control', 'no-store']])('sets %s to %s', async (headerName, expectedValue) => {
+    expect((await requestPage('203.0.113.4')).headers.get(headerName)).toBe(expectedValue)
   })
 })
 

@@ -1,16 +1,14 @@
-import { resolveLocale } from '@recado/contracts/businesses'
 import type { MiddlewareHandler } from 'hono'
-import { html } from 'hono/html'
 import { LRUCache } from 'lru-cache'
 import type { LimitFunction } from 'p-limit'
 import pLimit from 'p-limit'
 
 import type { ServerContext } from '../infrastructure/context.ts'
-import { translateText } from '../infrastructure/i18n.ts'
 import type { RateLimit } from '../infrastructure/rate-limits.ts'
 import { consumeRateLimit, tryConsumeRateLimit } from '../infrastructure/rate-limits.ts'
 import { getClientAddress } from './client-address.ts'
-import { renderPage } from './page-layout.ts'
+import { renderMessagePage } from './page-layout.ts'
+import { getRequestLocale } from './request-locale.ts'
 import type { RouterEnvironment } from './router.ts'
 import { isUploadRequest } from './uploads.ts'
 
@@ -62,9 +60,6 @@ export function guardPublicPages(context: ServerContext): MiddlewareHandler<Rout
     if (retryAfterSeconds === 0) {
       return next()
     }
-    const locale = resolveLocale(c.req.header('Accept-Language'))
-    const title = translateText(locale, 'pages:rateLimitedTitle')
-    const body = html`<h1>${title}</h1><p>${translateText(locale, 'pages:rateLimitedText')}</p>`
-    return c.html(renderPage({ locale, title, body }), 429, { 'Retry-After': String(retryAfterSeconds) })
+    return c.html(renderMessagePage(getRequestLocale(c), 'pages:rateLimited'), 429, { 'Retry-After': String(retryAfterSeconds) })
   }
 }

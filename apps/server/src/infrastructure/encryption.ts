@@ -1,4 +1,4 @@
-import { createCipheriv, createDecipheriv, hash, randomBytes, timingSafeEqual } from 'node:crypto'
+import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto'
 
 const ALGORITHM = 'aes-256-gcm'
 const IV_BYTES = 12
@@ -16,14 +16,4 @@ export function decryptSecret(hexKey: string, encryptedSecret: string): string {
   const decipher = createDecipheriv(ALGORITHM, Buffer.from(hexKey, 'hex'), bytes.subarray(0, IV_BYTES))
   decipher.setAuthTag(bytes.subarray(-AUTH_TAG_BYTES))
   return Buffer.concat([decipher.update(bytes.subarray(IV_BYTES, -AUTH_TAG_BYTES)), decipher.final()]).toString('utf8')
-}
-
-/** An unguessable, URL-safe string of 144 bits. */
-export function generateToken(): string {
-  return randomBytes(18).toString('base64url')
-}
-
-/** Constant-time comparison. Hashing gives both values the equal length that `timingSafeEqual` requires. */
-export function isSameSecret(actual: string, expected: string): boolean {
-  return timingSafeEqual(hash('sha256', actual, 'buffer'), hash('sha256', expected, 'buffer'))
 }

@@ -1,5 +1,7 @@
+import { MEGABYTE } from '@recado/contracts/media'
+
 const MEDIA_HOST_PATTERN = /(?:^|\.)(?:fbsbx\.com|fbcdn\.net|cdninstagram\.com|whatsapp\.net)$/
-const MAX_DOWNLOAD_BYTES = 100 * 1024 * 1024
+const MAX_DOWNLOAD_BYTES = 100 * MEGABYTE
 const MAX_REDIRECT_COUNT = 3
 const DOWNLOAD_TIMEOUT_MS = 60_000
 

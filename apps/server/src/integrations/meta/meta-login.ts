@@ -21,9 +21,10 @@ export interface MetaLogin {
 const tokenSchema = z.object({ access_token: z.string() })
 const pageSchema = tokenSchema.extend({ id: z.string(), name: z.string() })
 const tokenDetailsSchema = z.object({
-  data: z.object({ granular_scopes: z.array(z.object({ scope: z.string(), target_ids: z.array(z.string()).default([]) })).default([]) }),
+  /** Meta's data deletion callback names a person by this id. */
+  user_id: z.string().optional(),
+  granular_scopes: z.array(z.object({ scope: z.string(), target_ids: z.array(z.string()).default([]) })).default([]),
 })
-const tokenUserSchema = z.object({ data: z.object({ user_id: z.string().optional() }) })
 const numberStateSchema = z.object({ is_on_biz_app: z.boolean().default(false), platform_type: z.string().optional() })
 
 export function createMetaLogin(graphClient: GraphClient, { appId, appSecret }: { appId: string, appSecret: string }): MetaLogin {
@@ -35,12 +36,18 @@ export function createMetaLogin(graphClient: GraphClient, { appId, appSecret }: 
     return { accessToken: token.access_token, appSecret }
   }
 
+  async function fetchTokenDetails(accessToken: string): Promise<z.infer<typeof tokenDetailsSchema>> {
+    const responseSchema = z.object({ data: tokenDetailsSchema })
+    const { data } = await graphClient.sendRequest({ path: '/debug_token', query: { input_token: accessToken }, access: appAccess, responseSchema })
+    return data
+  }
+
   /** The account ids come from the token, so nothing that the browser reports is trusted. */
   async function listWhatsAppAccounts(code: string): Promise<GrantedAccount[]> {
     const access = await requestAccess({ code })
     const { accessToken } = access
-    const { data } = await graphClient.sendRequest({ path: '/debug_token', query: { input_token: accessToken }, access: appAccess, responseSchema: tokenDetailsSchema })
-    const businessAccountIds = data.granular_scopes.find(({ scope }) => scope === 'whatsapp_business_management')?.target_ids ?? []
+    const tokenDetails = await fetchTokenDetails(accessToken)
+    const businessAccountIds = tokenDetails.granular_scopes.find(({ scope }) => scope === 'whatsapp_business_management')?.target_ids ?? []
     const accounts: GrantedAccount[] = []
     for (const businessAccountId of businessAccountIds) {
       const phoneNumbers = await listPhoneNumbers(graphClient, access, businessAccountId)
@@ -64,18 +71,12 @@ export function createMetaLogin(graphClient: GraphClient, { appId, appSecret }: 
     return profiles.map(profile => ({ ...profile, kind: 'instagram', accessToken: access.accessToken }))
   }
 
-  /** Meta's data deletion callback names a person by this id. */
-  async function fetchUserId(accessToken: string): Promise<string | undefined> {
-    const { data } = await graphClient.sendRequest({ path: '/debug_token', query: { input_token: accessToken }, access: appAccess, responseSchema: tokenUserSchema })
-    return data.user_id
-  }
-
   const accountListers = { whatsapp: listWhatsAppAccounts, messenger: listPages, instagram: listInstagramAccounts }
   return {
     async listGrantedAccounts(kind, code, redirectUri) {
       const accounts = await accountListers[kind](code, redirectUri)
-      const metaUserId = accounts[0] && await fetchUserId(accounts[0].accessToken)
-      return accounts.map(account => ({ ...account, metaUserId }))
+      const tokenDetails = accounts[0] && await fetchTokenDetails(accounts[0].accessToken)
+      return accounts.map(account => ({ ...account, metaUserId: tokenDetails?.user_id }))
     },
     async registerNumber({ externalAccountId, accessToken }) {
       const access = { accessToken, appSecret }

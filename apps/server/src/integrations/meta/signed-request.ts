@@ -2,7 +2,7 @@ import { createHmac } from 'node:crypto'
 
 import { z } from 'zod'
 
-import { isSameSecret } from '../../infrastructure/encryption.ts'
+import { isSameSecret } from '../../infrastructure/tokens.ts'
 
 const payloadSchema = z.object({ algorithm: z.literal('HMAC-SHA256'), user_id: z.string().min(1) })
 

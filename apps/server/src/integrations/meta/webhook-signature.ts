@@ -1,6 +1,6 @@
 import { createHmac } from 'node:crypto'
 
-import { isSameSecret } from '../../infrastructure/encryption.ts'
+import { isSameSecret } from '../../infrastructure/tokens.ts'
 
 /** `rawBody` must be the bytes as received: parsing and serializing the JSON changes its escapes. */
 export function hasValidSignature(rawBody: Buffer, signatureHeader: string | null, appSecret: string): boolean {

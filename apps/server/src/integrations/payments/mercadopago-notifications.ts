@@ -3,7 +3,7 @@ import { createHmac } from 'node:crypto'
 import { isPositiveAmount } from '@recado/contracts/money'
 import { z } from 'zod'
 
-import { isSameSecret } from '../../infrastructure/encryption.ts'
+import { isSameSecret } from '../../infrastructure/tokens.ts'
 import type { SendMercadoPagoRequest } from './mercadopago-client.ts'
 import { requireMercadoPagoBody } from './mercadopago-client.ts'
 import type { AttemptEvent, PaidEvent, PaymentEvent, PaymentQuery, ReversalEvent } from './payment-provider.ts'

@@ -3,7 +3,7 @@ import type { Locale } from '@recado/contracts/businesses'
 import { html } from 'hono/html'
 
 import type { Markup } from '../../http/page-layout.ts'
-import { renderPage } from '../../http/page-layout.ts'
+import { renderMessagePage, renderPage } from '../../http/page-layout.ts'
 import { translateText } from '../../infrastructure/i18n.ts'
 
 export type DeletionOutcome = 'requested' | 'notOwner' | 'noBusiness' | 'metaDeleted' | 'metaUnknown'
@@ -51,6 +51,5 @@ export function renderCodePage(state: FormState): Markup {
 }
 
 export function renderOutcomePage(locale: Locale, outcome: DeletionOutcome): Markup {
-  const title = translateText(locale, `accountDeletion:${outcome}.title`)
-  return renderPage({ locale, title, body: html`<h1>${title}</h1><p>${translateText(locale, `accountDeletion:${outcome}.message`)}</p>` })
+  return renderMessagePage(locale, `accountDeletion:${outcome}`)
 }

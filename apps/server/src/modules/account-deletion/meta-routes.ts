@@ -1,14 +1,14 @@
 import { createHmac, randomBytes } from 'node:crypto'
 
 import { createRoute } from '@hono/zod-openapi'
-import { resolveLocale } from '@recado/contracts/businesses'
 import { z } from 'zod'
 
 import { ApiError } from '../../http/errors.ts'
+import { getRequestLocale } from '../../http/request-locale.ts'
 import type { Router } from '../../http/router.ts'
 import { createRouter, describeJsonResponse } from '../../http/router.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
-import { isSameSecret } from '../../infrastructure/encryption.ts'
+import { isSameSecret } from '../../infrastructure/tokens.ts'
 import { readSignedUserId } from '../../integrations/meta/signed-request.ts'
 import { eraseMetaUser } from '../channels/meta-user.ts'
 import { renderOutcomePage } from './deletion-pages.ts'
@@ -43,7 +43,7 @@ export function createMetaDeletionRoutes(context: ServerContext): Router {
   })
 
   router.get('/account/meta-deletion/:code', (c) => {
-    const locale = resolveLocale(c.req.header('Accept-Language'))
+    const locale = getRequestLocale(c)
     const code = c.req.param('code')
     const isIssued = isSameSecret(code, buildConfirmationCode(context, code.slice(0, NONCE_LENGTH)))
     return isIssued ? c.html(renderOutcomePage(locale, 'metaDeleted')) : c.html(renderOutcomePage(locale, 'metaUnknown'), 404)

@@ -1,6 +1,5 @@
 import type { SessionRequest } from '@recado/contracts/auth'
 import { sessionRequestSchema } from '@recado/contracts/auth'
-import { resolveLocale } from '@recado/contracts/businesses'
 import { emailSchema } from '@recado/contracts/common'
 import type { ErrorCode } from '@recado/contracts/errors'
 import { ERROR_STATUSES } from '@recado/contracts/errors'
@@ -8,6 +7,7 @@ import { hasPermission } from '@recado/contracts/permissions'
 
 import { getClientAddress } from '../../http/client-address.ts'
 import { ApiError } from '../../http/errors.ts'
+import { getRequestLocale } from '../../http/request-locale.ts'
 import type { Router } from '../../http/router.ts'
 import { createRouter } from '../../http/router.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
@@ -47,10 +47,10 @@ async function requestDeletionWithCode(context: ServerContext, request: SessionR
 export function createDeletionPageRoutes(context: ServerContext): Router {
   const router = createRouter()
 
-  router.get('/account/delete', c => c.html(renderEmailPage({ locale: resolveLocale(c.req.header('Accept-Language')) })))
+  router.get('/account/delete', c => c.html(renderEmailPage({ locale: getRequestLocale(c) })))
 
   router.post('/account/delete/code', async (c) => {
-    const locale = resolveLocale(c.req.header('Accept-Language'))
+    const locale = getRequestLocale(c)
     const form = await c.req.parseBody()
     const email = emailSchema.safeParse(form.email).data
     if (!email) {
@@ -67,7 +67,7 @@ export function createDeletionPageRoutes(context: ServerContext): Router {
   })
 
   router.post('/account/delete', async (c) => {
-    const locale = resolveLocale(c.req.header('Accept-Language'))
+    const locale = getRequestLocale(c)
     const form = await c.req.parseBody()
     const request = sessionRequestSchema.safeParse(form).data
     if (!request) {

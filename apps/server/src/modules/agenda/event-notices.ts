@@ -1,9 +1,9 @@
 import type { AgendaEvent } from '@recado/contracts/events'
-import { formatMoney, getMoneyLocale } from '@recado/contracts/money'
 import type { BusinessRow } from '@recado/db/schema'
 
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { getBusiness } from '../businesses/businesses.ts'
+import { formatPrice } from '../businesses/format-price.ts'
 import type { AutomaticMessage } from '../conversations/automatic-messages.ts'
 import { sendAutomaticMessage } from '../conversations/automatic-messages.ts'
 import { getPaymentLink } from '../payments/payment-links.ts'
@@ -32,7 +32,7 @@ function getNoticeKind(previousEvent: AgendaEvent | undefined, event: AgendaEven
 async function buildNoticeContent(context: ServerContext, business: BusinessRow, event: AgendaEvent, kind: NoticeKind): Promise<Pick<AutomaticMessage, 'text' | 'template'>> {
   if (kind === 'pending_payment' && event.paymentLinkId) {
     const link = await getPaymentLink(context, business.id, event.paymentLinkId)
-    const values = { amount: formatMoney(link.amount, link.currency, getMoneyLocale(business)), url: link.shareUrl }
+    const values = { amount: formatPrice(business, link.amount, link.currency), url: link.shareUrl }
     return {
       text: translateEventText(business, event, 'notices.pending_payment', values),
       template: { kind: 'paymentLink', values: { ...values, description: `${event.title}, ${formatEventTime(business, event.startAt)}` } },

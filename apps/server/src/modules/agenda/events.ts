@@ -14,13 +14,13 @@ import { buildCursorCondition, buildPage, buildSortOrder } from '../../http/pagi
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { requireRow } from '../../infrastructure/queries.ts'
 import { emitEvent, getBusinessRoom } from '../../infrastructure/realtime.ts'
-import { PAYER_COLUMNS } from '../payments/payers.ts'
+import { CUSTOMER_SUMMARY_COLUMNS } from '../customers/customer-serialization.ts'
 
 const START_KEYSET: Keyset<AgendaEvent> = { columns: [events.startAt, events.id], direction: 'asc', getValues: event => [event.startAt, event.id] }
 
 const EVENT_COLUMNS = {
   ...getTableColumns(events),
-  customer: PAYER_COLUMNS,
+  customer: CUSTOMER_SUMMARY_COLUMNS,
   conversationId: sql<string | null>`coalesce(${events.conversationId}, (
     select ${conversations.id} from ${conversations}
     where ${conversations.customerId} = ${events.customerId}

@@ -1,23 +1,19 @@
 import type { AgendaEvent } from '@recado/contracts/events'
 import type { ReminderFailureReason } from '@recado/contracts/reminders'
-import { z } from 'zod'
 
 import type { ServerContext } from '../../infrastructure/context.ts'
 import type { JobAttempt } from '../../infrastructure/jobs.ts'
-import { defineQueue, enqueueJob } from '../../infrastructure/jobs.ts'
+import { enqueueJob } from '../../infrastructure/jobs.ts'
 import type { Email } from '../../integrations/mail/mailer.ts'
 import { getBusiness } from '../businesses/businesses.ts'
 import { getCustomer } from '../customers/customers.ts'
 import { notifyMembers } from '../notifications/notifications.ts'
 import { listVenueLines, translateEventText } from './event-texts.ts'
 import { getEvent } from './events.ts'
+import type { ReminderJob } from './queues.ts'
+import { REMINDER_EMAIL_QUEUE } from './queues.ts'
 import type { ReminderDetails, ReminderOutcome } from './reminders.ts'
 import { advanceReminder, findReminder } from './reminders.ts'
-
-const reminderJobSchema = z.object({ businessId: z.string(), reminderId: z.string() })
-type ReminderJob = z.infer<typeof reminderJobSchema>
-
-export const REMINDER_EMAIL_QUEUE = defineQueue({ name: 'send-reminder-email', payloadSchema: reminderJobSchema, options: { retryLimit: 8 } })
 
 /** Null when the customer has no address or the event is no longer ahead. */
 async function buildReminderEmail(context: ServerContext, event: AgendaEvent): Promise<Email | null> {

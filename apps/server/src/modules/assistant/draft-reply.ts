@@ -7,6 +7,8 @@ import type { ServerContext } from '../../infrastructure/context.ts'
 import { translateText } from '../../infrastructure/i18n.ts'
 import type { ChatTurn, ReplyDraft } from '../../integrations/ai/responder.ts'
 import { formatForChannel, stripMarkdown } from './channel-format.ts'
+import { listCitedSources } from './citations.ts'
+import { createReplySession } from './create-reply-session.ts'
 import { hasPaidLink } from './customer-records.ts'
 import type { Dialogue } from './dialogue.ts'
 import { getCustomerWording, listTurns } from './dialogue.ts'
@@ -14,7 +16,6 @@ import { findUnsupportedClaims } from './draft-check.ts'
 import { isRefundRequest } from './handoff-keywords.ts'
 import { buildInstructions } from './prompt.ts'
 import type { ReplySession, ReplySubject } from './reply-session.ts'
-import { createSession, listCitedSources } from './reply-sources.ts'
 import { createTools } from './tools/tools.ts'
 
 const MAX_REQUEST_COUNT = 2
@@ -89,7 +90,7 @@ export async function draftReply(context: ServerContext, subject: ReplySubject, 
   if (dialogue.unansweredMessages.map(getCustomerWording).some(isRefundRequest) && await hasPaidLink(context, subject)) {
     return { outcome: { type: 'handoff', reason: 'requested' }, actions: [] }
   }
-  const session = await createSession(context, subject, dialogue)
+  const session = await createReplySession(context, subject, dialogue)
   const outcome = await draftCheckedReply(context, session, listTurns(dialogue))
   return { outcome, actions: session.actions }
 }

@@ -1,9 +1,7 @@
 import { hasShifts } from '@recado/contracts/business-hours'
 import type { Item } from '@recado/contracts/catalog'
 import type { AgendaEvent } from '@recado/contracts/events'
-import { formatMoney, getMoneyLocale, multiplyAmount } from '@recado/contracts/money'
 import type { Order } from '@recado/contracts/orders'
-import { summarizeOrderLines } from '@recado/contracts/orders'
 import type { PaymentLink } from '@recado/contracts/payments'
 import type { BusinessRow } from '@recado/db/schema'
 
@@ -12,8 +10,9 @@ import { translateText } from '../../infrastructure/i18n.ts'
 import type { ReferenceSource } from '../../integrations/ai/responder.ts'
 import { getBusinessHours } from '../agenda/business-hours.ts'
 import { formatEventTime, listVenueLines } from '../agenda/event-texts.ts'
+import { formatPrice } from '../businesses/format-price.ts'
 import { listItems } from '../catalog/items.ts'
-import type { OrderQuote } from '../orders/quote-order.ts'
+import { describeQuote } from '../orders/quote-order.ts'
 import { getPaymentLink } from '../payments/payment-links.ts'
 import { listOpenBookings, listRecentOrders } from './customer-records.ts'
 import type { ReplySession } from './reply-session.ts'
@@ -21,23 +20,12 @@ import { addSource } from './reply-session.ts'
 
 export const MAX_ITEM_SOURCE_COUNT = 20
 
-export function formatPrice(business: BusinessRow, amount: string, currency = business.currency): string {
-  return formatMoney(amount, currency, getMoneyLocale(business))
-}
-
 function translateFact({ locale }: BusinessRow, key: string): string {
   return translateText(locale, `assistant:facts.${key}`)
 }
 
 function joinFacts(facts: (string | false | null)[]): string {
   return facts.filter(Boolean).join(' · ')
-}
-
-export function describeQuote(business: BusinessRow, { lines, total }: OrderQuote): string {
-  return [
-    ...lines.map(line => `${summarizeOrderLines([line])}: ${formatPrice(business, multiplyAmount(line.unitPrice, line.qty))}`),
-    translateText(business.locale, 'orders:total', { amount: formatPrice(business, total) }),
-  ].join('\n')
 }
 
 export function addItemSource(session: ReplySession, item: Item): ReferenceSource {

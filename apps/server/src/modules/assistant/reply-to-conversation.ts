@@ -10,7 +10,7 @@ import type { ConversationDetails } from '../conversations/conversation-serializ
 import { getConversationDetails, lockConversation } from '../conversations/conversations.ts'
 import { listMessages } from '../conversations/messages.ts'
 import type { ConversationJob } from '../conversations/queues.ts'
-import { getSendRestriction } from '../conversations/store-outbound-message.ts'
+import { getSendRestriction } from '../conversations/send-restriction.ts'
 import type { Dialogue } from './dialogue.ts'
 import { draftReply } from './draft-reply.ts'
 import { handOffToMembers } from './handoff.ts'

@@ -1,8 +1,8 @@
 import { createRoute } from '@hono/zod-openapi'
 import { sessionRequestSchema, sessionSchema, signInCodeRequestSchema } from '@recado/contracts/auth'
-import { resolveLocale } from '@recado/contracts/businesses'
 
 import { getClientAddress } from '../../http/client-address.ts'
+import { getRequestLocale } from '../../http/request-locale.ts'
 import type { Router } from '../../http/router.ts'
 import { BEARER_SECURITY, createRouter, describeJsonBody, describeJsonResponse, NO_CONTENT_RESPONSE } from '../../http/router.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
@@ -22,7 +22,7 @@ export function createAuthRoutes(context: ServerContext): Router {
   }), async (c) => {
     await sendSignInCode(context, {
       email: c.req.valid('json').email,
-      locale: resolveLocale(c.req.header('Accept-Language')),
+      locale: getRequestLocale(c),
       clientAddress: getClientAddress(c, context.config.TRUSTED_PROXY_COUNT),
     })
     return c.body(null, 204)

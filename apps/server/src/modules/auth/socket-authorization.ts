@@ -1,5 +1,6 @@
 import type { Server, Socket } from 'socket.io'
 
+import { requireMember } from '../../http/authorization.ts'
 import { ApiError } from '../../http/errors.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { getBusinessRoom, getMemberRoom, getOwnerRoom, getSessionRoom } from '../../infrastructure/realtime.ts'
@@ -7,11 +8,9 @@ import { authenticateUser } from './authentication.ts'
 
 async function joinMemberRooms(context: ServerContext, socket: Socket): Promise<void> {
   const { headers, auth } = socket.handshake
-  const { member, sessionId } = await authenticateUser(context, headers.authorization ?? `Bearer ${auth.token}`)
-  if (!member) {
-    throw new ApiError('business_required', 'The user has not created or joined a business')
-  }
-  await socket.join([getBusinessRoom(member.businessId), getMemberRoom(member.id), getSessionRoom(sessionId)])
+  const user = await authenticateUser(context, headers.authorization ?? `Bearer ${auth.token}`)
+  const member = requireMember(user)
+  await socket.join([getBusinessRoom(member.businessId), getMemberRoom(member.id), getSessionRoom(user.sessionId)])
   if (member.role === 'owner') {
     await socket.join(getOwnerRoom(member.businessId))
   }

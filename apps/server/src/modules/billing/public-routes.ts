@@ -1,11 +1,11 @@
 import { createRoute } from '@hono/zod-openapi'
 import type { Locale } from '@recado/contracts/businesses'
-import { resolveLocale } from '@recado/contracts/businesses'
 import { html } from 'hono/html'
 
 import type { Markup } from '../../http/page-layout.ts'
-import { renderPage } from '../../http/page-layout.ts'
+import { renderMessagePage } from '../../http/page-layout.ts'
 import { limitPaymentNotificationRate } from '../../http/request-guards.ts'
+import { getRequestLocale } from '../../http/request-locale.ts'
 import type { Router } from '../../http/router.ts'
 import { createRouter } from '../../http/router.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
@@ -15,22 +15,15 @@ import { receivePlanNotification } from './receive-plan-notification.ts'
 const PLAN_SCREEN_URL = 'recado://plan'
 
 function renderReturnPage(locale: Locale, outcome: string): Markup {
-  const title = translateText(locale, `billing:${outcome}.title`)
-  return renderPage({
-    locale,
-    title,
-    body: html`
-      <h1>${title}</h1>
-      <p>${translateText(locale, `billing:${outcome}.message`)}</p>
-      <a class="button" href="${PLAN_SCREEN_URL}">${translateText(locale, 'billing:openApp')}</a>`,
-  })
+  const appLink = html`<a class="button" href="${PLAN_SCREEN_URL}">${translateText(locale, 'billing:openApp')}</a>`
+  return renderMessagePage(locale, `billing:${outcome}`, appLink)
 }
 
 export function createPublicBillingRoutes(context: ServerContext): Router {
   const router = createRouter()
 
   for (const outcome of ['returned', 'cancelled']) {
-    router.get(`/plan/${outcome}`, c => c.html(renderReturnPage(resolveLocale(c.req.header('Accept-Language')), outcome)))
+    router.get(`/plan/${outcome}`, c => c.html(renderReturnPage(getRequestLocale(c), outcome)))
   }
 
   router.openapi(createRoute({

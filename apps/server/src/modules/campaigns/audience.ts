@@ -5,11 +5,10 @@ import type { SQL } from 'drizzle-orm'
 import { and, arrayOverlaps, eq, inArray, isNotNull, isNull, not, or } from 'drizzle-orm'
 
 import type { ServerContext } from '../../infrastructure/context.ts'
+import { CUSTOMER_SUMMARY_COLUMNS } from '../customers/customer-serialization.ts'
 import { OPTED_OUT_CONDITION } from '../customers/customer-tags.ts'
 
 const EXCLUSION_SAMPLE_SIZE = 20
-
-export const CUSTOMER_SUMMARY_COLUMNS = { id: customers.id, displayName: customers.displayName, phone: customers.phone }
 
 const EXCLUSION_CONDITIONS: Record<ExclusionReason, SQL | undefined> = {
   opted_out: OPTED_OUT_CONDITION,

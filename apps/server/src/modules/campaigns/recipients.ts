@@ -10,7 +10,8 @@ import type { Keyset } from '../../http/pagination.ts'
 import { buildCursorCondition, buildPage, buildSortOrder } from '../../http/pagination.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { requireRow } from '../../infrastructure/queries.ts'
-import { buildRecipientCondition, CUSTOMER_SUMMARY_COLUMNS } from './audience.ts'
+import { CUSTOMER_SUMMARY_COLUMNS } from '../customers/customer-serialization.ts'
+import { buildRecipientCondition } from './audience.ts'
 import { buildCampaignIdCondition } from './campaigns.ts'
 
 const POSITION_KEYSET: Keyset<{ position: number }> = {

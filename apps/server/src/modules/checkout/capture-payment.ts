@@ -1,22 +1,17 @@
 import type { PaymentLinkRow } from '@recado/db/schema'
-import { z } from 'zod'
 
 import type { ServerContext } from '../../infrastructure/context.ts'
 import type { JobAttempt } from '../../infrastructure/jobs.ts'
-import { defineQueue, enqueueJob } from '../../infrastructure/jobs.ts'
+import { enqueueJob } from '../../infrastructure/jobs.ts'
 import { runInTransaction } from '../../infrastructure/transactions.ts'
 import type { CaptureResult } from '../../integrations/payments/payment-provider.ts'
 import { PaymentRefusedError } from '../../integrations/payments/payment-provider.ts'
 import { getPaymentAccount } from '../payments/payment-accounts.ts'
 import { findLink, isLinkOpen, lockLink } from '../payments/payment-links.ts'
-import { linkJobSchema } from '../payments/queues.ts'
 import { saveLinkChanges } from '../payments/update-link.ts'
 import { applyLinkOutcome } from './link-outcomes.ts'
-
-const captureJobSchema = linkJobSchema.extend({ checkoutId: z.string() })
-type CaptureJob = z.infer<typeof captureJobSchema>
-
-export const CAPTURE_QUEUE = defineQueue({ name: 'capture-payment', payloadSchema: captureJobSchema, concurrency: 5, options: { retryLimit: 10 } })
+import type { CaptureJob } from './queues.ts'
+import { CAPTURE_QUEUE } from './queues.ts'
 
 /** Queues the capture of an approved checkout, unless the locked link is closed or another attempt is in progress. */
 export async function startCapture(transactionContext: ServerContext, link: PaymentLinkRow, checkoutId: string): Promise<void> {

@@ -1,5 +1,3 @@
-import type { Locale } from '@recado/contracts/businesses'
-import { formatMoney, getMoneyLocale } from '@recado/contracts/money'
 import { PAYMENT_PROVIDERS } from '@recado/contracts/payment-providers'
 import type { BusinessRow, PaymentLinkRow } from '@recado/db/schema'
 import { html } from 'hono/html'
@@ -7,6 +5,7 @@ import { html } from 'hono/html'
 import type { Markup } from '../../http/page-layout.ts'
 import { renderPage } from '../../http/page-layout.ts'
 import { translateText } from '../../infrastructure/i18n.ts'
+import { formatPrice } from '../businesses/format-price.ts'
 import { isLinkOpen } from '../payments/payment-links.ts'
 
 const REFRESH_INTERVAL_MS = 3000
@@ -52,16 +51,11 @@ export function renderPayPage(business: BusinessRow, link: PaymentLinkRow, state
     title: `${link.description} · ${business.name}`,
     body: html`
       <p class="status ${tone}" role="status">${getText(`${state}.label`)}</p>
-      <h1>${formatMoney(link.amount, link.currency, getMoneyLocale(business))}</h1>
+      <h1>${formatPrice(business, link.amount, link.currency)}</h1>
       <p><strong>${link.description}</strong><br><span class="muted">${business.name}</span></p>
       <p>${getText(`${state}.message`)}</p>
       ${canPay && html`<a class="button" href="/pay/${link.token}">${getText('pay')}</a>`}
       ${state === 'returned' && html`<p class="muted"><a href="/pay/${link.token}">${getText('resume')}</a></p>`}
       ${shouldRefresh && html`<script>setTimeout(() => location.reload(), ${REFRESH_INTERVAL_MS})</script>`}`,
   })
-}
-
-export function renderUnknownLinkPage(locale: Locale): Markup {
-  const title = translateText(locale, 'checkout:unknown.label')
-  return renderPage({ locale, title, body: html`<h1>${title}</h1><p>${translateText(locale, 'checkout:unknown.message')}</p>` })
 }

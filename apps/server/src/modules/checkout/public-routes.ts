@@ -1,19 +1,20 @@
 import { createRoute } from '@hono/zod-openapi'
-import { resolveLocale } from '@recado/contracts/businesses'
 import { idSchema } from '@recado/contracts/common'
 import { paymentProviderKindSchema } from '@recado/contracts/payment-providers'
 import type { BusinessRow, PaymentLinkRow } from '@recado/db/schema'
 import { Hono } from 'hono'
 import { z } from 'zod'
 
+import { renderMessagePage } from '../../http/page-layout.ts'
 import { limitPaymentNotificationRate } from '../../http/request-guards.ts'
+import { getRequestLocale } from '../../http/request-locale.ts'
 import type { Router } from '../../http/router.ts'
 import { createRouter } from '../../http/router.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { getBusiness } from '../businesses/businesses.ts'
 import { findLinkByToken } from '../payments/payment-links.ts'
 import { canStartAttempt, getApprovalUrl, refreshCheckout } from './open-checkout.ts'
-import { getPayPageState, renderPayPage, renderUnknownLinkPage } from './pay-page.ts'
+import { getPayPageState, renderPayPage } from './pay-page.ts'
 import { receiveNotification } from './receive-notification.ts'
 
 type PayPages = Hono<{ Variables: { link: PaymentLinkRow, business: BusinessRow } }>
@@ -22,11 +23,10 @@ function createPayPages(context: ServerContext): PayPages {
   const pages: PayPages = new Hono()
 
   pages.use('/:token/*', async (c, next) => {
-    c.header('Cache-Control', 'no-store')
     c.header('Referrer-Policy', 'no-referrer')
     const link = await findLinkByToken(context, c.req.param('token'))
     if (!link) {
-      return c.html(renderUnknownLinkPage(resolveLocale(c.req.header('Accept-Language'))), 404)
+      return c.html(renderMessagePage(getRequestLocale(c), 'checkout:unknown'), 404)
     }
     c.set('link', link)
     c.set('business', await getBusiness(context, link.businessId))

@@ -15,8 +15,9 @@ import { getSendableTemplate } from '../templates/templates.ts'
 import { lockConversation } from './conversations.ts'
 import { RETRY_CHANGES, saveMessageChanges, serializeMessage } from './messages.ts'
 import { DELIVERY_QUEUE, DOWNLOAD_QUEUE } from './queues.ts'
+import { assertCanSend } from './send-restriction.ts'
 import { ensureConversation } from './start-conversation.ts'
-import { assertCanSend, storeOutboundMessage } from './store-outbound-message.ts'
+import { storeOutboundMessage } from './store-outbound-message.ts'
 
 export async function sendAgentMessage(context: ServerContext, member: MemberRow, conversationId: string, input: MessageInput): Promise<Message> {
   const message = await storeOutboundMessage(context, member.businessId, conversationId, {

@@ -12,9 +12,10 @@ import type { AutomaticTemplate } from '../templates/automatic-templates.ts'
 import { fillAutomaticTemplates } from '../templates/automatic-templates.ts'
 import type { ConversationDetails } from './conversation-serialization.ts'
 import { selectConversationDetails } from './conversation-serialization.ts'
+import type { SendRestriction } from './send-restriction.ts'
+import { getSendRestriction } from './send-restriction.ts'
 import { ensureConversation } from './start-conversation.ts'
-import type { SendRestriction } from './store-outbound-message.ts'
-import { getSendRestriction, storeOutboundMessage } from './store-outbound-message.ts'
+import { storeOutboundMessage } from './store-outbound-message.ts'
 
 export interface AutomaticMessage {
   customerId: string

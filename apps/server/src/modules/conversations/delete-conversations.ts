@@ -2,7 +2,7 @@ import type { ConversationRow } from '@recado/db/schema'
 import { conversations, deletedConversations, messages, templates } from '@recado/db/schema'
 import { and, eq, inArray, isNotNull, notInArray } from 'drizzle-orm'
 
-import { ApiError } from '../../http/errors.ts'
+import { ApiError, hasErrorCode } from '../../http/errors.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { deleteJobs } from '../../infrastructure/delete-jobs.ts'
 import { deleteMedia } from '../media/media.ts'
@@ -25,7 +25,7 @@ export async function deleteConversations(transactionContext: ServerContext, bus
 
 /** Replaces `not_found` for a deleted conversation with the cause, which tells an app what to do with its queued replies. */
 export async function rethrowDeletionError(context: ServerContext, businessId: string, conversationId: string, error: unknown): Promise<never> {
-  if (!(error instanceof ApiError && error.code === 'not_found')) {
+  if (!hasErrorCode(error, 'not_found')) {
     throw error
   }
   const [tombstone] = await context.database

@@ -18,7 +18,7 @@ import { formatCorrelationId } from './correlation-id.ts'
 import { failPendingMessage, recordAcceptedSend } from './message-statuses.ts'
 import type { ConversationJob } from './queues.ts'
 import { DELIVERY_QUEUE } from './queues.ts'
-import { getSendRestriction } from './store-outbound-message.ts'
+import { getSendRestriction } from './send-restriction.ts'
 import { uploadAttachment } from './upload-attachment.ts'
 
 const MAX_SEND_ATTEMPT_COUNT = 10

@@ -1,6 +1,6 @@
 import type { JobWorker } from '../../infrastructure/jobs.ts'
 import { defineRecurringWorker, defineWorker } from '../../infrastructure/jobs.ts'
-import { fetchCustomerName } from './contact-updates.ts'
+import { fetchCustomerName } from './customer-name.ts'
 import { deliverMessages, failUnconfirmedMessages, failUnsentMessages } from './deliver-messages.ts'
 import { downloadMessageMedia, failDownload } from './download-media.ts'
 import { deleteStaleStatuses } from './message-statuses.ts'

@@ -11,8 +11,8 @@ import type { InboundMessageEvent } from '../../integrations/meta/channel-events
 import { recordCustomerContact, resolveCustomerId } from '../customers/resolve-customer.ts'
 import { buildLastMessageChanges, chooseMessageTime, insertChannelMessage, isInterpretable, upsertConversation } from './channel-messages.ts'
 import { notifyAboutMessage } from './chat-notifications.ts'
-import { requestMissingName } from './contact-updates.ts'
 import { serializeConversation } from './conversation-serialization.ts'
+import { requestMissingName } from './customer-name.ts'
 import { serializeMessage } from './messages.ts'
 
 const getConversationUpdateQuery = definePreparedQuery(database => database

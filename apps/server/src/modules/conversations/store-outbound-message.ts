@@ -1,6 +1,5 @@
 import type { MessageCard, Receipt, ReplyButton } from '@recado/contracts/message-content'
 import type { MessageAuthor } from '@recado/contracts/messages'
-import { isWindowOpen } from '@recado/contracts/messaging-window'
 import type { Source } from '@recado/contracts/sources'
 import type { FilledTemplate } from '@recado/contracts/template-content'
 import type { ConversationRow, MessageRow } from '@recado/db/schema'
@@ -8,17 +7,16 @@ import { conversations, messages } from '@recado/db/schema'
 import { max } from 'date-fns/max'
 import { and, eq } from 'drizzle-orm'
 
-import { ApiError } from '../../http/errors.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { enqueueJob } from '../../infrastructure/jobs.ts'
 import { getOnlyRow } from '../../infrastructure/queries.ts'
 import { emitEvent, getBusinessRoom } from '../../infrastructure/realtime.ts'
 import { runInTransaction } from '../../infrastructure/transactions.ts'
-import type { ConversationDetails } from './conversation-serialization.ts'
 import { lockConversation, saveConversationChanges } from './conversations.ts'
 import { buildMessagePreview, serializeMessage } from './messages.ts'
 import { buildOutboundContents, buildTemplateContent } from './outbound-contents.ts'
 import { DELIVERY_QUEUE } from './queues.ts'
+import { assertCanSend } from './send-restriction.ts'
 import { buildAnsweredChanges, buildModeChanges } from './update-conversation.ts'
 
 export interface NewOutboundMessage {
@@ -37,24 +35,6 @@ export interface NewOutboundMessage {
   campaign?: { id: string, name: string }
   /** Idempotency key within the conversation. */
   clientMessageId?: string
-}
-
-export type SendRestriction = 'channel_not_connected' | 'window_closed'
-
-/** Why `template`, or without it a free-form message, cannot be sent now. Null when it can. */
-export function getSendRestriction({ conversation, channel }: ConversationDetails, now: Date, template?: FilledTemplate | null): SendRestriction | null {
-  if (channel.status !== 'connected') {
-    return 'channel_not_connected'
-  }
-  return template || isWindowOpen(conversation.lastInboundAt, now) ? null : 'window_closed'
-}
-
-export function assertCanSend(details: ConversationDetails, now: Date, template?: FilledTemplate | null): void {
-  const restriction = getSendRestriction(details, now, template)
-  if (restriction) {
-    const { conversation, channel } = details
-    throw new ApiError(restriction, `Conversation ${conversation.id} has channel status ${channel.status} and lastInboundAt ${conversation.lastInboundAt?.toISOString() ?? null}`)
-  }
 }
 
 async function findMessageByClientId(context: ServerContext, conversationId: string, clientMessageId: string): Promise<MessageRow | undefined> {

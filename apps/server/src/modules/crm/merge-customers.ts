@@ -1,13 +1,13 @@
 import type { Customer } from '@recado/contracts/customers'
 
-import { ApiError } from '../../http/errors.ts'
+import { ApiError, hasErrorCode } from '../../http/errors.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { runInTransaction } from '../../infrastructure/transactions.ts'
 import { reassignEvents } from '../agenda/customer-events.ts'
 import { reassignRecipients } from '../campaigns/customer-recipients.ts'
 import { mergeCustomerConversations } from '../conversations/merge-conversations.ts'
-import { lockCustomerExclusively, mergeCustomerRecords } from '../customers/customer-records.ts'
-import { getCustomer } from '../customers/customers.ts'
+import { getCustomer, lockCustomerExclusively } from '../customers/customers.ts'
+import { mergeCustomerRecords } from '../customers/merge-records.ts'
 import type { CustomerMerge } from '../customers/queues.ts'
 import { reassignOrders } from '../orders/customer-orders.ts'
 import { reassignPaymentLinks } from '../payments/customer-links.ts'
@@ -40,7 +40,7 @@ export async function mergeDetectedDuplicate(context: ServerContext, merge: Cust
     await mergeCustomers(context, merge)
   }
   catch (error) {
-    if (!(error instanceof ApiError && error.code === 'not_found')) {
+    if (!hasErrorCode(error, 'not_found')) {
       throw error
     }
   }

@@ -14,6 +14,8 @@ export const CUSTOMER_COLUMNS = {
   )`,
 }
 
+export const CUSTOMER_SUMMARY_COLUMNS = { id: customers.id, displayName: customers.displayName, phone: customers.phone }
+
 export function serializeCustomer(row: CustomerWithIdentities): Customer {
   return {
     id: row.id,

@@ -45,6 +45,12 @@ export async function lockActiveCustomer(transactionContext: ServerContext, busi
   }
 }
 
+/** `for update` also blocks the insertion of rows that reference the customer. */
+export async function lockCustomerExclusively(transactionContext: ServerContext, businessId: string, customerId: string): Promise<CustomerRow> {
+  const rows = await transactionContext.database.select().from(customers).where(buildActiveCustomerCondition(businessId, customerId)).for('update')
+  return requireRow(rows, 'Customer', customerId)
+}
+
 export async function getCustomer(context: ServerContext, businessId: string, customerId: string): Promise<Customer> {
   const rows = await context.database.select(CUSTOMER_COLUMNS).from(customers).where(buildActiveCustomerCondition(businessId, customerId))
   return serializeCustomer(requireRow(rows, 'Customer', customerId))

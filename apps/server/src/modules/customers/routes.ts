@@ -1,6 +1,7 @@
 import { createRoute } from '@hono/zod-openapi'
 import { idParamsSchema } from '@recado/contracts/common'
 import { importQuerySchema, importResultSchema, MAX_IMPORT_BYTES } from '@recado/contracts/customer-imports'
+import { customerTagPageSchema } from '@recado/contracts/customer-tags'
 import { customerInputSchema, customerPageSchema, customerQuerySchema, customerSchema, customerUpdateSchema, tagSchema } from '@recado/contracts/customers'
 
 import { requirePermission } from '../../http/authorization.ts'
@@ -8,6 +9,7 @@ import type { Router } from '../../http/router.ts'
 import { createRouter, describeJsonBody, describeJsonResponse } from '../../http/router.ts'
 import { describeUploadBody, readUpload, uploadFormSchema } from '../../http/uploads.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
+import { listCustomerTags } from './customer-tags.ts'
 import { getCustomer, listCustomers } from './customers.ts'
 import { exportCustomers } from './export-customers.ts'
 import { importCustomers } from './import/import-customers.ts'
@@ -72,6 +74,14 @@ export function createCustomerRoutes(context: ServerContext): Router {
     request: { params: idParamsSchema, body: describeJsonBody(customerUpdateSchema) },
     responses: { 200: describeJsonResponse(customerSchema) },
   }), async c => c.json(await updateCustomer(context, c.var.member.businessId, c.req.valid('param').id, c.req.valid('json')), 200))
+
+  router.openapi(createRoute({
+    method: 'get',
+    path: '/api/customer-tags',
+    summary: 'List the tags in use, most used first',
+    ...requirePermission('customers.manage'),
+    responses: { 200: describeJsonResponse(customerTagPageSchema) },
+  }), async c => c.json(await listCustomerTags(context, c.var.member.businessId), 200))
 
   return router
 }

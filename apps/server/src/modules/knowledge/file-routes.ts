@@ -1,9 +1,9 @@
 import { createRoute } from '@hono/zod-openapi'
-import { resolveLocale } from '@recado/contracts/businesses'
 import { idParamsSchema, pageQuerySchema } from '@recado/contracts/common'
 import { knowledgeFilePageSchema, knowledgeFileSchema, MAX_KNOWLEDGE_FILE_BYTES } from '@recado/contracts/knowledge'
 
 import { requirePermission } from '../../http/authorization.ts'
+import { getRequestLocale } from '../../http/request-locale.ts'
 import type { Router } from '../../http/router.ts'
 import { createRouter, describeJsonResponse, NO_CONTENT_RESPONSE } from '../../http/router.ts'
 import { describeUploadBody, readUpload, uploadFormSchema } from '../../http/uploads.ts'
@@ -20,7 +20,7 @@ export function createFileRoutes(context: ServerContext): Router {
     ...requirePermission('assistant.manage'),
     request: { query: pageQuerySchema },
     responses: { 200: describeJsonResponse(knowledgeFilePageSchema) },
-  }), async c => c.json(await listFiles(context, c.var.member.businessId, c.req.valid('query'), resolveLocale(c.req.header('Accept-Language'))), 200))
+  }), async c => c.json(await listFiles(context, c.var.member.businessId, c.req.valid('query'), getRequestLocale(c)), 200))
 
   router.openapi(createRoute({
     method: 'post',
@@ -31,7 +31,7 @@ export function createFileRoutes(context: ServerContext): Router {
     responses: { 201: describeJsonResponse(knowledgeFileSchema) },
   }), async (c) => {
     const file = await createFile(context, c.var.member.businessId, await readUpload(c.req.valid('form'), MAX_KNOWLEDGE_FILE_BYTES))
-    return c.json(serializeFile(file, resolveLocale(c.req.header('Accept-Language'))), 201)
+    return c.json(serializeFile(file, getRequestLocale(c)), 201)
   })
 
   router.openapi(createRoute({
@@ -43,7 +43,7 @@ export function createFileRoutes(context: ServerContext): Router {
     responses: { 200: describeJsonResponse(knowledgeFileSchema) },
   }), async (c) => {
     const file = await getFile(context, c.var.member.businessId, c.req.valid('param').id)
-    return c.json(serializeFile(file, resolveLocale(c.req.header('Accept-Language'))), 200)
+    return c.json(serializeFile(file, getRequestLocale(c)), 200)
   })
 
   router.openapi(createRoute({

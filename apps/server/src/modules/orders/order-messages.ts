@@ -1,4 +1,3 @@
-import { formatMoney, getMoneyLocale, multiplyAmount } from '@recado/contracts/money'
 import type { Order, OrderInput } from '@recado/contracts/orders'
 import { summarizeOrderLines } from '@recado/contracts/orders'
 import type { MemberRow } from '@recado/db/schema'
@@ -6,28 +5,26 @@ import type { MemberRow } from '@recado/db/schema'
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { translateText } from '../../infrastructure/i18n.ts'
 import { getBusiness } from '../businesses/businesses.ts'
+import { formatPrice } from '../businesses/format-price.ts'
 import { sendToPayer } from '../payments/payers.ts'
 import { getPaymentLink } from '../payments/payment-links.ts'
 import type { AutomaticTemplate } from '../templates/automatic-templates.ts'
 import { createOrder } from './create-order.ts'
+import { describeQuote } from './quote-order.ts'
 
 /** The lines, the total and the address of the payment link, in the business's language. */
 export async function buildOrderSummary(context: ServerContext, order: Order): Promise<{ text: string, template: AutomaticTemplate }> {
   const business = await getBusiness(context, order.businessId)
-  const formatAmount = (amount: string): string => formatMoney(amount, order.currency, getMoneyLocale(business))
   const heading = translateText(business.locale, 'orders:heading', { number: order.number })
-  const textLines = [
-    heading,
-    ...order.lines.map(line => `${summarizeOrderLines([line])}: ${formatAmount(multiplyAmount(line.unitPrice, line.qty))}`),
-    translateText(business.locale, 'orders:total', { amount: formatAmount(order.total) }),
-  ]
+  const text = `${heading}\n${describeQuote(business, order)}`
+  const amount = formatPrice(business, order.total, order.currency)
   if (!order.paymentLinkId) {
-    return { text: textLines.join('\n'), template: { kind: 'order', values: { description: summarizeOrderLines(order.lines), amount: formatAmount(order.total) } } }
+    return { text, template: { kind: 'order', values: { description: summarizeOrderLines(order.lines), amount } } }
   }
   const { shareUrl: url } = await getPaymentLink(context, business.id, order.paymentLinkId)
   return {
-    text: [...textLines, translateText(business.locale, 'orders:payHere', { url })].join('\n'),
-    template: { kind: 'paymentLink', values: { description: heading, amount: formatAmount(order.total), url } },
+    text: `${text}\n${translateText(business.locale, 'orders:payHere', { url })}`,
+    template: { kind: 'paymentLink', values: { description: heading, amount, url } },
   }
 }
 

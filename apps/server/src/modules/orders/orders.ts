@@ -10,8 +10,8 @@ import type { Keyset } from '../../http/pagination.ts'
 import { buildCursorCondition, buildPage, buildSortOrder } from '../../http/pagination.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { requireRow } from '../../infrastructure/queries.ts'
+import { CUSTOMER_SUMMARY_COLUMNS } from '../customers/customer-serialization.ts'
 import { lockCustomer } from '../customers/customers.ts'
-import { PAYER_COLUMNS } from '../payments/payers.ts'
 
 export interface OrderDetails extends OrderRow {
   customer: Payer
@@ -26,7 +26,7 @@ export function serializeOrder({ takenStock, idempotencyKey, createdAt, ...order
 /** Newest first. */
 export async function selectOrders(context: ServerContext, businessId: string, condition: SQL | undefined, limit = 1): Promise<OrderDetails[]> {
   return context.database
-    .select({ ...getTableColumns(orders), customer: PAYER_COLUMNS })
+    .select({ ...getTableColumns(orders), customer: CUSTOMER_SUMMARY_COLUMNS })
     .from(orders)
     .innerJoin(customers, eq(customers.id, orders.customerId))
     .where(and(eq(orders.businessId, businessId), condition))

@@ -1,10 +1,13 @@
 import { MAX_AMOUNT, priceSchema } from '@recado/contracts/money'
 import type { Order, OrderLine, OrderLinesInput } from '@recado/contracts/orders'
-import { calculateOrderTotal } from '@recado/contracts/orders'
+import { calculateOrderTotal, summarizeOrderLines } from '@recado/contracts/orders'
+import type { BusinessRow } from '@recado/db/schema'
 
 import { ApiError } from '../../http/errors.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
+import { translateText } from '../../infrastructure/i18n.ts'
 import { getBusiness } from '../businesses/businesses.ts'
+import { formatPrice } from '../businesses/format-price.ts'
 import { getItem } from '../catalog/items.ts'
 import { assertInStock } from '../catalog/stock.ts'
 
@@ -38,4 +41,12 @@ export async function quoteOrder(context: ServerContext, businessId: string, req
     throw new ApiError('amount_out_of_range', `total ${total} exceeds the limit of ${MAX_AMOUNT}`)
   }
   return { lines, total, currency }
+}
+
+/** One text line for each order line and one for the total, in the business's language. */
+export function describeQuote(business: BusinessRow, { lines, total, currency }: OrderQuote): string {
+  return [
+    ...lines.map(line => `${summarizeOrderLines([line])}: ${formatPrice(business, calculateOrderTotal([line]), currency)}`),
+    translateText(business.locale, 'orders:total', { amount: formatPrice(business, total, currency) }),
+  ].join('\n')
 }

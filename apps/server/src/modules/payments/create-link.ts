@@ -12,7 +12,7 @@ import { addHours } from 'date-fns/addHours'
 
 import { ApiError } from '../../http/errors.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
-import { generateToken } from '../../infrastructure/encryption.ts'
+import { generateToken } from '../../infrastructure/tokens.ts'
 import { runInTransaction } from '../../infrastructure/transactions.ts'
 import { PaymentRefusedError } from '../../integrations/payments/payment-provider.ts'
 import { getBusiness } from '../businesses/businesses.ts'

@@ -1,4 +1,3 @@
-import { formatMoney, getMoneyLocale } from '@recado/contracts/money'
 import { PAYMENT_PROVIDERS } from '@recado/contracts/payment-providers'
 import type { PaymentLink, PaymentLinkInput } from '@recado/contracts/payments'
 import type { BusinessRow, MemberRow, PaymentLinkRow } from '@recado/db/schema'
@@ -7,6 +6,7 @@ import { ApiError } from '../../http/errors.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { translateText } from '../../infrastructure/i18n.ts'
 import { getBusiness } from '../businesses/businesses.ts'
+import { formatPrice } from '../businesses/format-price.ts'
 import { sendAutomaticMessage } from '../conversations/automatic-messages.ts'
 import { listConversations } from '../conversations/inbox.ts'
 import { createPaymentLink } from './create-link.ts'
@@ -16,7 +16,7 @@ import { getLinkDetails, isLinkOpen, serializePaymentLink } from './payment-link
 function buildTextValues(business: BusinessRow, link: PaymentLink | PaymentLinkRow): Record<'description' | 'amount' | 'providerName', string> {
   return {
     description: link.description,
-    amount: formatMoney(link.amount, link.currency, getMoneyLocale(business)),
+    amount: formatPrice(business, link.amount, link.currency),
     providerName: PAYMENT_PROVIDERS[link.provider].name,
   }
 }

@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto'
 
 import type { MessageCard } from '@recado/contracts/message-content'
 import type { MemberRow } from '@recado/db/schema'
-import { customers } from '@recado/db/schema'
 
 import { ApiError } from '../../http/errors.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { sendAutomaticMessage } from '../conversations/automatic-messages.ts'
 import { getConversationDetails } from '../conversations/conversations.ts'
-import { getSendRestriction, storeOutboundMessage } from '../conversations/store-outbound-message.ts'
+import { getSendRestriction } from '../conversations/send-restriction.ts'
+import { storeOutboundMessage } from '../conversations/store-outbound-message.ts'
 import type { AutomaticTemplate } from '../templates/automatic-templates.ts'
 
 interface PayerMessage {
@@ -18,8 +18,6 @@ interface PayerMessage {
   cards: MessageCard[]
   template?: AutomaticTemplate
 }
-
-export const PAYER_COLUMNS = { id: customers.id, displayName: customers.displayName, phone: customers.phone }
 
 /** Sends as the member inside the conversation's window, and otherwise as an automatic message. Throws when neither reaches the customer. */
 export async function sendToPayer(context: ServerContext, member: MemberRow, message: PayerMessage): Promise<void> {

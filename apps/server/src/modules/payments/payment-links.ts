@@ -9,8 +9,8 @@ import type { Keyset } from '../../http/pagination.ts'
 import { buildCursorCondition, buildPage, buildSortOrder } from '../../http/pagination.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { requireRow } from '../../infrastructure/queries.ts'
+import { CUSTOMER_SUMMARY_COLUMNS } from '../customers/customer-serialization.ts'
 import { lockCustomer } from '../customers/customers.ts'
-import { PAYER_COLUMNS } from './payers.ts'
 
 export interface LinkDetails extends PaymentLinkRow {
   customer: Payer
@@ -60,7 +60,7 @@ export function serializePaymentLink(context: ServerContext, link: LinkDetails):
 /** Newest first. */
 async function selectLinks(context: ServerContext, condition: SQL | undefined, limit = 1): Promise<LinkDetails[]> {
   return context.database
-    .select({ ...getTableColumns(paymentLinks), customer: PAYER_COLUMNS })
+    .select({ ...getTableColumns(paymentLinks), customer: CUSTOMER_SUMMARY_COLUMNS })
     .from(paymentLinks)
     .innerJoin(customers, eq(customers.id, paymentLinks.customerId))
     .where(condition)

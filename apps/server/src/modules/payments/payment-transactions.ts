@@ -8,8 +8,8 @@ import type { Keyset } from '../../http/pagination.ts'
 import { buildCursorCondition, buildPage, buildSortOrder } from '../../http/pagination.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { getOwnerRoom, invalidateResource } from '../../infrastructure/realtime.ts'
+import { CUSTOMER_SUMMARY_COLUMNS } from '../customers/customer-serialization.ts'
 import { addToTotalPaid } from '../customers/save-customer.ts'
-import { PAYER_COLUMNS } from './payers.ts'
 import { saveLinkChanges } from './update-link.ts'
 
 type NewTransaction = Pick<typeof paymentTransactions.$inferInsert, 'kind' | 'amount' | 'externalId' | 'reversalId'>
@@ -48,7 +48,7 @@ export async function listTransactions(context: ServerContext, businessId: strin
   const { id, paymentLinkId, kind, amount, externalId, createdAt } = paymentTransactions
   const { provider, description, currency } = paymentLinks
   const rows = await context.database
-    .select({ id, paymentLinkId, kind, amount, externalId, createdAt, provider, description, currency, customer: PAYER_COLUMNS })
+    .select({ id, paymentLinkId, kind, amount, externalId, createdAt, provider, description, currency, customer: CUSTOMER_SUMMARY_COLUMNS })
     .from(paymentTransactions)
     .innerJoin(paymentLinks, eq(paymentLinks.id, paymentLinkId))
     .innerJoin(customers, eq(customers.id, paymentLinks.customerId))

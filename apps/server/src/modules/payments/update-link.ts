@@ -1,4 +1,3 @@
-import { formatMoney, getMoneyLocale } from '@recado/contracts/money'
 import type { PaymentFailureReason, PaymentFlagReason, PaymentLink, PaymentLinkStatus } from '@recado/contracts/payments'
 import type { PaymentLinkRow } from '@recado/db/schema'
 import { paymentLinks } from '@recado/db/schema'
@@ -10,6 +9,7 @@ import { translateText } from '../../infrastructure/i18n.ts'
 import { enqueueJob } from '../../infrastructure/jobs.ts'
 import { emitEvent, getBusinessRoom } from '../../infrastructure/realtime.ts'
 import { getBusiness } from '../businesses/businesses.ts'
+import { formatPrice } from '../businesses/format-price.ts'
 import { notifyMembers } from '../notifications/notifications.ts'
 import type { LinkDetails } from './payment-links.ts'
 import { getLinkDetails, lockLink, serializePaymentLink } from './payment-links.ts'
@@ -55,7 +55,7 @@ export async function cancelOpenLink(transactionContext: ServerContext, business
 
 export async function flagLink(transactionContext: ServerContext, link: LinkDetails, flagReason: PaymentFlagReason): Promise<LinkDetails> {
   const business = await getBusiness(transactionContext, link.businessId)
-  const amount = formatMoney(link.amount, link.currency, getMoneyLocale(business))
+  const amount = formatPrice(business, link.amount, link.currency)
   await notifyMembers(transactionContext, business.id, {
     key: `payment:${link.id}`,
     topic: 'business',

@@ -47,7 +47,6 @@ export function serializeTemplate(row: TemplateRow): Template {
 }
 
 export async function listTemplates(context: ServerContext, businessId: string, query: TemplateQuery): Promise<Page<Template>> {
-  const channel = query.channelId ? await getChannel(context, businessId, query.channelId) : undefined
   const rows = await context.database
     .select(getTableColumns(templates))
     .from(templates)
@@ -56,7 +55,7 @@ export async function listTemplates(context: ServerContext, businessId: string, 
       eq(templates.businessId, businessId),
       query.sendable ? SENDABLE_CONDITION : ne(channels.status, 'disconnected'),
       query.excludeAutomatic ? notInArray(templates.name, Object.values(AUTOMATIC_TEMPLATE_NAMES)) : undefined,
-      channel && eq(templates.channelId, channel.id),
+      query.channelId ? eq(templates.channelId, query.channelId) : undefined,
       query.name ? eq(templates.name, query.name) : undefined,
       buildCursorCondition(NAME_KEYSET, query.cursor),
     ))

@@ -2,7 +2,7 @@ import { stripVTControlCharacters } from 'node:util'
 
 import type { Locale } from '@recado/contracts/businesses'
 
-import { ApiError } from '../../../http/errors.ts'
+import { hasErrorCode } from '../../../http/errors.ts'
 import type { ServerContext } from '../../../infrastructure/context.ts'
 import { runProcessTask, TaskLimitError } from '../../../infrastructure/process-tasks.ts'
 import { resizeImage } from '../../media/images.ts'
@@ -16,7 +16,7 @@ const MAX_SCAN_EDGE = 2000
 
 async function recognizeText(context: ServerContext, imageBytes: Uint8Array, locale: Locale): Promise<string> {
   const bytes = await resizeImage(imageBytes, MAX_SCAN_EDGE).catch((error: unknown) => {
-    throw new ExtractionError(error instanceof ApiError && error.code === 'image_too_large' ? 'too_complex' : 'corrupt')
+    throw new ExtractionError(hasErrorCode(error, 'image_too_large') ? 'too_complex' : 'corrupt')
   })
   return context.integrations.describer.describeImage({ bytes, mime: 'image/jpeg', purpose: 'document', locale }).catch((error: unknown) => {
     context.logger.warn({ error }, 'Reading an image of a knowledge file failed')

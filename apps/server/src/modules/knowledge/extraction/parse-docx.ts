@@ -1,5 +1,6 @@
 import { basename } from 'node:path'
 
+import { MEGABYTE } from '@recado/contracts/media'
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
 import { fileTypeFromBuffer } from 'file-type'
 import mammoth from 'mammoth'
@@ -9,7 +10,7 @@ import type { DocumentPart } from './document-part.ts'
 import { MAX_IMAGE_COUNT } from './document-part.ts'
 import { ExtractionError } from './extraction-error.ts'
 
-const MAX_UNPACKED_BYTES = 100 * 1024 * 1024
+const MAX_UNPACKED_BYTES = 100 * MEGABYTE
 const HEADER_OR_FOOTER_PATH_PATTERN = /^word\/(?:_rels\/)?(?:header|footer)\d*\.xml(?:\.rels)?$/
 
 /** A node of mammoth's document tree. */

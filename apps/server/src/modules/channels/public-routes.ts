@@ -1,11 +1,11 @@
 import type { Locale } from '@recado/contracts/businesses'
-import { resolveLocale } from '@recado/contracts/businesses'
 import { CHANNEL_LOGIN_RETURN_URL } from '@recado/contracts/channels'
 import { html } from 'hono/html'
 
 import type { Config } from '../../config.ts'
 import type { Markup } from '../../http/page-layout.ts'
 import { renderPage } from '../../http/page-layout.ts'
+import { getRequestLocale } from '../../http/request-locale.ts'
 import type { Router } from '../../http/router.ts'
 import { createRouter } from '../../http/router.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
@@ -49,15 +49,15 @@ function renderReturnPage(locale: Locale, returnUrl: string): Markup {
 }
 
 /** The code goes to the app on the phone that logged in, so a login link that is sent to someone else grants its sender nothing. */
-export function createChannelLoginPages(context: ServerContext): Router {
+export function createPublicChannelRoutes(context: ServerContext): Router {
   const router = createRouter()
 
-  router.get(SIGNUP_PAGE_PATH, c => c.html(renderSignupPage(context.config, resolveLocale(c.req.header('Accept-Language')))))
+  router.get(SIGNUP_PAGE_PATH, c => c.html(renderSignupPage(context.config, getRequestLocale(c))))
 
   router.get(CALLBACK_PAGE_PATH, (c) => {
     const { code = '', state = '' } = c.req.query()
     const returnUrl = `${CHANNEL_LOGIN_RETURN_URL}?${new URLSearchParams({ code, state })}`
-    return c.html(renderReturnPage(resolveLocale(c.req.header('Accept-Language')), returnUrl), 200, { 'Refresh': `0; url=${returnUrl}`, 'Cache-Control': 'no-store' })
+    return c.html(renderReturnPage(getRequestLocale(c), returnUrl), 200, { Refresh: `0; url=${returnUrl}` })
   })
 
   return router

@@ -6,19 +6,13 @@ import { eq, sql } from 'drizzle-orm'
 
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { translateText } from '../../infrastructure/i18n.ts'
-import { getOnlyRow, requireRow } from '../../infrastructure/queries.ts'
+import { getOnlyRow } from '../../infrastructure/queries.ts'
 import { getBusiness } from '../businesses/businesses.ts'
-import { buildActiveCustomerCondition, buildCustomerIdCondition } from './customers.ts'
+import { buildCustomerIdCondition, lockCustomerExclusively } from './customers.ts'
 import type { CustomerMerge } from './queues.ts'
 import { retainOptOut } from './retained-opt-outs.ts'
 
 const CONTACT_FIELDS = ['displayName', 'phone', 'email'] as const
-
-/** `for update` also blocks the insertion of rows that reference the customer. */
-export async function lockCustomerExclusively(transactionContext: ServerContext, businessId: string, customerId: string): Promise<CustomerRow> {
-  const rows = await transactionContext.database.select().from(customers).where(buildActiveCustomerCondition(businessId, customerId)).for('update')
-  return requireRow(rows, 'Customer', customerId)
-}
 
 /** Keeps both values of a detail that differs, and keeps the duplicate's differing name, phone and email as details. */
 function combineData(customer: CustomerRow, duplicate: CustomerRow, locale: Locale): CustomerRow['data'] {
@@ -60,16 +54,5 @@ export async function mergeCustomerRecords(transactionContext: ServerContext, { 
       totalPaid: sumAmounts([customer.totalPaid, duplicate.totalPaid]),
       lastContactAt: sql`greatest(${customers.lastContactAt}, ${duplicate.lastContactAt})`,
     })
-    .where(buildCustomerIdCondition(businessId, customerId))
-}
-
-/** The row remains for the sales that refer to it, under `displayName`. A later message from the person creates a new customer. */
-export async function anonymizeCustomer(transactionContext: ServerContext, businessId: string, customerId: string, displayName: string): Promise<void> {
-  const { database, clock } = transactionContext
-  await retainOptOut(transactionContext, await lockCustomerExclusively(transactionContext, businessId, customerId))
-  await database.delete(customerIdentities).where(eq(customerIdentities.customerId, customerId))
-  await database
-    .update(customers)
-    .set({ displayName, phone: null, phoneKey: null, email: null, tags: [], data: {}, lastContactAt: null, erasedAt: clock.now() })
     .where(buildCustomerIdCondition(businessId, customerId))
 }

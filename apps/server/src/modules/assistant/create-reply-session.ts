@@ -1,11 +1,6 @@
-import type { Source } from '@recado/contracts/sources'
-import { listWords } from '@recado/contracts/text'
-
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { translateText } from '../../infrastructure/i18n.ts'
-import type { ReplyDraft } from '../../integrations/ai/responder.ts'
 import { countKnowledgeCharacters, listAllPassages, searchPassages } from '../knowledge/retrieval.ts'
-import { splitText } from '../knowledge/split-text.ts'
 import { getProposalText } from './agreement.ts'
 import type { Dialogue } from './dialogue.ts'
 import { listSearchQueries } from './dialogue.ts'
@@ -15,10 +10,8 @@ import { addSource } from './reply-session.ts'
 import { getMissingRequirements } from './requirements.ts'
 
 const KNOWLEDGE_BUDGET_CHARACTERS = 12_000
-const EXCERPT_LENGTH = 300
-
 /** Starts a session with the guidelines, the business's records, and all knowledge or, past the budget, its best passages. */
-export async function createSession(context: ServerContext, subject: ReplySubject, dialogue: Dialogue): Promise<ReplySession> {
+export async function createReplySession(context: ServerContext, subject: ReplySubject, dialogue: Dialogue): Promise<ReplySession> {
   const { business, profile } = subject
   const hasAllKnowledge = await countKnowledgeCharacters(context, business.id) <= KNOWLEDGE_BUDGET_CHARACTERS
   const session: ReplySession = {
@@ -43,20 +36,4 @@ export async function createSession(context: ServerContext, subject: ReplySubjec
   }
   await addRecordSources(context, session)
   return session
-}
-
-/** The part of `sourceText` that shares most words with `replyText`. */
-function selectExcerpt(sourceText: string, replyText: string): string {
-  const replyWords = new Set(listWords(replyText))
-  const [bestCandidate] = splitText(sourceText, EXCERPT_LENGTH)
-    .map(excerpt => ({ excerpt, sharedWordCount: new Set(listWords(excerpt).filter(word => replyWords.has(word))).size }))
-    .sort((first, second) => second.sharedWordCount - first.sharedWordCount)
-  return bestCandidate?.excerpt ?? ''
-}
-
-/** An id that the session never supplied is dropped. */
-export function listCitedSources(session: ReplySession, draft: ReplyDraft): Source[] {
-  return session.sources
-    .filter(source => draft.citedSourceIds.includes(source.id))
-    .map(({ kind, title, text }) => ({ kind, title, excerpt: selectExcerpt(text, draft.text) }))
 }
