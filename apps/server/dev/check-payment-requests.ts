@@ -53,7 +53,7 @@ const documents = await Promise.all(FILE_NAMES.map(async fileName => JSON.parse(
 // The files use vendor keywords and formats, and patterns that are invalid in Unicode mode.
 const ajv = addFormats.default(new Ajv({ strict: false, logger: false, allErrors: true, unicodeRegExp: false }))
 
-function findProblem(request: RecordedRequest): string | null {
+function validateRequest(request: RecordedRequest): string | null {
   for (const { paths, components } of documents) {
     const template = Object.keys(paths).find(candidate => new RegExp(`^${candidate.replaceAll(/\{\w+\}/g, '[^/]+')}$`).test(request.path))
     if (template) {
@@ -66,9 +66,9 @@ function findProblem(request: RecordedRequest): string | null {
 
 for (const startFake of [startFakeMercadoPagoServer, startFakePayPalServer]) {
   for (const request of await recordAdapterRequests(await startFake())) {
-    const problem = findProblem(request)
-    console.log(`${request.method} ${request.path}: ${problem ?? 'valid'}`)
-    if (problem) {
+    const validationError = validateRequest(request)
+    console.log(`${request.method} ${request.path}: ${validationError ?? 'valid'}`)
+    if (validationError) {
       process.exitCode = 1
     }
   }

@@ -45,11 +45,12 @@ await runUntilSignal(async () => {
     STORAGE_DIRECTORY: getStorageDirectory(DEVELOPMENT_DATABASE_NAME),
     LOG_LEVEL: process.env.LOG_LEVEL || 'warn',
   })
+  const modelStandIns = hasModelEndpoint ? {} : { ...fakes.modelIntegrations, responder: standInResponder }
   const server = await startServer({
     config,
     clock: systemClock,
     logger: createLogger(config.LOG_LEVEL, pinoPretty()),
-    integrations: { ...await createIntegrations(config), pushSender: consolePushSender, ...!hasModelEndpoint && { ...fakes.modelIntegrations, responder: standInResponder } },
+    integrations: { ...await createIntegrations(config), pushSender: consolePushSender, ...modelStandIns },
     createRootRouter: context => createDevRouter(context, fakes),
   })
   await connectPaymentFakes(server.context, fakes)

@@ -69,8 +69,8 @@ export function parseConfig(environment: Environment = process.env): Config {
     error: issue => issue.input === undefined ? 'is required' : undefined,
   })
   if (!result.success) {
-    const problems = result.error.issues.map(issue => `  ${issue.path.join('.')}: ${issue.message}`)
-    throw new StartupError(`Invalid configuration. Set these variables as .env.example describes:\n${problems.join('\n')}`)
+    const issueMessages = result.error.issues.map(issue => `  ${issue.path.join('.')}: ${issue.message}`)
+    throw new StartupError(`Invalid configuration. Set these variables as .env.example describes:\n${issueMessages.join('\n')}`)
   }
   return result.data
 }

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto'
 import { rm } from 'node:fs/promises'
 import path from 'node:path'
 
@@ -12,6 +13,10 @@ export const DEVELOPMENT_DATABASE_NAME = decodeURIComponent(new URL(DEVELOPMENT_
 /** Each development or test database has a directory of its own for the files that its rows refer to. */
 export function getStorageDirectory(databaseName: string): string {
   return path.join(import.meta.dirname, '../../../.data/databases', databaseName)
+}
+
+export function generateDatabaseName(purpose: 'test' | 'template' = 'test'): string {
+  return `recado_${purpose}_${randomBytes(6).toString('hex')}`
 }
 
 export function getDatabaseUrl(databaseName: string): string {

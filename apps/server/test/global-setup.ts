@@ -1,11 +1,9 @@
-import { randomBytes } from 'node:crypto'
-
 import type { TestProject } from 'vitest/node'
 
 import { prepareDatabase } from '../src/infrastructure/database.ts'
 import { startJobQueue } from '../src/infrastructure/job-queue.ts'
 import { createLogger } from '../src/infrastructure/logger.ts'
-import { createEmptyDatabase, dropDatabase, getDatabaseUrl } from './databases.ts'
+import { createEmptyDatabase, dropDatabase, generateDatabaseName, getDatabaseUrl } from './databases.ts'
 
 declare module 'vitest' {
   interface ProvidedContext {
@@ -15,7 +13,7 @@ declare module 'vitest' {
 
 /** Migrates one database per run. Each test file clones it. */
 export default async function createTemplateDatabase(project: TestProject): Promise<() => Promise<void>> {
-  const databaseName = `recado_template_${randomBytes(6).toString('hex')}`
+  const databaseName = generateDatabaseName('template')
   await createEmptyDatabase(databaseName)
   await prepareDatabase(getDatabaseUrl(databaseName))
   const jobQueue = await startJobQueue(getDatabaseUrl(databaseName), [], createLogger('error'))

@@ -16,8 +16,3 @@ export async function countRowsContaining({ context: { database } }: TestServer,
   }
   return rowCounts
 }
-
-export async function listStoredFiles({ context: { integrations } }: TestServer, businessId: string): Promise<string[]> {
-  const { objects } = await integrations.storage.listAll(businessId, { recursive: true })
-  return [...objects].flatMap(object => object.isFile ? object.key : [])
-}

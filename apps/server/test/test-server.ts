@@ -1,12 +1,10 @@
-import { randomBytes } from 'node:crypto'
-
 import type { Environment } from '../src/config.ts'
 import { parseConfig } from '../src/config.ts'
 import type { ServerContext } from '../src/infrastructure/context.ts'
 import { createLogger } from '../src/infrastructure/logger.ts'
 import { createIntegrations } from '../src/integrations/integrations.ts'
 import { startServer } from '../src/server.ts'
-import { cloneDatabase, createEmptyDatabase, dropDatabase, getDatabaseUrl, getStorageDirectory } from './databases.ts'
+import { cloneDatabase, createEmptyDatabase, dropDatabase, generateDatabaseName, getDatabaseUrl, getStorageDirectory } from './databases.ts'
 import type { FakeClock } from './fakes/clock.ts'
 import { createFakeClock } from './fakes/clock.ts'
 import type { FakeServices } from './fakes/fake-services.ts'
@@ -64,7 +62,7 @@ export async function startServerWithFakes(fakes: FakeServices, databaseName: st
 
 /** The real server with fake providers and a temporary database of its own. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const databaseName = `recado_test_${randomBytes(6).toString('hex')}`
+  const databaseName = generateDatabaseName()
   await (options.templateDatabaseName ? cloneDatabase(options.templateDatabaseName, databaseName) : createEmptyDatabase(databaseName))
   const fakes = await startFakeServices()
   const server = await startServerWithFakes(fakes, databaseName, options)

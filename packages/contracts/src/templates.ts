@@ -100,8 +100,14 @@ export const templateInputSchema = z.object({
     context.addIssue({ code: 'custom', path, params: { messageKey } })
   }
 
-  listViolatedRules(input).forEach(rule => addIssue(rule.path, rule.messageKey))
-  listTemplateVariables(input).filter(({ key }) => !input.examples[key]).forEach(({ key }) => addIssue(['examples', key], 'required'))
+  for (const rule of listViolatedRules(input)) {
+    addIssue(rule.path, rule.messageKey)
+  }
+  for (const { key } of listTemplateVariables(input)) {
+    if (!input.examples[key]) {
+      addIssue(['examples', key], 'required')
+    }
+  }
   if (input.headerType === 'text' && !input.headerText) {
     addIssue(['headerText'], 'required')
   }

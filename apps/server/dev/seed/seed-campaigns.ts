@@ -75,9 +75,11 @@ export async function seedCampaigns(server: TestServer, demo: DemoBusiness): Pro
     await createCustomer(owner, { displayName, tags, phone: `+52555555070${index}` })
   }
   const variables = { body_name: { field: 'firstName', text: 'there' }, body_gift: { text: 'a free shaker' } }
-  await deliverCampaign(server, demo, await createCampaign(owner, offer, { name: 'Free shaker', mediaKey, variables, audience: { tags: ['newsletter'] } }), UNDELIVERABLE_CODE)
+  const offerCampaign = await createCampaign(owner, offer, { name: 'Free shaker', mediaKey, variables, audience: { tags: ['newsletter'] } })
+  await deliverCampaign(server, demo, offerCampaign, UNDELIVERABLE_CODE)
   server.clock.advanceTime({ days: 4 })
-  await deliverCampaign(server, demo, await createCampaign(owner, followUp, { name: 'Workshop follow-up', audience: { tags: ['workshop'] } }), BILLING_ERROR_CODE)
+  const followUpCampaign = await createCampaign(owner, followUp, { name: 'Workshop follow-up', audience: { tags: ['workshop'] } })
+  await deliverCampaign(server, demo, followUpCampaign, BILLING_ERROR_CODE)
   server.clock.resetState()
 
   const scheduledAt = getStartTime(3, business.timezone).toISOString()

@@ -14,7 +14,7 @@ import { subDays } from 'date-fns/subDays'
 import { subHours } from 'date-fns/subHours'
 import { and, eq, gte, inArray, sql } from 'drizzle-orm'
 
-import { generateToken } from '../../src/infrastructure/encryption.ts'
+import { generateToken } from '../../src/infrastructure/tokens.ts'
 import { requireSuccess } from '../../test/api-client.ts'
 import { updateBusinessRow } from '../../test/factories/businesses.ts'
 import type { TestServer } from '../../test/test-server.ts'

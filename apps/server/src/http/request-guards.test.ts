@@ -34,7 +34,7 @@ describe('public pages behind a proxy', () => {
 })
 
 describe('uploads', () => {
-  it('lets another user overtake a user\'s fourth concurrent upload', async () => {
+  it('queues a user\'s fourth concurrent upload without blocking another user', async () => {
     const [busyTenant, otherTenant] = await Promise.all([createBusiness(server), createBusiness(server)])
     const barrier = createBarrier()
     const putSpy = vi.spyOn(server.context.integrations.storage, 'put').mockImplementation(barrier.waitForRelease)

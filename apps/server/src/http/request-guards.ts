@@ -34,7 +34,7 @@ export function limitUploads(context: ServerContext): MiddlewareHandler<RouterEn
   }
 }
 
-/** Verifying a notification takes a request to the provider. Counting by address keeps a forger from using up the provider's own limit. */
+/** Verifying a notification takes a request to the provider. The limit is per address, so forged requests do not block the provider's. */
 export function limitPaymentNotificationRate(context: ServerContext): MiddlewareHandler<RouterEnvironment> {
   return async (c, next) => {
     const clientAddress = getClientAddress(c, context.config.TRUSTED_PROXY_COUNT)

@@ -33,8 +33,8 @@ export function createRouter(): Router {
   return new OpenAPIHono<RouterEnvironment>({
     defaultHook: (result) => {
       if (!result.success) {
-        const problems = result.error.issues.slice(0, 10).map(issue => `${issue.path.join('.') || result.target}: ${issue.message}`)
-        throw new ApiError('invalid_request', problems.join('; '))
+        const issueMessages = result.error.issues.slice(0, 10).map(issue => `${issue.path.join('.') || result.target}: ${issue.message}`)
+        throw new ApiError('invalid_request', issueMessages.join('; '))
       }
     },
   })

@@ -7,7 +7,7 @@ import type { Integrations } from '../integrations/integrations.ts'
 import type { Auth } from './auth.ts'
 import type { Clock } from './clock.ts'
 import type { Database } from './database.ts'
-import type { Metrics } from './metrics.ts'
+import type { ServerMetrics } from './metrics.ts'
 import type { Realtime } from './socket-server.ts'
 import type { WorkerPool } from './worker-tasks.ts'
 
@@ -16,7 +16,7 @@ export interface ServerContext {
   config: Config
   clock: Clock
   logger: Logger
-  metrics: Metrics
+  metrics: ServerMetrics
   integrations: Integrations
   /** Bound to the transaction inside `runInTransaction`, and to the pool elsewhere. */
   database: Database

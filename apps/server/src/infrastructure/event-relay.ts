@@ -13,14 +13,14 @@ export interface RealtimeEvent {
 
 interface EventRelay {
   emit: (event: RealtimeEvent) => void
-  /** Publishes the waiting events now, so that the next adapter operation does not overtake them. */
+  /** Publishes the waiting events now, so that they precede the next adapter operation. */
   publishBatch: () => void
 }
 
 /**
  * Emits to this process's sockets at once, and to the other processes in batches. The adapter's own broadcast
  * takes one round trip per event on a single connection, which falls behind during a burst of webhooks.
- * An event that exceeds one NOTIFY goes through the adapter's table, so later events can overtake it.
+ * An event that exceeds one NOTIFY goes through the adapter's table, so later events can arrive before it.
  */
 export function createEventRelay(io: Server): EventRelay {
   let batch: RealtimeEvent[] = []

@@ -9,7 +9,7 @@ import { consumeQueue } from './queue-consumer.ts'
 // With these intervals and a 10 s heartbeat, the job of a killed process restarts within about 12 s.
 const SUPERVISION_OPTIONS = { superviseIntervalSeconds: 2, monitorIntervalSeconds: 2 }
 const DEFAULT_QUEUE_OPTIONS = { notify: true, heartbeatSeconds: 10, retryLimit: 5, retryDelay: 1, retryBackoff: true, deleteAfterSeconds: 24 * 60 * 60 }
-// Its retries outlast a database fault of an hour.
+// The retry backoff covers a database outage of one hour.
 const DEAD_LETTER_QUEUE = { queueName: 'dead-letters', concurrency: 4, options: { ...DEFAULT_QUEUE_OPTIONS, retryLimit: 12 } }
 
 export async function startJobQueue(databaseUrl: string, workers: JobWorker[], logger: Logger): Promise<PgBoss> {
@@ -46,5 +46,8 @@ export async function startJobWorkers(context: ServerContext, workers: JobWorker
       await context.jobQueue.schedule(worker.queueName, worker.cronExpression)
     }
   }
-  await consumeQueue(context.jobQueue, DEAD_LETTER_QUEUE, job => runJob(context, job, workers.find(worker => worker.queueName === job.sourceName)?.handleDeadLetter))
+  await consumeQueue(context.jobQueue, DEAD_LETTER_QUEUE, (job) => {
+    const sourceWorker = workers.find(worker => worker.queueName === job.sourceName)
+    return runJob(context, job, sourceWorker?.handleDeadLetter)
+  })
 }

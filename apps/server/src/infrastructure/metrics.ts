@@ -1,14 +1,14 @@
 import type { PgBoss, QueueResult } from 'pg-boss'
 import { Counter, Gauge, Histogram, Registry } from 'prom-client'
 
-export interface Metrics {
+export interface ServerMetrics {
   registry: Registry
   requestDuration: Histogram<'method' | 'route' | 'status'>
   jobErrors: Counter<'queue'>
 }
 
 /** Queue gauges describe the shared database, so every process reports the same values. */
-export function createMetrics(jobQueue: PgBoss): Metrics {
+export function createMetrics(jobQueue: PgBoss): ServerMetrics {
   const registry = new Registry()
 
   function registerQueueGauge(name: string, help: string, getCount: (queue: QueueResult) => number): void {

@@ -11,6 +11,18 @@ export type TaskResult<Output> = { output: Output } | { error: unknown }
 /** The task was stopped at its time or memory limit. */
 export class TaskLimitError extends Error {}
 
+function convertAbortError(error: Error): Error {
+  return error.name === 'AbortError' ? new TaskLimitError(`The task exceeded its timeout of ${TASK_TIMEOUT_MS} ms`) : error
+}
+
+function buildExitError(exitCode: number | null, signal: NodeJS.Signals | null): Error {
+  // V8 raises SIGABRT at the heap limit, and the memory watchdog SIGKILL.
+  if (signal === 'SIGABRT' || signal === 'SIGKILL') {
+    return new TaskLimitError(`The task exceeded its memory limit and ended with signal ${signal}`)
+  }
+  return new Error(`The task process ended with exitCode ${exitCode} and signal ${signal}`)
+}
+
 async function forkTask<Output>(taskUrl: URL, input: object): Promise<Output> {
   const { promise, resolve, reject } = Promise.withResolvers<Output>()
   const child = fork(TASK_PROCESS_URL, [taskUrl.href], {
@@ -21,11 +33,8 @@ async function forkTask<Output>(taskUrl: URL, input: object): Promise<Output> {
     stdio: 'ignore',
   })
   child.on('message', (result: TaskResult<Output>) => 'output' in result ? resolve(result.output) : reject(result.error))
-  child.on('error', error => reject(error.name === 'AbortError' ? new TaskLimitError(`The task exceeded its timeout of ${TASK_TIMEOUT_MS} ms`) : error))
-  // V8 raises SIGABRT at the heap limit, and the memory watchdog SIGKILL.
-  child.on('exit', (exitCode, signal) => reject(signal === 'SIGABRT' || signal === 'SIGKILL'
-    ? new TaskLimitError(`The task exceeded its memory limit and ended with signal ${signal}`)
-    : new Error(`The task process ended with exitCode ${exitCode} and signal ${signal}`)))
+  child.on('error', error => reject(convertAbortError(error)))
+  child.on('exit', (exitCode, signal) => reject(buildExitError(exitCode, signal)))
   child.send(input)
   return promise.finally(() => child.kill())
 }

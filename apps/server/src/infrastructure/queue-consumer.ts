@@ -29,7 +29,7 @@ export async function consumeQueue(
     const workers = listWorkers()
     const isShuttingDown = workers.every(worker => worker.state !== 'active')
     const busyCount = workers.filter(worker => worker.count > 0).length
-    // Workers beyond one business's share would scan its backlog in vain, so only one waits for other businesses.
+    // Workers beyond one business's share would query its backlog and fetch nothing, so only one waits for other businesses.
     const spareCount = Math.max(1, Math.min(busyCount, MAX_SPARE_WORKER_COUNT, options.groupConcurrency - busyCount))
     const addedCount = Math.min(spareCount - workers.filter(isIdle).length, concurrency - workers.length)
     if (addedCount > 0 && !isShuttingDown) {

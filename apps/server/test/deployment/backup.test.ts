@@ -1,5 +1,4 @@
 import { execFileSync } from 'node:child_process'
-import { randomBytes } from 'node:crypto'
 import { mkdir, mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
@@ -7,7 +6,7 @@ import path from 'node:path'
 import { describe, expect, it, onTestFinished } from 'vitest'
 
 import { createApiClient } from '../api-client.ts'
-import { createEmptyDatabase, dropDatabase, getDatabaseUrl, getStorageDirectory } from '../databases.ts'
+import { createEmptyDatabase, dropDatabase, generateDatabaseName, getDatabaseUrl, getStorageDirectory } from '../databases.ts'
 import { createBusiness } from '../factories/businesses.ts'
 import { createConversation, listMessages, sendText } from '../factories/conversations.ts'
 import { uploadMedia } from '../factories/media.ts'
@@ -19,7 +18,7 @@ const server = await setUpServer()
 /** Runs the commands of docs/operations.md, and starts a server on the restored copy. */
 async function backUpAndRestore() {
   const { DATABASE_URL, STORAGE_DIRECTORY } = server.context.config
-  const databaseName = `recado_test_${randomBytes(6).toString('hex')}`
+  const databaseName = generateDatabaseName()
   const restoredDirectory = getStorageDirectory(databaseName)
   const cwd = await mkdtemp(path.join(tmpdir(), 'recado-backup-'))
   await Promise.all([createEmptyDatabase(databaseName), mkdir(STORAGE_DIRECTORY, { recursive: true }), mkdir(restoredDirectory, { recursive: true })])

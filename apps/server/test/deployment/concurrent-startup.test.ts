@@ -1,15 +1,13 @@
-import { randomBytes } from 'node:crypto'
-
 import { describe, expect, it, onTestFinished } from 'vitest'
 
 import { createApiClient } from '../api-client.ts'
-import { createEmptyDatabase, dropDatabase } from '../databases.ts'
+import { createEmptyDatabase, dropDatabase, generateDatabaseName } from '../databases.ts'
 import { startFakeServices } from '../fakes/fake-services.ts'
 import { startServerWithFakes } from '../test-server.ts'
 
 describe('concurrent start-up', () => {
   it('lets three servers migrate one empty database', async () => {
-    const databaseName = `recado_test_${randomBytes(6).toString('hex')}`
+    const databaseName = generateDatabaseName()
     await createEmptyDatabase(databaseName)
     onTestFinished(() => dropDatabase(databaseName))
     const fakes = await startFakeServices()

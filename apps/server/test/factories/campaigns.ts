@@ -17,11 +17,11 @@ interface CampaignBusiness extends ConnectedBusiness {
 
 /** A business with the approved template "Hi {{1}}, we have news for you." and three customers who have the tag `vip`. */
 export async function createCampaignBusiness(server: TestServer, templateOverrides?: Partial<TemplateFields>): Promise<CampaignBusiness> {
-  const business = await createConnectedBusiness(server)
-  await createCustomer(business.owner, { displayName: 'Ana Ruiz', phone: '+525555550101', tags: ['vip'] })
-  await createCustomer(business.owner, { displayName: 'Beto Lara', phone: '+525555550102', tags: ['vip'] })
-  await createCustomer(business.owner, { displayName: 'Ximena', phone: '+525555550103', tags: ['vip'] })
-  return { ...business, template: await createApprovedTemplate(server, business, templateOverrides) }
+  const fixture = await createConnectedBusiness(server)
+  await createCustomer(fixture.owner, { displayName: 'Ana Ruiz', phone: '+525555550101', tags: ['vip'] })
+  await createCustomer(fixture.owner, { displayName: 'Beto Lara', phone: '+525555550102', tags: ['vip'] })
+  await createCustomer(fixture.owner, { displayName: 'Ximena', phone: '+525555550103', tags: ['vip'] })
+  return { ...fixture, template: await createApprovedTemplate(server, fixture, templateOverrides) }
 }
 
 export function buildCampaignFields(template: { id: string }, overrides: Partial<CampaignFields> = {}): CampaignFields {

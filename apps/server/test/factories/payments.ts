@@ -62,7 +62,7 @@ export function deliverNotification(server: TestServer, notification: FakeNotifi
 
 /**
  * Runs queued captures and delivers the providers' notifications until none is left. Returns the delivered ones.
- * It does not wait for a PayPal capture that a real job worker has taken, so with `shouldRunJobs` pay with MercadoPago.
+ * It does not wait for a PayPal capture that a real job worker has taken, so with `shouldRunJobs` pay with Mercado Pago.
  */
 export async function deliverPaymentNotifications(server: TestServer): Promise<FakeNotification[]> {
   await server.runJobs('capture-payment')

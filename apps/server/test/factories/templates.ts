@@ -23,17 +23,17 @@ export async function reviewTemplate(server: TestServer, { channel }: TemplateOw
   }
 }
 
-export async function createApprovedTemplate(server: TestServer, business: TemplateOwner, overrides: Partial<TemplateFields> = {}): Promise<Template> {
-  const { id, name } = await requireSuccess(business.owner.post('/api/templates', { ...TEMPLATE_FIELDS, ...overrides }))
-  await reviewTemplate(server, business, name, { event: 'APPROVED' })
-  return requireSuccess(business.owner.get(`/api/templates/${id}`))
+export async function createApprovedTemplate(server: TestServer, templateOwner: TemplateOwner, overrides: Partial<TemplateFields> = {}): Promise<Template> {
+  const { id, name } = await requireSuccess(templateOwner.owner.post('/api/templates', { ...TEMPLATE_FIELDS, ...overrides }))
+  await reviewTemplate(server, templateOwner, name, { event: 'APPROVED' })
+  return requireSuccess(templateOwner.owner.get(`/api/templates/${id}`))
 }
 
 /** Lets reminders, booking updates, payment links and receipts reach a customer whose window is closed. */
-export async function approveAutomaticTemplates(server: TestServer, business: TemplateOwner): Promise<void> {
-  await requireSuccess(business.owner.post('/api/templates/sync'))
-  const templates = await listTemplates(business.owner)
+export async function approveAutomaticTemplates(server: TestServer, templateOwner: TemplateOwner): Promise<void> {
+  await requireSuccess(templateOwner.owner.post('/api/templates/sync'))
+  const templates = await listTemplates(templateOwner.owner)
   for (const { name } of templates.filter(template => template.isAutomatic)) {
-    await reviewTemplate(server, business, name, { event: 'APPROVED' })
+    await reviewTemplate(server, templateOwner, name, { event: 'APPROVED' })
   }
 }

@@ -39,12 +39,12 @@ export interface FakeHttpServer {
 
 export async function startFakeHttpServer(): Promise<FakeHttpServer> {
   let faults: { pathSuffix: string, interceptor: Interceptor }[] = []
-  let lastingFault: Interceptor | undefined
+  let persistentFault: Interceptor | undefined
   const app = new Hono<{ Bindings: HttpBindings }>()
   app.use(async (c, next) => {
     const fault = faults.find(({ pathSuffix }) => c.req.path.endsWith(pathSuffix))
     faults = faults.filter(otherFault => otherFault !== fault)
-    const interceptor = fault?.interceptor ?? lastingFault
+    const interceptor = fault?.interceptor ?? persistentFault
     return interceptor ? interceptor(c, next) : next()
   })
   const server = createServer(getRequestListener(app.fetch))
@@ -73,23 +73,23 @@ export async function startFakeHttpServer(): Promise<FakeHttpServer> {
     }),
     startOutage(status, body = {}) {
       let requestCount = 0
-      lastingFault = async () => {
+      persistentFault = async () => {
         requestCount++
         return Response.json(body, { status })
       }
       return {
         countRequests: () => requestCount,
         end() {
-          lastingFault = undefined
+          persistentFault = undefined
         },
       }
     },
     delayResponses(waitForRelease) {
-      lastingFault = (_c, next) => next().then(waitForRelease)
+      persistentFault = (_c, next) => next().then(waitForRelease)
     },
     resetState() {
       faults = []
-      lastingFault = undefined
+      persistentFault = undefined
     },
     stop: () => closeHttpServer(server, 0),
   }

@@ -12,7 +12,7 @@ export const paymentAccounts = pgTable('payment_accounts', {
   provider: text({ enum: PAYMENT_PROVIDER_KINDS }).notNull(),
   /** Ciphertext of the credentials as JSON. */
   credentialsRef: text().notNull(),
-  /** PayPal's webhook id or MercadoPago's collector id. */
+  /** PayPal's webhook id or Mercado Pago's collector id. */
   recipientId: text().notNull(),
   isSandbox: boolean().notNull(),
   hasSignatureError: boolean().notNull().default(false),

@@ -8,7 +8,8 @@ export function renderEmailText({ heading, code, paragraphs }: Email): string {
 
 /** Styles are inline because many mail clients drop style sheets. */
 export async function renderEmailHtml({ locale, heading, code, paragraphs }: Email): Promise<string> {
-  const codeBlock = code && html`<p style="margin:16px 0;padding:16px;border-radius:12px;background:#f5f5f5;font:600 28px/34px 'Geist Mono',ui-monospace,monospace;letter-spacing:4px;text-align:center">${code}</p>`
+  const codeBlock = code && html`<p style="margin:16px 0;padding:16px;border-radius:12px;background:#f5f5f5;
+    font:600 28px/34px 'Geist Mono',ui-monospace,monospace;letter-spacing:4px;text-align:center">${code}</p>`
   const markup = await html`<!doctype html>
 <html lang="${locale}">
   <body style="margin:0;padding:24px 16px;background:#f5f5f5;color:#262626;font:15px/22px Geist,system-ui,sans-serif">

@@ -40,12 +40,12 @@ export function buildContact({ wa_id, user_id }: UserIds, profiles: Profile[]): 
   if (!recipientId) {
     return null
   }
-  const user = profiles.find(candidate => candidate.wa_id === recipientId || candidate.user_id === (user_id ?? recipientId))
+  const profileEntry = profiles.find(candidate => candidate.wa_id === recipientId || candidate.user_id === (user_id ?? recipientId))
   return {
     recipientId,
-    externalIds: [...new Set([user_id ?? user?.user_id ?? recipientId, recipientId])],
+    externalIds: [...new Set([user_id ?? profileEntry?.user_id ?? recipientId, recipientId])],
     phone: wa_id && `+${wa_id}`,
-    displayName: user?.profile?.name ?? user?.profile?.username ?? null,
+    displayName: profileEntry?.profile?.name ?? profileEntry?.profile?.username ?? null,
   }
 }
 

@@ -74,10 +74,19 @@ function convertMessageChange({ field, value }: z.infer<typeof messageChangeSche
   // The media of past messages arrives under `messages` and `message_echoes`, in the shape of live traffic.
   const envelope = { address, profiles: value.contacts, isHistory: field === 'history' }
   const messages = value.messages.toSorted((first, second) => first.timestamp.getTime() - second.timestamp.getTime())
+  const historyEvents = value.history.flatMap(chunk => chunk.threads).flatMap(thread => convertThread(address, thread))
+  const inboundEvents = messages.flatMap((message) => {
+    const customerIds = { wa_id: message.from, user_id: message.from_user_id }
+    return convertWhatsAppMessage(message, { ...envelope, direction: 'in', customerIds })
+  })
+  const echoEvents = value.message_echoes.flatMap((echo) => {
+    const customerIds = { wa_id: echo.to, user_id: echo.to_user_id }
+    return convertWhatsAppMessage(echo, { ...envelope, direction: 'out', customerIds })
+  })
   return [
-    ...value.history.flatMap(chunk => chunk.threads).flatMap(thread => convertThread(address, thread)),
-    ...messages.flatMap(message => convertWhatsAppMessage(message, { ...envelope, direction: 'in', customerIds: { wa_id: message.from, user_id: message.from_user_id } })),
-    ...value.message_echoes.flatMap(echo => convertWhatsAppMessage(echo, { ...envelope, direction: 'out', customerIds: { wa_id: echo.to, user_id: echo.to_user_id } })),
+    ...historyEvents,
+    ...inboundEvents,
+    ...echoEvents,
     ...value.statuses.map(status => convertStatus(address, status)),
   ]
 }

@@ -13,7 +13,7 @@ const userSchema = z.object({ id: z.coerce.string(), site_id: z.string() })
 const createdPreferenceSchema = z.object({ id: z.string(), init_point: z.url() })
 const preferenceItemsSchema = z.object({ items: z.array(z.unknown()) })
 
-/** MercadoPago documents only numeric offsets. */
+/** Mercado Pago documents only numeric offsets. */
 function formatTimestamp(time: Date): string {
   return time.toISOString().replace('Z', '+00:00')
 }

@@ -14,7 +14,7 @@ export interface CheckoutRequest {
   webhookUrl: string
 }
 
-/** A PayPal order or a MercadoPago preference. */
+/** A PayPal order or a Mercado Pago preference. */
 export interface Checkout {
   id: string
   url: string

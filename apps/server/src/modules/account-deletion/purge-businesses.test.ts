@@ -17,7 +17,8 @@ import { connectPaymentProviders, createLink, payLink } from '../../../test/fact
 import { createInvitation } from '../../../test/factories/team.ts'
 import { createApprovedTemplate } from '../../../test/factories/templates.ts'
 import { setUpServer } from '../../../test/server-fixture.ts'
-import { countRowsContaining, listStoredFiles } from '../../../test/table-scan.ts'
+import { listStoredFiles } from '../../../test/stored-files.ts'
+import { countRowsContaining } from '../../../test/table-scan.ts'
 
 const server = await setUpServer()
 

@@ -10,7 +10,7 @@ import { deleteBusiness } from '../businesses/delete-business.ts'
 // Time for the jobs that close checkouts and send the confirmation. It leaves 23 days for retries within the promised 30.
 const PURGE_DELAY_DAYS = 7
 
-/** The row goes last, so that a purge that fails midway is selected again. */
+/** The business row is deleted last, so that a purge that fails midway is selected again. */
 async function purgeBusiness(context: ServerContext, businessId: string): Promise<void> {
   await deleteJobs(context, await context.jobQueue.getQueues(), { businessId })
   await context.integrations.storage.deleteAll(businessId)

@@ -18,7 +18,7 @@ import { lockAgenda } from './locks.ts'
 
 type EventDraft = Omit<typeof events.$inferInsert, 'status' | 'createdAt'> & { idempotencyKey: string }
 
-async function assertOwnConversation(context: ServerContext, { businessId, customerId, conversationId }: EventDraft): Promise<void> {
+async function assertCustomerConversation(context: ServerContext, { businessId, customerId, conversationId }: EventDraft): Promise<void> {
   const details = conversationId && await getConversationDetails(context, businessId, conversationId)
   if (details && details.conversation.customerId !== customerId) {
     throw new ApiError('not_found', `Conversation ${conversationId} does not belong to customer ${customerId}`)
@@ -55,12 +55,12 @@ export async function createEvent(context: ServerContext, businessId: string, in
   }
 
   const draft = { ...fields, businessId, idempotencyKey, startAt: new Date(input.startAt), endAt: addMinutes(input.startAt, durationMin) }
-  await assertOwnConversation(context, draft)
+  await assertCustomerConversation(context, draft)
   if (prepayAmount && draft.customerId) {
     if (draft.startAt <= context.clock.now()) {
       throw new ApiError('event_in_past', `startAt ${input.startAt} of a prepaid event is not in the future`)
     }
-    // The check under the lock decides. This one spares the provider a request for a time that is taken.
+    // This avoids a provider request for an unavailable time. `storeEvent` repeats the check under the lock.
     await assertBookable(context, businessId, draft, options)
     const newLink = { customerId: draft.customerId, provider, amount: prepayAmount, description: draft.title, idempotencyKey: `event:${idempotencyKey}` }
     await createPaymentLink(context, businessId, newLink, (transactionContext, link) => storeEvent(transactionContext, { ...draft, paymentLinkId: link.id }, options))

@@ -11,14 +11,14 @@ export async function reassignEvents(transactionContext: ServerContext, { busine
 /** Cancels the customer's upcoming events, detaches all of them and replaces their free text. Returns their ids. */
 export async function anonymizeEvents(transactionContext: ServerContext, businessId: string, customerId: string, title: string): Promise<string[]> {
   const { database, clock } = transactionContext
-  const isCustomerEvent = and(eq(events.businessId, businessId), eq(events.customerId, customerId))
-  const isUpcoming = or(eq(events.status, 'pending_payment'), and(eq(events.status, 'confirmed'), gt(events.startAt, clock.now())))
+  const customerCondition = and(eq(events.businessId, businessId), eq(events.customerId, customerId))
+  const upcomingCondition = or(eq(events.status, 'pending_payment'), and(eq(events.status, 'confirmed'), gt(events.startAt, clock.now())))
 
-  await database.update(events).set({ status: 'cancelled' }).where(and(isCustomerEvent, isUpcoming))
+  await database.update(events).set({ status: 'cancelled' }).where(and(customerCondition, upcomingCondition))
   const rows = await database
     .update(events)
     .set({ title, customerId: null, location: null, videoLink: null, idempotencyKey: null, needsNewTime: false, hasUnsentNotice: false })
-    .where(isCustomerEvent)
+    .where(customerCondition)
     .returning({ id: events.id })
   const eventIds = rows.map(row => row.id)
   await database.delete(eventReminders).where(inArray(eventReminders.eventId, eventIds))

@@ -19,13 +19,13 @@ async function getPaidOutcome(context: ServerContext, event: AgendaEvent): Promi
   if (event.status === 'confirmed' || event.status === 'done') {
     return { status: event.status, needsNewTime: false }
   }
-  // Somebody cancelled it on purpose, so a payment does not put it back.
+  // A cancellation is explicit, so a payment does not revert it.
   if (event.status === 'cancelled') {
     return { status: 'cancelled', needsNewTime: true }
   }
   const placement = { id: event.id, type: event.type, startAt: new Date(event.startAt), endAt: new Date(event.endAt) }
-  const canTakePlace = placement.startAt > context.clock.now() && !await findOverlappingEvent(context, event.businessId, placement)
-  return canTakePlace ? { status: 'confirmed', needsNewTime: false } : { status: 'expired', needsNewTime: true }
+  const isTimeAvailable = placement.startAt > context.clock.now() && !await findOverlappingEvent(context, event.businessId, placement)
+  return isTimeAvailable ? { status: 'confirmed', needsNewTime: false } : { status: 'expired', needsNewTime: true }
 }
 
 export async function findLinkEvent(context: ServerContext, link: PaymentLinkRow): Promise<AgendaEvent | undefined> {
@@ -33,7 +33,7 @@ export async function findLinkEvent(context: ServerContext, link: PaymentLinkRow
   return event
 }
 
-/** Follows the new status of a locked link, if an event carries it. Returns the reason when the owner must step in. */
+/** Applies the new status of a locked link to its event, if it has one. Returns a flag reason when the owner must review the payment. */
 export async function updateEventForLink(transactionContext: ServerContext, link: PaymentLinkRow): Promise<PaymentFlagReason | null> {
   const { businessId } = link
   const event = await findLinkEvent(transactionContext, link)

@@ -15,7 +15,7 @@ import { REMINDER_EMAIL_QUEUE } from './queues.ts'
 import type { ReminderDetails, ReminderOutcome } from './reminders.ts'
 import { advanceReminder, findReminder } from './reminders.ts'
 
-/** Null when the customer has no address or the event is no longer ahead. */
+/** Null when the customer has no address or the event is no longer confirmed and upcoming. */
 async function buildReminderEmail(context: ServerContext, event: AgendaEvent): Promise<Email | null> {
   const customer = event.customerId ? await getCustomer(context, event.businessId, event.customerId) : null
   if (!customer?.email || event.status !== 'confirmed' || new Date(event.startAt) <= context.clock.now()) {

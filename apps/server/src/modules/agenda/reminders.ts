@@ -19,7 +19,7 @@ export interface ReminderDetails {
 
 export type ReminderOutcome = Pick<ReminderRow, 'status'> & Partial<Pick<ReminderRow, 'channel' | 'failureReason' | 'messageId'>>
 
-/** A confirmed event gets the reminders that are still ahead. Any other keeps only the outcomes of past ones. */
+/** A confirmed event gets the reminders that are not yet due. Any other keeps only the outcomes of past ones. */
 export async function replaceReminders(transactionContext: ServerContext, event: AgendaEvent): Promise<void> {
   const { database, clock } = transactionContext
   const isConfirmed = event.status === 'confirmed'

@@ -15,7 +15,7 @@ import { advanceReminder } from './reminders.ts'
 
 const STATUS_TRACKING_HOURS = 25
 
-/** After downtime, a reminder is pointless once the event has started or a later reminder is due too. */
+/** After downtime, a reminder is skipped once the event has started or a later reminder is due too. */
 function isObsolete({ reminder, event }: ReminderDetails, now: Date): boolean {
   return new Date(event.startAt) <= now || event.reminders.some(({ leadHours, dueAt }) => leadHours < reminder.leadHours && new Date(dueAt) <= now)
 }

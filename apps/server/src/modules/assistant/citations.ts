@@ -2,7 +2,7 @@ import type { Source } from '@recado/contracts/sources'
 import { listWords } from '@recado/contracts/text'
 
 import type { ReplyDraft } from '../../integrations/ai/responder.ts'
-import { splitText } from '../knowledge/split-text.ts'
+import { splitIntoChunks } from '../knowledge/split-text.ts'
 import type { ReplySession } from './reply-session.ts'
 
 const EXCERPT_LENGTH = 300
@@ -10,7 +10,7 @@ const EXCERPT_LENGTH = 300
 /** The part of `sourceText` that shares most words with `replyText`. */
 function selectExcerpt(sourceText: string, replyText: string): string {
   const replyWords = new Set(listWords(replyText))
-  const [bestCandidate] = splitText(sourceText, EXCERPT_LENGTH)
+  const [bestCandidate] = splitIntoChunks(sourceText, EXCERPT_LENGTH)
     .map(excerpt => ({ excerpt, sharedWordCount: new Set(listWords(excerpt).filter(word => replyWords.has(word))).size }))
     .sort((first, second) => second.sharedWordCount - first.sharedWordCount)
   return bestCandidate?.excerpt ?? ''

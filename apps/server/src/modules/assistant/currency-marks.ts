@@ -4,7 +4,7 @@ import { normalizeText } from '@recado/contracts/text'
 import type { BusinessRow } from '@recado/db/schema'
 
 const PESO_CODES = ['MXN', 'ARS', 'CLP', 'COP', 'CUP', 'DOP', 'PHP', 'UYU']
-const DOLLAR_CODES = ['USD', 'AUD', 'BBD', 'BMD', 'BND', 'BSD', 'BZD', 'CAD', 'FJD', 'GYD', 'HKD', 'JMD', 'KYD', 'LRD', 'NAD', 'NZD', 'SBD', 'SGD', 'SRD', 'TTD', 'TWD', 'XCD']
+const DOLLAR_CODES = 'USD AUD BBD BMD BND BSD BZD CAD FJD GYD HKD JMD KYD LRD NAD NZD SBD SGD SRD TTD TWD XCD'.split(' ')
 
 /** Normalized symbols and names. The first code applies unless the business's currency is among them. */
 const CURRENCY_MARKS: [pattern: RegExp, codes: string[]][] = [
@@ -29,7 +29,14 @@ const CURRENCY_MARKS: [pattern: RegExp, codes: string[]][] = [
 ]
 
 const PREFIX_MARK_PATTERN = /(?:\b(?:(?:us|mx|r)\$|u\$s)|\$u|\p{Sc})(?= *$)|\b(?:[sb]\/|bs|gs)(?=\.? *$)|\b(?:usd|mxn)(?= *$)/u
-const SUFFIX_MARK_PATTERN = /(?<=^ ?)(?:(?:us|mx|r)?\p{Sc}|[bg]s\b)(?!\.? ?\d)|(?<=^ ?(?:de )?)(?:pesos?|dolar(?:es)?|dollars?|euros?|reais|soles|bolivianos?|bolivares|quetzales|colones|guaranies|lempiras?|cordobas?|balboas?|cents?|centavos?|usd|mxn|eur|m\.n)\b/u
+const SUFFIX_SYMBOL_PATTERN = /(?<=^ ?)(?:(?:us|mx|r)?\p{Sc}|[bg]s\b)(?!\.? ?\d)/u
+const CURRENCY_NAME_PATTERN
+  = /pesos?|dolar(?:es)?|dollars?|euros?|reais|soles|bolivianos?|bolivares|quetzales|colones|guaranies|lempiras?|cordobas?|balboas?/u
+const SUBUNIT_OR_ABBREVIATION_PATTERN = /cents?|centavos?|usd|mxn|eur|m\.n/u
+const SUFFIX_MARK_PATTERN = new RegExp(
+  String.raw`${SUFFIX_SYMBOL_PATTERN.source}|(?<=^ ?(?:de )?)(?:${CURRENCY_NAME_PATTERN.source}|${SUBUNIT_OR_ABBREVIATION_PATTERN.source})\b`,
+  'u',
+)
 // In "$800 MXN 45 min" the code belongs to the first number.
 const PREVIOUS_AMOUNT_PATTERN = /\p{Sc} ?[\d.,]+ [a-z]{3} $/iu
 
@@ -46,7 +53,7 @@ export function getCurrencySymbol(business: BusinessRow): string {
 }
 
 /** A symbol of letters is a mark only for a business that uses it, because "Q10" is a product elsewhere. */
-function isBesideSymbol(prefix: string, suffix: string, symbol: string): boolean {
+function isAdjacentToSymbol(prefix: string, suffix: string, symbol: string): boolean {
   const escapedSymbol = RegExp.escape(symbol)
   return new RegExp(String.raw`(?<!\p{L})${escapedSymbol}\.? ?$`, 'u').test(prefix) || new RegExp(String.raw`^ ?${escapedSymbol}(?!\p{L}|\.? ?\d)`, 'u').test(suffix)
 }
@@ -59,7 +66,7 @@ export function findCurrencyMark(prefix: string, suffix: string, businessSymbol:
   }
   return findCode(prefix, /\b[A-Z]{3}(?= ?\$?$)/)
     ?? normalizeText(prefix).match(PREFIX_MARK_PATTERN)?.[0]
-    ?? (isBesideSymbol(prefix, suffix, businessSymbol) ? businessSymbol : undefined)
+    ?? (isAdjacentToSymbol(prefix, suffix, businessSymbol) ? businessSymbol : undefined)
 }
 
 function findCurrency(mark: string, businessCurrency: string): string | undefined {

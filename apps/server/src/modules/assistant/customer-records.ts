@@ -17,8 +17,8 @@ export async function listOpenBookings(context: ServerContext, { business, detai
   if (!details) {
     return []
   }
-  const isUpcoming = and(inArray(events.status, ['pending_payment', 'confirmed']), gt(events.endAt, context.clock.now()))
-  const condition = and(eq(events.customerId, details.customer.id), ne(events.type, 'other'), or(isUpcoming, eq(events.needsNewTime, true)))
+  const upcomingCondition = and(inArray(events.status, ['pending_payment', 'confirmed']), gt(events.endAt, context.clock.now()))
+  const condition = and(eq(events.customerId, details.customer.id), ne(events.type, 'other'), or(upcomingCondition, eq(events.needsNewTime, true)))
   return selectEvents(context, business.id, condition, MAX_BOOKING_COUNT)
 }
 

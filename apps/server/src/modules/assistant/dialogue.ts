@@ -21,8 +21,8 @@ export function listTurns({ earlierMessages, unansweredMessages }: Dialogue): Ch
   return [...earlierMessages, ...unansweredMessages].map(buildTurn)
 }
 
-/** What the customer wrote or said. An image's description is not their wording. */
-export function getCustomerWording({ type, text, transcript }: DialogueMessage): string {
+/** The typed text and the audio transcript. It excludes an image's description, which the model wrote. */
+export function getCustomerText({ type, text, transcript }: DialogueMessage): string {
   return [type === 'audio' ? transcript : null, text].filter(Boolean).join(' ')
 }
 

@@ -5,8 +5,11 @@ import { find as findLinks } from 'linkifyjs'
 
 import { findCurrencyMark, getCurrencySymbol, listDeclaredCurrencies, resolveCurrency } from './currency-marks.ts'
 
-// "1 500,50", "1.500,50" and "1,500.50", with an optional scale as in "15 mil".
-const NUMBER_PATTERN = /(?<digits>\d{1,3}(?:[ \u00A0\u202F]\d{3}(?!\d| ?%| ?(?:g|mg|ml|min)\b))+(?:[.,]\d+)?|\d+(?:[.,'’]\d+)*)(?: ?(?:(?<million>mill[oó]n(?:es)?|milh(?:ão|ões)|million)|(?<thousand>mil|thousand|k))(?!\p{L}))?/giu
+// "1 500,50", "1.500,50" and "1,500.50".
+const DIGITS_PATTERN = /(?<digits>\d{1,3}(?:[ \u00A0\u202F]\d{3}(?!\d| ?%| ?(?:g|mg|ml|min)\b))+(?:[.,]\d+)?|\d+(?:[.,'’]\d+)*)/u
+// The optional scale in "15 mil".
+const SCALE_PATTERN = /(?: ?(?:(?<million>mill[oó]n(?:es)?|milh(?:ão|ões)|million)|(?<thousand>mil|thousand|k))(?!\p{L}))?/u
+const NUMBER_PATTERN = new RegExp(DIGITS_PATTERN.source + SCALE_PATTERN.source, 'giu')
 const CONTEXT_LENGTH = 30
 
 // A time, date, code, percentage, duration, measure or count in a source is not a price.
@@ -29,18 +32,37 @@ function parseDigits(digits: string): Big {
   return new Big(`${integerPart.replaceAll(/\D/g, '')}.${fraction}`)
 }
 
+function parseValue({ digits = '', million, thousand }: Partial<Record<string, string>> = {}): string {
+  const value = parseDigits(digits)
+  if (million) {
+    return value.times(1e6).toString()
+  }
+  return value.times(thousand ? 1e3 : 1).toString()
+}
+
+/** In a range such as "$80–120" or "entre 80 y 120 pesos" one mark applies to both ends. */
+function findRangeCurrencyMark(prefix: string, suffix: string, businessSymbol: string): string | undefined {
+  const hasRangePreposition = /\b(?:entre|between|de|from) $/i.test(prefix)
+  const rangeEndPattern = hasRangePreposition ? /^(?:[-–]| (?:[aey]|and|to) )[\d.,]+/ : /^[-–][\d.,]+/
+  return findCurrencyMark(prefix.replace(/[\d.,]+[-–]$/, ''), suffix.replace(rangeEndPattern, ''), businessSymbol)
+}
+
+function hasNonPriceUnit(prefix: string, suffix: string): boolean {
+  const normalizedSuffix = normalizeText(suffix)
+  return NON_PRICE_PREFIX_PATTERN.test(prefix) || NON_PRICE_SUFFIX_PATTERN.test(normalizedSuffix) || COUNT_SUFFIX_PATTERN.test(normalizedSuffix)
+}
+
 function listNumbers(text: string, businessSymbol: string): NumberMention[] {
-  return Array.from(text.matchAll(NUMBER_PATTERN), ({ 0: numberText, index, groups: { digits = '', million, thousand } = {} }) => {
-    const endIndex = index + numberText.length
-    const prefix = text.slice(Math.max(0, index - CONTEXT_LENGTH), index).normalize('NFKC')
+  return [...text.matchAll(NUMBER_PATTERN)].map((match) => {
+    const [numberText] = match
+    const endIndex = match.index + numberText.length
+    const prefix = text.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index).normalize('NFKC')
     const suffix = text.slice(endIndex, endIndex + CONTEXT_LENGTH).normalize('NFKC')
-    const rangeEndPattern = /\b(?:entre|between|de|from) $/i.test(prefix) ? /^(?:[-–]| (?:[aey]|and|to) )[\d.,]+/ : /^[-–][\d.,]+/
     return {
       text: numberText,
-      value: parseDigits(digits).times(million ? 1e6 : 1).times(thousand ? 1e3 : 1).toString(),
-      // In a range such as "$80–120" or "entre 80 y 120 pesos" one mark applies to both ends.
-      currencyMark: findCurrencyMark(prefix.replace(/[\d.,]+[-–]$/, ''), suffix.replace(rangeEndPattern, ''), businessSymbol),
-      hasOtherUnit: NON_PRICE_PREFIX_PATTERN.test(prefix) || [NON_PRICE_SUFFIX_PATTERN, COUNT_SUFFIX_PATTERN].some(pattern => pattern.test(normalizeText(suffix))),
+      value: parseValue(match.groups),
+      currencyMark: findRangeCurrencyMark(prefix, suffix, businessSymbol),
+      hasOtherUnit: hasNonPriceUnit(prefix, suffix),
     }
   })
 }

@@ -11,7 +11,7 @@ import { listCitedSources } from './citations.ts'
 import { createReplySession } from './create-reply-session.ts'
 import { hasPaidLink } from './customer-records.ts'
 import type { Dialogue } from './dialogue.ts'
-import { getCustomerWording, listTurns } from './dialogue.ts'
+import { getCustomerText, listTurns } from './dialogue.ts'
 import { findUnsupportedClaims } from './draft-check.ts'
 import { isRefundRequest } from './handoff-keywords.ts'
 import { buildInstructions } from './prompt.ts'
@@ -87,7 +87,7 @@ export async function draftReply(context: ServerContext, subject: ReplySubject, 
     return { outcome: { type: 'fallback', text, flagReason: 'unreadable_media' }, actions: [] }
   }
   // From a customer who has paid nothing, the keyword is a question about the policy.
-  if (dialogue.unansweredMessages.map(getCustomerWording).some(isRefundRequest) && await hasPaidLink(context, subject)) {
+  if (dialogue.unansweredMessages.map(getCustomerText).some(isRefundRequest) && await hasPaidLink(context, subject)) {
     return { outcome: { type: 'handoff', reason: 'requested' }, actions: [] }
   }
   const session = await createReplySession(context, subject, dialogue)

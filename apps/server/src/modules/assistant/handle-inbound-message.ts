@@ -2,7 +2,7 @@ import type { Conversation } from '@recado/contracts/conversations'
 
 import type { ServerContext } from '../../infrastructure/context.ts'
 import type { DialogueMessage } from './dialogue.ts'
-import { getCustomerWording } from './dialogue.ts'
+import { getCustomerText } from './dialogue.ts'
 import { handOffToMembers } from './handoff.ts'
 import { containsHandoffKeyword } from './handoff-keywords.ts'
 import { getAssistantProfile } from './profile.ts'
@@ -14,7 +14,7 @@ export async function handleInboundMessage(transactionContext: ServerContext, co
     return
   }
   const { handoffKeywords } = await getAssistantProfile(transactionContext, conversation.businessId)
-  if (containsHandoffKeyword(getCustomerWording(message), handoffKeywords)) {
+  if (containsHandoffKeyword(getCustomerText(message), handoffKeywords)) {
     await handOffToMembers(transactionContext, conversation.businessId, conversation.id, 'keyword')
   }
   else {

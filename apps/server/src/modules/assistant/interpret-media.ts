@@ -12,7 +12,7 @@ import type { MessageJob } from '../conversations/queues.ts'
 import { saveTranscript } from '../conversations/transcripts.ts'
 import { resizeImage } from '../media/images.ts'
 import { getMedia, readMediaBytes } from '../media/media.ts'
-import { getCustomerWording } from './dialogue.ts'
+import { getCustomerText } from './dialogue.ts'
 import { handOffToMembers } from './handoff.ts'
 import { containsHandoffKeyword } from './handoff-keywords.ts'
 import { getAssistantProfile } from './profile.ts'
@@ -55,7 +55,7 @@ export async function interpretMessage(context: ServerContext, job: MessageJob):
   const transcript = await interpretAttachment(context, message)
   const { handoffKeywords } = await getAssistantProfile(context, businessId)
   await runInTransaction(context, async (transactionContext) => {
-    if (containsHandoffKeyword(getCustomerWording({ ...message, transcript }), handoffKeywords)) {
+    if (containsHandoffKeyword(getCustomerText({ ...message, transcript }), handoffKeywords)) {
       await handOffToMembers(transactionContext, businessId, conversationId, 'keyword')
     }
     await saveTranscript(transactionContext, job, transcript)

@@ -10,7 +10,7 @@ import { getOnlyRow } from '../../infrastructure/queries.ts'
 import { getBusiness } from '../businesses/businesses.ts'
 import { getMedia } from '../media/media.ts'
 import type { Dialogue, DialogueMessage } from './dialogue.ts'
-import { getCustomerWording } from './dialogue.ts'
+import { getCustomerText } from './dialogue.ts'
 import { draftReply } from './draft-reply.ts'
 import { containsHandoffKeyword } from './handoff-keywords.ts'
 import { interpretMedia } from './interpret-media.ts'
@@ -34,7 +34,7 @@ async function consumeDailyLimit(context: ServerContext, business: BusinessRow):
 }
 
 /** Only the last message's attachment goes to the model; the client repeats the transcripts of earlier ones. */
-async function resolveMessage(context: ServerContext, business: BusinessRow, message: SimulatorMessage, isLast: boolean): Promise<DialogueMessage> {
+async function buildDialogueMessage(context: ServerContext, business: BusinessRow, message: SimulatorMessage, isLast: boolean): Promise<DialogueMessage> {
   const { author, text = null, mediaId } = message
   const media = mediaId ? await getMedia(context, business.id, mediaId) : undefined
   if (media?.kind !== 'audio' && media?.kind !== 'image') {
@@ -46,7 +46,7 @@ async function resolveMessage(context: ServerContext, business: BusinessRow, mes
 
 async function simulateOutcome(context: ServerContext, business: BusinessRow, dialogue: Dialogue): Promise<Omit<SimulatorReply, 'transcript'>> {
   const profile = await getAssistantProfile(context, business.id)
-  if (dialogue.unansweredMessages.some(message => containsHandoffKeyword(getCustomerWording(message), profile.handoffKeywords))) {
+  if (dialogue.unansweredMessages.some(message => containsHandoffKeyword(getCustomerText(message), profile.handoffKeywords))) {
     return { text: null, sources: [], actions: [{ type: 'handoff', reason: 'keyword' }] }
   }
   const { outcome, actions } = await draftReply(context, { business, profile, details: null }, dialogue)
@@ -54,7 +54,10 @@ async function simulateOutcome(context: ServerContext, business: BusinessRow, di
     case 'reply':
       return { text: outcome.text, sources: outcome.sources, actions }
     case 'fallback':
-      return { text: outcome.text, sources: [], actions: outcome.flagReason ? [{ type: 'flag', reason: outcome.flagReason }] : actions.filter(action => action.type !== 'sendItemImage') }
+      if (outcome.flagReason) {
+        return { text: outcome.text, sources: [], actions: [{ type: 'flag', reason: outcome.flagReason }] }
+      }
+      return { text: outcome.text, sources: [], actions: actions.filter(action => action.type !== 'sendItemImage') }
     case 'handoff':
       return { text: null, sources: [], actions: [...actions, outcome] }
   }
@@ -64,7 +67,7 @@ async function simulateOutcome(context: ServerContext, business: BusinessRow, di
 export async function simulateReply(context: ServerContext, businessId: string, simulatorMessages: SimulatorMessage[]): Promise<SimulatorReply> {
   const business = await getBusiness(context, businessId)
   await consumeDailyLimit(context, business)
-  const messages = await Promise.all(simulatorMessages.map(message => resolveMessage(context, business, message, message === simulatorMessages.at(-1))))
+  const messages = await Promise.all(simulatorMessages.map(message => buildDialogueMessage(context, business, message, message === simulatorMessages.at(-1))))
   const reply = await simulateOutcome(context, business, { earlierMessages: messages.slice(0, -1), unansweredMessages: messages.slice(-1) })
   return { ...reply, transcript: messages.at(-1)?.transcript ?? null }
 }

@@ -38,7 +38,8 @@ function containsDay(text: string, startAt: Date, timeZone: string): boolean {
 /** Whether `text` states the weekday and time of `startAt`, in English, Spanish or Portuguese. */
 export function containsStartTime(text: string, startAt: Date, timeZone: string): boolean {
   const normalizedText = normalizeText(text.normalize('NFKC'))
-  const times = Array.from(normalizedText.matchAll(TIME_PATTERN), ({ 0: timeText, groups = {} }) => ({ timeText, minutesOfDay: listMinutesOfDay(groups) }))
+  const times = [...normalizedText.matchAll(TIME_PATTERN)]
+    .map(match => ({ timeText: match[0], minutesOfDay: listMinutesOfDay(match.groups ?? {}) }))
     .filter(time => time.minutesOfDay.length > 0)
   // The hour of "jueves 16:00" must not be read as a day of the month.
   const textWithoutTimes = times.reduce((remainingText, { timeText }) => remainingText.replace(timeText, '|'), normalizedText)

@@ -6,7 +6,7 @@ import type { ConversationDetails } from '../conversations/conversation-serializ
 import { saveConversationChanges } from '../conversations/conversations.ts'
 import { storeOutboundMessage } from '../conversations/store-outbound-message.ts'
 import { recordUnansweredQuestion } from '../knowledge/unanswered-questions.ts'
-import { getCustomerWording } from './dialogue.ts'
+import { getCustomerText } from './dialogue.ts'
 import type { FallbackReply, ModelReply } from './draft-reply.ts'
 import { reportQuotaUsage } from './quota.ts'
 import { appendCardDetails } from './reply-links.ts'
@@ -15,7 +15,7 @@ import { takeUnreportedRecords } from './unreported-records.ts'
 
 /** A greeting has no source either, so a text counts only if it has a question mark or the model said that it does not know. */
 async function recordQuestionWithoutSource(context: ServerContext, businessId: string, messages: Message[], reply: ModelReply): Promise<void> {
-  const text = messages.map(getCustomerWording).join(' ').trim()
+  const text = messages.map(getCustomerText).join(' ').trim()
   const lastMessage = messages.at(-1)
   const isUnanswered = reply.isAnswerUnknown || (reply.sources.length === 0 && text.includes('?'))
   if (lastMessage && text && isUnanswered) {

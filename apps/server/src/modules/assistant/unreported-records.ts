@@ -22,7 +22,7 @@ function buildConversationCondition({ businessId, conversationId }: Conversation
   return and(eq(unreportedRecords.businessId, businessId), eq(unreportedRecords.conversationId, conversationId))
 }
 
-/** Call it in the transaction that changes the record, so that the duty to tell the customer survives a crash. */
+/** Call it in the transaction that changes the record, so that the customer is notified even after a crash. */
 export async function addUnreportedRecord(transactionContext: ServerContext, { id, businessId }: ConversationRow, card: RecordCard): Promise<void> {
   await transactionContext.database.insert(unreportedRecords).values({ businessId, conversationId: id, kind: card.kind, recordId: card.id }).onConflictDoNothing()
 }

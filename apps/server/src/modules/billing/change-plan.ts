@@ -18,7 +18,7 @@ import { listChannelSummaries } from '../channels/channels.ts'
 
 type PlanTerm = Pick<BusinessRow, 'plan' | 'planExpiresAt'>
 
-/** In the order in which they survive a downgrade: the owner's choice, then the oldest. */
+/** Ordered by priority in a downgrade: the owner's choice, then the oldest. */
 export async function listActiveChannels(context: ServerContext, { id, keptChannelId }: BusinessRow): Promise<ChannelSummary[]> {
   const summaries = await listChannelSummaries(context, id)
   return summaries

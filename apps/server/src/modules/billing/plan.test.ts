@@ -12,10 +12,10 @@ import { setUpServer } from '../../../test/server-fixture.ts'
 const server = await setUpServer()
 
 async function createExpiringBusiness() {
-  const business = await createConversation(server, { plan: 'pro' })
-  const instagram = await connectChannel(server, business.owner, { kind: 'instagram' })
-  await updateBusinessRow(server, business.business.id, { planExpiresAt: new Date('2027-03-10T18:00:00Z') })
-  return { ...business, instagram }
+  const fixture = await createConversation(server, { plan: 'pro' })
+  const instagram = await connectChannel(server, fixture.owner, { kind: 'instagram' })
+  await updateBusinessRow(server, fixture.business.id, { planExpiresAt: new Date('2027-03-10T18:00:00Z') })
+  return { ...fixture, instagram }
 }
 
 async function runPlanExpiry(...times) {

@@ -6,7 +6,7 @@ import type { ServerContext } from '../../infrastructure/context.ts'
 import { getBusinessRoom, invalidateResource } from '../../infrastructure/realtime.ts'
 import { getBusiness } from './businesses.ts'
 
-/** Fixes the business currency when the first amount in `currency` is stored. Throws if it has changed since the caller read it. */
+/** Locks the business currency when the first amount in `currency` is stored. Throws if it has changed since the caller read it. */
 export async function lockCurrency(transactionContext: ServerContext, businessId: string, currency: string): Promise<void> {
   const { rowCount } = await transactionContext.database
     .update(businesses)

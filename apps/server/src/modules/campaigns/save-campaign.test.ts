@@ -11,9 +11,9 @@ import { setUpServer } from '../../../test/server-fixture.ts'
 
 const server = await setUpServer()
 
-async function createImageTemplate(business) {
-  const image = await uploadMedia(business.owner, await buildImageBytes())
-  return createApprovedTemplate(server, business, { name: 'photo', headerType: 'image', mediaKey: image.id })
+async function createImageTemplate({ owner, channel }) {
+  const image = await uploadMedia(owner, await buildImageBytes())
+  return createApprovedTemplate(server, { owner, channel }, { name: 'photo', headerType: 'image', mediaKey: image.id })
 }
 
 describe('creating a campaign', () => {
@@ -44,12 +44,6 @@ describe('creating a campaign', () => {
     expect((await listRecipients(owner, campaign)).map(({ customer }) => customer.displayName)).toEqual(['Dora', 'Lucía Ferrer'])
   })
 
-  it('lists the tags of the business', async () => {
-    const { owner } = await createCampaignBusiness(server)
-
-    expect((await owner.get('/api/customer-tags')).body.items).toEqual([{ tag: 'vip', customerCount: 3 }])
-  })
-
   it.each([
     ['campaign_without_recipients', { audience: { tags: ['unused'] } }],
     ['campaign_time_in_past', { scheduledAt: '2020-01-01T00:00:00Z' }],
@@ -62,20 +56,20 @@ describe('creating a campaign', () => {
   })
 
   it('refuses an image header without an image', async () => {
-    const business = await createCampaignBusiness(server)
-    const template = await createImageTemplate(business)
+    const fixture = await createCampaignBusiness(server)
+    const template = await createImageTemplate(fixture)
 
-    expect((await business.owner.post('/api/campaigns', buildCampaignFields(template))).body.code).toBe('template_media_required')
+    expect((await fixture.owner.post('/api/campaigns', buildCampaignFields(template))).body.code).toBe('template_media_required')
   })
 
   it('sends one uploaded image as the header parameter of every message', async () => {
-    const business = await createCampaignBusiness(server)
-    const template = await createImageTemplate(business)
+    const fixture = await createCampaignBusiness(server)
+    const template = await createImageTemplate(fixture)
 
-    await createCampaign(business.owner, template, { mediaKey: template.mediaKey })
+    await createCampaign(fixture.owner, template, { mediaKey: template.mediaKey })
     await server.runJobs('send-campaigns')
 
-    const sentMessages = server.meta.listSentMessages(business.channel)
+    const sentMessages = server.meta.listSentMessages(fixture.channel)
     const expectedHeader = { type: 'header', parameters: [{ type: 'image', image: { id: sentMessages[0].fileId } }] }
     expect(sentMessages.map(({ body }) => body.template.components[0])).toEqual([expectedHeader, expectedHeader, expectedHeader])
   })

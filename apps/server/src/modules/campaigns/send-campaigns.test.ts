@@ -14,8 +14,8 @@ const server = await setUpServer()
 const RECIPIENT_IDS = ['525555550101', '525555550102', '525555550103']
 
 async function startCampaign() {
-  const business = await createCampaignBusiness(server)
-  return { ...business, campaign: await createCampaign(business.owner, business.template) }
+  const fixture = await createCampaignBusiness(server)
+  return { ...fixture, campaign: await createCampaign(fixture.owner, fixture.template) }
 }
 
 /** Runs the send jobs and returns one field of every message that Meta accepted, sorted. */

@@ -60,7 +60,7 @@ describe('a revoked token', () => {
     expect(await getChannelStatus(owner)).toBe('error')
   })
 
-  it('does not undo a reconnection that overtook its refusal', async () => {
+  it('does not undo a reconnection that completes before the refusal arrives', async () => {
     const { owner, channel } = await createConversation(server)
     const renewedAccount = revokeToken(channel)
     const refusal = server.meta.holdNextResponse('/messages')

@@ -11,7 +11,7 @@ import { getPaymentLink, lockLink } from '../payments/payment-links.ts'
 import type { LinkOutcome } from '../payments/update-link.ts'
 import { closeLink, flagLink } from '../payments/update-link.ts'
 
-/** The one place where the outcome of a locked link reaches the row that carries it, the owner and the customer. */
+/** The only function that propagates the outcome of a locked link to its order or event, the owner and the customer. */
 export async function applyLinkOutcome(transactionContext: ServerContext, link: LinkDetails, outcome: LinkOutcome): Promise<void> {
   const closedLink = await closeLink(transactionContext, link, outcome)
   const conflict = await updateOrderForLink(transactionContext, closedLink) ?? await updateEventForLink(transactionContext, closedLink)

@@ -38,6 +38,12 @@ async function payWithoutNotifying(link) {
   return [...notifications, ...fake.takeNotifications()]
 }
 
+async function payWithWrongSignature(link) {
+  const notification = (await payWithoutNotifying(link)).at(-1)
+  const headers = { ...notification.headers, 'PayPal-Transmission-Sig': 'wrong', 'X-Signature': 'ts=1,v1=wrong' }
+  return deliverNotification(server, { ...notification, headers })
+}
+
 async function expireLinksDuringOutage(provider) {
   const outage = server[provider].startOutage(503)
   await expireLinks(server)
@@ -69,15 +75,20 @@ describe.each(['paypal', 'mercadopago'])('notifications from %s', (provider) => 
     expect(receipts).toMatchObject([{ text: expect.stringContaining('We received your payment of $50.00 for “Consultation”') }])
   })
 
-  it('refuses a notification with a wrong signature and reports it in the provider status', async () => {
+  it('refuses a notification with a wrong signature', async () => {
     const { owner, link } = await createOpenLink(provider)
-    const notification = (await payWithoutNotifying(link)).at(-1)
 
-    const headers = { ...notification.headers, 'PayPal-Transmission-Sig': 'wrong', 'X-Signature': 'ts=1,v1=wrong' }
-    const response = await deliverNotification(server, { ...notification, headers })
+    const response = await payWithWrongSignature(link)
 
     expect(response.status).toBe(401)
     expect((await getLink(owner, link)).status).toBe('created')
+  })
+
+  it('reports a wrong signature in the provider status', async () => {
+    const { owner, link } = await createOpenLink(provider)
+
+    await payWithWrongSignature(link)
+
     expect((await owner.get('/api/payment-providers')).body.items).toContainEqual(expect.objectContaining({ provider, hasSignatureError: true }))
   })
 
@@ -196,14 +207,21 @@ describe.each(['paypal', 'mercadopago'])('notifications from %s', (provider) => 
 })
 
 describe('capturing a PayPal order', () => {
-  it('captures once for a repeated approval, and waits for the capture notification', async () => {
-    const { owner, link } = await createOpenLink('paypal')
+  it('captures once for a repeated approval', async () => {
+    const { link } = await createOpenLink('paypal')
     const [approval] = await payWithoutNotifying(link)
 
     await deliverNotification(server, approval)
     await server.runJobs('capture-payment')
 
     expect(countCaptures(link)).toBe(1)
+  })
+
+  it('leaves the link unpaid until the capture notification arrives', async () => {
+    const { owner, link } = await createOpenLink('paypal')
+
+    await payWithoutNotifying(link)
+
     expect((await getLink(owner, link)).status).toBe('created')
   })
 
@@ -254,7 +272,7 @@ describe('capturing a PayPal order', () => {
   })
 })
 
-describe('payments on a MercadoPago preference', () => {
+describe('payments on a Mercado Pago preference', () => {
   it('records and flags a second payment', async () => {
     const { owner, customer, link } = await createOpenLink('mercadopago')
 

@@ -6,7 +6,7 @@ import { getBusiness } from '../businesses/businesses.ts'
 import { notifyMembers } from '../notifications/notifications.ts'
 
 /** Notifies every member of the conversation's last message. It replaces the conversation's earlier notification. */
-export async function notifyAboutMessage(context: ServerContext, conversation: Conversation, occasion: 'message' | 'handoff' = 'message'): Promise<void> {
+export async function notifyAboutMessage(context: ServerContext, conversation: Conversation, trigger: 'message' | 'handoff' = 'message'): Promise<void> {
   const { id, businessId, customer, lastMessage } = conversation
 
   // The usual notification has no fixed text, and then needs no query for the locale.
@@ -19,7 +19,7 @@ export async function notifyAboutMessage(context: ServerContext, conversation: C
   await notifyMembers(context, businessId, {
     key: `chat:${id}`,
     topic: 'chat',
-    title: occasion === 'handoff' ? await translateFixedText('conversations:handoffTitle', { name }) : name,
+    title: trigger === 'handoff' ? await translateFixedText('conversations:handoffTitle', { name }) : name,
     body: lastMessage?.text || await translateFixedText('conversations:newMessage'),
     path: `/chat/${id}`,
   })

@@ -12,19 +12,19 @@ import { deleteConversations, lockCustomerConversations } from './delete-convers
 import { DELIVERY_QUEUE, DOWNLOAD_QUEUE, INTERPRETATION_QUEUE, REPLY_QUEUE } from './queues.ts'
 
 async function moveMessages({ database }: ServerContext, target: ConversationRow, source: ConversationRow): Promise<void> {
-  const isInSource = eq(messages.conversationId, source.id)
-  const isInTarget = eq(messages.conversationId, target.id)
-  const targetExternalIds = database.select({ id: messages.externalId }).from(messages).where(isInTarget)
-  const targetClientIds = database.select({ id: messages.clientMessageId }).from(messages).where(isInTarget)
+  const sourceCondition = eq(messages.conversationId, source.id)
+  const targetCondition = eq(messages.conversationId, target.id)
+  const targetExternalIds = database.select({ id: messages.externalId }).from(messages).where(targetCondition)
+  const targetClientIds = database.select({ id: messages.clientMessageId }).from(messages).where(targetCondition)
 
   // Both ids are unique per conversation. An equal `externalId` is one message whose webhook was delivered twice.
-  await database.delete(messages).where(and(isInSource, inArray(messages.externalId, targetExternalIds)))
-  await database.update(messages).set({ clientMessageId: null }).where(and(isInSource, inArray(messages.clientMessageId, targetClientIds)))
-  await database.update(messages).set({ conversationId: target.id }).where(isInSource)
+  await database.delete(messages).where(and(sourceCondition, inArray(messages.externalId, targetExternalIds)))
+  await database.update(messages).set({ clientMessageId: null }).where(and(sourceCondition, inArray(messages.clientMessageId, targetClientIds)))
+  await database.update(messages).set({ conversationId: target.id }).where(sourceCondition)
   await database.update(escalations).set({ conversationId: target.id }).where(eq(escalations.conversationId, source.id))
 }
 
-function combineState(target: ConversationRow, source: ConversationRow): ConversationChanges {
+function mergeConversationState(target: ConversationRow, source: ConversationRow): ConversationChanges {
   const { lastMessage, lastMessageAt } = source.lastMessageAt > target.lastMessageAt ? source : target
   // The messaging window belongs to the address from which the customer last wrote.
   const inboundOrder = Number(source.lastInboundAt) - Number(target.lastInboundAt) || source.lastInboundSequence - target.lastInboundSequence
@@ -73,7 +73,7 @@ export async function mergeCustomerConversations(transactionContext: ServerConte
     if (target) {
       await moveMessages(transactionContext, target, source)
       await deleteConversations(transactionContext, businessId, [source.id], target.id)
-      await transactionContext.database.update(conversations).set(combineState(target, source)).where(eq(conversations.id, target.id))
+      await transactionContext.database.update(conversations).set(mergeConversationState(target, source)).where(eq(conversations.id, target.id))
       await enqueuePendingWork(transactionContext, await getConversation(transactionContext, businessId, target.id))
     }
   }

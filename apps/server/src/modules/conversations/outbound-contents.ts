@@ -8,7 +8,7 @@ import type { MessageRow } from '@recado/db/schema'
 import { ApiError } from '../../http/errors.ts'
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { getMedia, serializeMedia } from '../media/media.ts'
-import { splitText } from './split-text.ts'
+import { splitForChannel } from './split-text.ts'
 
 type OutboundContent = Pick<MessageRow, 'type' | 'text'> & Partial<Pick<MessageRow, 'mediaKey' | 'media' | 'mediaStatus' | 'template' | 'details'>>
 
@@ -34,7 +34,7 @@ export async function buildOutboundContents(
   if (author === 'agent' && !fitsTextLimit(channelKind, text)) {
     throw new ApiError('text_too_long', `text of ${text.length} characters exceeds the limit of channel kind ${channelKind}`)
   }
-  const textContents = splitText(channelKind, text).map((part): OutboundContent => ({ type: 'text', text: part }))
+  const textContents = splitForChannel(channelKind, text).map((part): OutboundContent => ({ type: 'text', text: part }))
   if (!mediaKey) {
     return textContents
   }

@@ -51,8 +51,8 @@ export async function applyEdit(context: ServerContext, message: MessageRow, { c
 }
 
 export async function applyReaction(context: ServerContext, message: MessageRow, { content, sentAt }: ChannelMessage): Promise<void> {
-  const isNewest = or(isNull(messages.reactedAt), lte(messages.reactedAt, sentAt))
-  await updateMessages(context, and(eq(messages.id, message.id), isNewest), { reaction: content.text, reactedAt: sentAt })
+  const newestCondition = or(isNull(messages.reactedAt), lte(messages.reactedAt, sentAt))
+  await updateMessages(context, and(eq(messages.id, message.id), newestCondition), { reaction: content.text, reactedAt: sentAt })
 }
 
 /** Erases the content and the downloaded files of every part of a provider message. The rows remain as placeholders. */

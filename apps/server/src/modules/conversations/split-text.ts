@@ -12,7 +12,7 @@ function listSegments(channelKind: ChannelKind, text: string, [boundary, ...fine
 }
 
 /** Splits `text` into as many messages as the channel's length limit requires. */
-export function splitText(channelKind: ChannelKind, text: string): string[] {
+export function splitForChannel(channelKind: ChannelKind, text: string): string[] {
   const parts: string[] = []
   let currentPart = ''
   for (const segment of listSegments(channelKind, text, BOUNDARIES)) {

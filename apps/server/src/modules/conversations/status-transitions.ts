@@ -9,7 +9,7 @@ const NEXT_STATUSES: Record<MessageStatus, MessageStatus[]> = {
   failed: [],
 }
 
-/** Notices arrive in any order, so a status only advances. An unconfirmed failure is a guess that any notice overrides. */
+/** Notices arrive in any order, so a status only advances. An unconfirmed failure is provisional, so any notice overrides it. */
 export function canAdvanceStatus(message: Pick<MessageRow, 'status' | 'errorCode'>, nextStatus: MessageStatus): boolean {
   const currentStatus = message.errorCode === 'unconfirmed' ? 'pending' : message.status
   return NEXT_STATUSES[currentStatus].includes(nextStatus)

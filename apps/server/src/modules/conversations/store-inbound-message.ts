@@ -26,7 +26,9 @@ const getConversationUpdateQuery = definePreparedQuery(database => database
     lastInboundAt: sql`greatest(${conversations.lastInboundAt}, ${sql.placeholder('sentAt')})`,
     lastInboundSequence: sql`coalesce(${sql.placeholder('sequence')}, ${conversations.lastInboundSequence})`,
     // With nothing waiting, the earlier messages expected no reply: imported history, an opt-out or a confirmation.
-    answeredSequence: sql`case when ${conversations.unansweredSince} is null then coalesce(${sql.placeholder('sequence')}::bigint - 1, ${conversations.answeredSequence}) else ${conversations.answeredSequence} end`,
+    answeredSequence: sql`case when ${conversations.unansweredSince} is null
+      then coalesce(${sql.placeholder('sequence')}::bigint - 1, ${conversations.answeredSequence})
+      else ${conversations.answeredSequence} end`,
     unansweredSince: sql`coalesce(${conversations.unansweredSince}, ${sql.placeholder('unansweredSince')})`,
   })
   .where(eq(conversations.id, sql.placeholder('conversationId')))

@@ -13,11 +13,11 @@ const server = await setUpServer()
 const BUTTONS = [{ payload: 'confirm:1', title: 'Confirm' }, { payload: 'move:1', title: 'Reschedule' }]
 
 async function createSender(templateOverrides) {
-  const business = await createConnectedBusiness(server)
-  const template = await createApprovedTemplate(server, business, templateOverrides)
-  const customer = await createCustomer(business.owner, { displayName: 'Bia Torres', phone: '+55 31 98555-0142' })
-  const sendTemplate = overrides => business.owner.post('/api/template-messages', { templateId: template.id, customerId: customer.id, values: { body_1: 'Bia' }, ...overrides })
-  return { ...business, customer, sendTemplate }
+  const fixture = await createConnectedBusiness(server)
+  const template = await createApprovedTemplate(server, fixture, templateOverrides)
+  const customer = await createCustomer(fixture.owner, { displayName: 'Bia Torres', phone: '+55 31 98555-0142' })
+  const sendTemplate = overrides => fixture.owner.post('/api/template-messages', { templateId: template.id, customerId: customer.id, values: { body_1: 'Bia' }, ...overrides })
+  return { ...fixture, customer, sendTemplate }
 }
 
 async function deliverMessages(channel) {

@@ -10,21 +10,22 @@ import { getStatistics } from '../../../test/factories/crm.ts'
 import { buildImageBytes } from '../../../test/factories/media.ts'
 import { connectPaymentProviders, createLink, createMerchant, deliverPaymentNotifications, getLink, listTransactions, payLink } from '../../../test/factories/payments.ts'
 import { setUpServer } from '../../../test/server-fixture.ts'
-import { countRowsContaining, listStoredFiles } from '../../../test/table-scan.ts'
+import { listStoredFiles } from '../../../test/stored-files.ts'
+import { countRowsContaining } from '../../../test/table-scan.ts'
 
 const server = await setUpServer()
 
 async function createBuyer({ name = 'Teo Vidal', from = '5215555550142' } = {}) {
   server.clock.setTime(BOOKING_TIME)
-  const business = await createConnectedBusiness(server)
-  const { owner, channel } = business
+  const fixture = await createConnectedBusiness(server)
+  const { owner, channel } = fixture
   await connectPaymentProviders(server, owner)
   await receiveText(server, { channel, from, name, text: `I am ${name}. Do you deliver?` })
   const [{ customer }] = await listConversations(owner)
   const link = await createLink(owner, customer, { provider: 'mercadopago', amount: '50', description: `Plan for ${name}` })
   await payLink(server, link)
   await server.runJobs()
-  return { ...business, customer, link }
+  return { ...fixture, customer, link }
 }
 
 async function requestErasure(owner, customer) {

@@ -53,7 +53,7 @@ export async function refreshInsight(context: ServerContext, businessId: string,
     .values({ businessId, periodDays, ...content })
     .onConflictDoUpdate({ target: [insights.businessId, insights.periodDays], set: content })
     .returning()
-  // A slow model outlasts the app's request timeout, and the result then arrives this way.
+  // The model call can exceed the app's request timeout, in which case this event delivers the result.
   invalidateResource(context, getOwnerRoom(businessId), 'dashboard')
   return serializeInsight(getOnlyRow(rows))
 }

@@ -20,10 +20,10 @@ function requestMerge(owner, customer, duplicate) {
 }
 
 async function createTwoConversations() {
-  const business = await createConversation(server)
-  await receiveText(server, { channel: business.channel, from: '5215555550199', text: 'My new number' })
-  const [duplicateConversation] = await listConversations(business.owner)
-  return { ...business, duplicateConversation, customer: business.conversation.customer, duplicate: duplicateConversation.customer }
+  const fixture = await createConversation(server)
+  await receiveText(server, { channel: fixture.channel, from: '5215555550199', text: 'My new number' })
+  const [duplicateConversation] = await listConversations(fixture.owner)
+  return { ...fixture, duplicateConversation, customer: fixture.conversation.customer, duplicate: duplicateConversation.customer }
 }
 
 describe('merging customers', () => {
@@ -100,7 +100,7 @@ describe('merging customers', () => {
     expect(server.meta.listSentMessages(channel)).toMatchObject([{ recipientId: '5215555550199' }])
   })
 
-  it('happens by itself when a webhook shows two customers to be one person', async () => {
+  it('runs automatically when a webhook shows two customers to be one person', async () => {
     const { owner, channel } = await createConversation(server)
     const content = { from_user_id: 'MX.1000000000000042', type: 'text', text: { body: 'Hola' } }
     await postWebhook(server, buildMessageWebhook({ channel, from: '' }, content))

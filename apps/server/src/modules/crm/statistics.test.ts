@@ -26,18 +26,18 @@ async function recordActivity({ owner, channel }, time, { from, amount, startAt 
 }
 
 async function createBoundaryFixture() {
-  const business = await createConnectedBusiness(server)
-  await connectPaymentProviders(server, business.owner)
-  await recordActivity(business, BEFORE_BOUNDARY, { from: '5215555550201', amount: '100', startAt: '2027-03-20T16:00:00Z' })
-  await recordActivity(business, AFTER_BOUNDARY, { from: '5215555550202', amount: '250.50', startAt: '2027-03-21T16:00:00Z' })
-  await recordActivity(business, REPORT_TIME, { from: '5215555550202', amount: '40', startAt: '2027-03-22T16:00:00Z' })
-  return business
+  const fixture = await createConnectedBusiness(server)
+  await connectPaymentProviders(server, fixture.owner)
+  await recordActivity(fixture, BEFORE_BOUNDARY, { from: '5215555550201', amount: '100', startAt: '2027-03-20T16:00:00Z' })
+  await recordActivity(fixture, AFTER_BOUNDARY, { from: '5215555550202', amount: '250.50', startAt: '2027-03-21T16:00:00Z' })
+  await recordActivity(fixture, REPORT_TIME, { from: '5215555550202', amount: '40', startAt: '2027-03-22T16:00:00Z' })
+  return fixture
 }
 
 async function createAnsweredConversation() {
-  const business = await createConversation(server)
+  const fixture = await createConversation(server)
   await server.runJobs()
-  return business
+  return fixture
 }
 
 async function getCurrentMetrics(owner) {

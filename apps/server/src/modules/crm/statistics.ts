@@ -12,7 +12,7 @@ import { buildDayIndex, buildPeriodCondition, buildReportPeriods } from './perio
 
 type ConversationCounts = Pick<Metrics, 'conversationCount' | 'aiResolvedCount'> & { groupIndex: number }
 
-const FIRST_COLUMN = sql`1`
+const FIRST_COLUMN_ORDINAL = sql`1`
 
 /** Counts each conversation once per group. `buildGroupIndex` assigns a timestamp to its group. */
 async function countConversations({ database }: ServerContext, period: ReportPeriod, buildGroupIndex: (timestamp: Column) => SQL<number>): Promise<ConversationCounts[]> {
@@ -33,14 +33,14 @@ async function countConversations({ database }: ServerContext, period: ReportPer
       isAiResolved: sql`bool_or(${activity.kind} = 'assistant') and not bool_or(${activity.kind} in ('agent', 'escalation'))`.as('is_ai_resolved'),
     })
     .from(activity)
-    .groupBy(FIRST_COLUMN, activity.conversationId)
+    .groupBy(FIRST_COLUMN_ORDINAL, activity.conversationId)
     .having(sql`bool_or(${activity.kind} = 'customer')`)
     .as('outcomes')
 
   return database
     .select({ groupIndex: outcomes.groupIndex, conversationCount: count(), aiResolvedCount: sql`count(*) filter (where ${outcomes.isAiResolved})`.mapWith(Number) })
     .from(outcomes)
-    .groupBy(FIRST_COLUMN)
+    .groupBy(FIRST_COLUMN_ORDINAL)
 }
 
 /** A booking counts on the day on which it was made, and a refund on the day on which it was reported. */
@@ -49,12 +49,12 @@ async function listDailySales({ database }: ServerContext, period: ReportPeriod)
     .select({ dayIndex: buildDayIndex(events.createdAt, period), bookingCount: count() })
     .from(events)
     .where(and(buildPeriodCondition(events, period), ne(events.type, 'other'), inArray(events.status, ['confirmed', 'done'])))
-    .groupBy(FIRST_COLUMN)
+    .groupBy(FIRST_COLUMN_ORDINAL)
   const revenues = await database
     .select({ dayIndex: buildDayIndex(paymentTransactions.createdAt, period), revenue: sum(paymentTransactions.amount) })
     .from(paymentTransactions)
     .where(buildPeriodCondition(paymentTransactions, period))
-    .groupBy(FIRST_COLUMN)
+    .groupBy(FIRST_COLUMN_ORDINAL)
 
   return period.dates.map((date, dayIndex) => ({
     date,

@@ -49,6 +49,14 @@ describe('listing customers', () => {
     expect((await owner.get('/api/customers')).body.items.map(customer => customer.displayName)).toEqual(['Álvaro', 'bruno', 'Zoe'])
   })
 
+  it('counts the customers of each tag, most used first', async () => {
+    const { owner } = await createBusiness(server)
+    await createCustomer(owner, { tags: ['new', 'vip'] })
+    await createCustomer(owner, { tags: ['vip'] })
+
+    expect((await owner.get('/api/customer-tags')).body.items).toEqual([{ tag: 'vip', customerCount: 2 }, { tag: 'new', customerCount: 1 }])
+  })
+
   it('filters by tag in any letter case', async () => {
     const { owner } = await createBusiness(server)
     await createCustomer(owner, { displayName: 'Zoe', tags: ['VIP'] })

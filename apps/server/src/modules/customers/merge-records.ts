@@ -15,7 +15,7 @@ import { retainOptOut } from './retained-opt-outs.ts'
 const CONTACT_FIELDS = ['displayName', 'phone', 'email'] as const
 
 /** Keeps both values of a detail that differs, and keeps the duplicate's differing name, phone and email as details. */
-function combineData(customer: CustomerRow, duplicate: CustomerRow, locale: Locale): CustomerRow['data'] {
+function mergeDataFields(customer: CustomerRow, duplicate: CustomerRow, locale: Locale): CustomerRow['data'] {
   const addedEntries = Object.entries(duplicate.data)
   for (const field of CONTACT_FIELDS) {
     const value = duplicate[field]
@@ -50,7 +50,7 @@ export async function mergeCustomerRecords(transactionContext: ServerContext, { 
       phoneKey: customer.phoneKey ?? duplicate.phoneKey,
       email: customer.email ?? duplicate.email,
       tags: [...new Set([...customer.tags, ...duplicate.tags])],
-      data: combineData(customer, duplicate, locale),
+      data: mergeDataFields(customer, duplicate, locale),
       totalPaid: sumAmounts([customer.totalPaid, duplicate.totalPaid]),
       lastContactAt: sql`greatest(${customers.lastContactAt}, ${duplicate.lastContactAt})`,
     })

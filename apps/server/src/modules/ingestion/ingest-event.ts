@@ -13,13 +13,17 @@ import { applyDeletion, applyEdit, applyReaction } from '../conversations/revise
 import { ingestMessage } from './ingest-message.ts'
 import { ingestOptOut } from './opt-out.ts'
 
-/** A revision that overtakes its message is stored in that message's place, which turns the original into a duplicate. */
+/** A revision that arrives before its message is stored under that message's id, so the original is ignored as a duplicate. */
 async function ingestRevision(context: ServerContext, channel: ChannelRow, event: RevisionEvent): Promise<void> {
   const isDeletion = event.content.type === 'deleted'
   let message = await findMessageByExternalId(context, channel.businessId, event.externalId)
   if (!message) {
-    const isCustomerInput = event.direction === 'in' && !isDeletion
-    await (isCustomerInput ? ingestMessage(context, channel, { ...event, type: 'message', expectsReply: true }) : importMessage(context, channel, event))
+    if (event.direction === 'in' && !isDeletion) {
+      await ingestMessage(context, channel, { ...event, type: 'message', expectsReply: true })
+    }
+    else {
+      await importMessage(context, channel, event)
+    }
     // This finds the original when a concurrent webhook has stored it first.
     message = await findMessageByExternalId(context, channel.businessId, event.externalId)
   }

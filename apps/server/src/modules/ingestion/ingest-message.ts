@@ -15,14 +15,15 @@ export async function ingestMessage(context: ServerContext, channel: ChannelRow,
     // Confirm and an opt-out get a fixed answer, so neither the assistant nor a member has to reply.
     const expectsReply = event.expectsReply && reminderResponse?.response !== 'confirm' && !isOptOut
     const result = await storeInboundMessage(transactionContext, channel, { ...event, expectsReply })
-    if (result && reminderResponse) {
+    if (!result) {
+      return
+    }
+    if (reminderResponse) {
       await saveReminderResponse(transactionContext, result.conversation, reminderResponse)
     }
-    if (result && isOptOut) {
+    if (isOptOut) {
       await handleOptOutRequest(transactionContext, result.conversation, result.message)
     }
-    if (result) {
-      await handleInboundMessage(transactionContext, result.conversation, result.message)
-    }
+    await handleInboundMessage(transactionContext, result.conversation, result.message)
   })
 }

@@ -13,8 +13,8 @@ import { recordTemplateEvent } from '../templates/synchronize-templates.ts'
 import { ingestEvent } from './ingest-event.ts'
 
 /** Meta sends `app_id` and `message_template_id` as JSON numbers, which lose digits above 2^53. */
-function reviveLargeId(_key: string, value: unknown, context?: { source: string }): unknown {
-  return typeof value === 'number' && value > Number.MAX_SAFE_INTEGER ? context?.source : value
+function reviveLargeId(_key: string, value: unknown, parseContext?: { source: string }): unknown {
+  return typeof value === 'number' && value > Number.MAX_SAFE_INTEGER ? parseContext?.source : value
 }
 
 function parseJsonBody(rawBody: Buffer): unknown {

@@ -16,11 +16,11 @@ import type { FileJob } from './queues.ts'
 import { indexDocument } from './search-index.ts'
 
 const MAX_PROCESSING_HOURS = 2
-const IS_PROCESSING = eq(knowledgeFiles.status, 'processing')
+const PROCESSING_CONDITION = eq(knowledgeFiles.status, 'processing')
 
 /** Returns whether any file that matches `condition` was still being processed. */
 async function finishFiles(context: ServerContext, condition: SQL | undefined, outcome: Pick<KnowledgeFileRow, 'status' | 'errorCode'>): Promise<boolean> {
-  const files = await context.database.update(knowledgeFiles).set(outcome).where(and(condition, IS_PROCESSING)).returning()
+  const files = await context.database.update(knowledgeFiles).set(outcome).where(and(condition, PROCESSING_CONDITION)).returning()
   for (const { businessId } of files) {
     invalidateResource(context, getOwnerRoom(businessId), 'knowledge')
   }
@@ -44,7 +44,7 @@ async function indexFile(context: ServerContext, file: KnowledgeFileRow): Promis
 }
 
 export async function processFile(context: ServerContext, job: FileJob, { isLastAttempt }: JobAttempt): Promise<void> {
-  const [file] = await context.database.select().from(knowledgeFiles).where(and(buildFileCondition(job), IS_PROCESSING))
+  const [file] = await context.database.select().from(knowledgeFiles).where(and(buildFileCondition(job), PROCESSING_CONDITION))
   if (!file) {
     return
   }
@@ -65,6 +65,6 @@ export async function processFile(context: ServerContext, job: FileJob, { isLast
 
 /** A job whose process is killed on its last attempt leaves its file in `processing`. */
 export async function failAbandonedFiles(context: ServerContext): Promise<void> {
-  const isAbandoned = lt(knowledgeFiles.createdAt, subHours(context.clock.now(), MAX_PROCESSING_HOURS))
-  await finishFiles(context, isAbandoned, { status: 'failed', errorCode: 'processing_failed' })
+  const abandonedCondition = lt(knowledgeFiles.createdAt, subHours(context.clock.now(), MAX_PROCESSING_HOURS))
+  await finishFiles(context, abandonedCondition, { status: 'failed', errorCode: 'processing_failed' })
 }

@@ -6,7 +6,7 @@ import { and, eq, sql } from 'drizzle-orm'
 
 import type { ServerContext } from '../../infrastructure/context.ts'
 import { getOwnerRoom, invalidateResource } from '../../infrastructure/realtime.ts'
-import { splitText } from './split-text.ts'
+import { splitIntoChunks } from './split-text.ts'
 
 const MAX_CHUNK_LENGTH = 1200
 // Longer tokens are hashes and encoded data, which nobody searches for.
@@ -44,7 +44,7 @@ export async function indexDocument(
   { id: documentId, kind, title, text }: KnowledgeDocument,
 ): Promise<void> {
   const { database } = transactionContext
-  const chunks = splitText(text, MAX_CHUNK_LENGTH).map(chunk => ({ businessId, documentId, text: chunk, characterCount: title.length + chunk.length }))
+  const chunks = splitIntoChunks(text, MAX_CHUNK_LENGTH).map(chunk => ({ businessId, documentId, text: chunk, characterCount: title.length + chunk.length }))
   const characterCount = chunks.reduce((total, chunk) => total + chunk.characterCount, 0)
   // PostgreSQL would parse "prices.pdf" as one host name.
   const titleWords = title.replaceAll('.', ' ')

@@ -1,13 +1,13 @@
 import { describe, expect, it } from 'vitest'
 
-import { splitText } from './split-text.ts'
+import { splitIntoChunks } from './split-text.ts'
 
-describe('splitText', () => {
+describe('splitIntoChunks', () => {
   it('prefers a line break to a later space', () => {
-    expect(splitText('Corte de pelo $80\nBarba y bigote $50', 30)).toEqual(['Corte de pelo $80', 'Barba y bigote $50'])
+    expect(splitIntoChunks('Corte de pelo $80\nBarba y bigote $50', 30)).toEqual(['Corte de pelo $80', 'Barba y bigote $50'])
   })
 
   it('keeps a surrogate pair whole in text without breaks', () => {
-    expect(splitText('abcde😀fg', 6)).toEqual(['abcde', '😀fg'])
+    expect(splitIntoChunks('abcde😀fg', 6)).toEqual(['abcde', '😀fg'])
   })
 })

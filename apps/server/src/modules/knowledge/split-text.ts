@@ -12,7 +12,7 @@ function findChunkLength(text: string, maxLength: number): number {
 }
 
 /** Splits `text` at natural breaks into chunks of at most `maxLength` characters. */
-export function splitText(text: string, maxLength: number): string[] {
+export function splitIntoChunks(text: string, maxLength: number): string[] {
   const chunks: string[] = []
   let remainingText = text.trim()
   while (remainingText) {

@@ -12,9 +12,9 @@ import { runInTransaction } from '../../infrastructure/transactions.ts'
 import type { Email } from '../../integrations/mail/mailer.ts'
 import { NOTIFICATION_QUEUE } from './queues.ts'
 
-type Audience = 'members' | 'owners'
+type NotificationAudience = 'members' | 'owners'
 
-const ROLES_BY_AUDIENCE: Record<Audience, readonly Role[]> = { members: ROLES, owners: ['owner'] }
+const ROLES_BY_AUDIENCE: Record<NotificationAudience, readonly Role[]> = { members: ROLES, owners: ['owner'] }
 
 const getUpsertQuery = definePreparedQuery(database => database
   .insert(pendingNotifications)
@@ -33,7 +33,7 @@ const getUpsertQuery = definePreparedQuery(database => database
   .returning({ id: pendingNotifications.id, isInserted: sql<boolean>`xmax = 0` })
   .prepare('upsert_pending_notifications'))
 
-async function queueContent(context: ServerContext, businessId: string, audience: Audience, content: NotificationContent): Promise<void> {
+async function queueContent(context: ServerContext, businessId: string, audience: NotificationAudience, content: NotificationContent): Promise<void> {
   const replacementKey = content.type === 'push' ? content.notification.key : null
   await runInTransaction(context, async (transactionContext) => {
     const rows = await getUpsertQuery(transactionContext.database).execute({ businessId, roles: ROLES_BY_AUDIENCE[audience], content, replacementKey })
@@ -47,7 +47,7 @@ async function queueContent(context: ServerContext, businessId: string, audience
  * Queues a push for each member, or each owner. It joins the caller's transaction.
  * It replaces an unsent push that has the same key, as the phone would on receiving both.
  */
-export async function notifyMembers(context: ServerContext, businessId: string, notification: Notification, audience: Audience = 'members'): Promise<void> {
+export async function notifyMembers(context: ServerContext, businessId: string, notification: Notification, audience: NotificationAudience = 'members'): Promise<void> {
   await queueContent(context, businessId, audience, { type: 'push', notification })
 }
 

@@ -19,7 +19,7 @@ const getClaimQuery = definePreparedQuery(database => database
 
 const getDeleteQuery = definePreparedQuery(database => database.delete(pendingNotifications).where(ID_CONDITION).prepare('delete_pending_notification'))
 
-/** A row that outlived its job would absorb every later push with its key. */
+/** Also the dead-letter handler: later pushes with the same key would update a leftover row and enqueue no job. */
 export async function deleteNotification(context: ServerContext, { notificationId }: NotificationJob): Promise<void> {
   await getDeleteQuery(context.database).execute({ notificationId })
 }

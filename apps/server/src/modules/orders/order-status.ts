@@ -60,7 +60,7 @@ async function markOrderPaid(transactionContext: ServerContext, order: OrderRow)
   return null
 }
 
-/** Follows the new status of a locked link, if an order carries it. Returns the reason when the owner must step in. */
+/** Applies the new status of a locked link to its order, if it has one. Returns a flag reason when the owner must review the payment. */
 export async function updateOrderForLink(transactionContext: ServerContext, link: PaymentLinkRow): Promise<PaymentFlagReason | null> {
   const [order] = await selectOrders(transactionContext, link.businessId, eq(orders.paymentLinkId, link.id))
   if (order && link.status === 'paid') {

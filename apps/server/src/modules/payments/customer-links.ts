@@ -9,7 +9,7 @@ export async function reassignPaymentLinks(transactionContext: ServerContext, { 
   await transactionContext.database.update(paymentLinks).set({ customerId }).where(and(eq(paymentLinks.businessId, businessId), eq(paymentLinks.customerId, duplicateId)))
 }
 
-/** Without `customerId`, cancels the open links of every customer. The rows that carry the links are left as they are. */
+/** Without `customerId`, cancels the open links of every customer. Their orders and events are unchanged. */
 export async function cancelOpenLinks(transactionContext: ServerContext, businessId: string, customerId?: string): Promise<void> {
   const openLinks = await transactionContext.database
     .select({ id: paymentLinks.id })

@@ -32,7 +32,7 @@ describe('payment providers', () => {
     expect(response).toMatchObject({ status: 422, body: { code: 'payment_refused', details: { reason: 'credentials' } } })
   })
 
-  it('refuses a MercadoPago account of another country', async () => {
+  it('refuses a Mercado Pago account of another country', async () => {
     const { owner } = await createBusiness(server, { currency: 'MXN' })
 
     const { body } = await owner.post('/api/payment-providers', server.mercadopago.addAccount('argentina', 'ARS'))

@@ -57,6 +57,10 @@ export function serializePaymentLink(context: ServerContext, link: LinkDetails):
   }
 }
 
+export function buildLinkIdCondition(businessId: string, linkId: string): SQL | undefined {
+  return and(eq(paymentLinks.businessId, businessId), eq(paymentLinks.id, linkId))
+}
+
 /** Newest first. */
 async function selectLinks(context: ServerContext, condition: SQL | undefined, limit = 1): Promise<LinkDetails[]> {
   return context.database
@@ -82,13 +86,13 @@ export async function findLinkByIdempotencyKey(context: ServerContext, businessI
 }
 
 export async function findLink(context: ServerContext, businessId: string, linkId: string): Promise<LinkDetails | undefined> {
-  const [link] = await selectLinks(context, and(eq(paymentLinks.businessId, businessId), eq(paymentLinks.id, linkId)))
+  const [link] = await selectLinks(context, buildLinkIdCondition(businessId, linkId))
   return link
 }
 
 export async function getLinkDetails(context: ServerContext, businessId: string, linkId: string): Promise<LinkDetails> {
-  const link = await findLink(context, businessId, linkId)
-  return requireRow(link ? [link] : [], 'Payment link', linkId)
+  const links = await selectLinks(context, buildLinkIdCondition(businessId, linkId))
+  return requireRow(links, 'Payment link', linkId)
 }
 
 /** Locks the link's payer and returns the link as it is under that lock. */

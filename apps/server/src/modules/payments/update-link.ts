@@ -1,7 +1,6 @@
 import type { PaymentFailureReason, PaymentFlagReason, PaymentLink, PaymentLinkStatus } from '@recado/contracts/payments'
 import type { PaymentLinkRow } from '@recado/db/schema'
 import { paymentLinks } from '@recado/db/schema'
-import { and, eq } from 'drizzle-orm'
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core'
 
 import type { ServerContext } from '../../infrastructure/context.ts'
@@ -12,7 +11,7 @@ import { getBusiness } from '../businesses/businesses.ts'
 import { formatPrice } from '../businesses/format-price.ts'
 import { notifyMembers } from '../notifications/notifications.ts'
 import type { LinkDetails } from './payment-links.ts'
-import { getLinkDetails, lockLink, serializePaymentLink } from './payment-links.ts'
+import { buildLinkIdCondition, getLinkDetails, lockLink, serializePaymentLink } from './payment-links.ts'
 import { CHECKOUT_CLOSING_QUEUE } from './queues.ts'
 
 type LinkKey = Pick<PaymentLinkRow, 'businessId' | 'id'>
@@ -29,11 +28,11 @@ export async function publishLink(context: ServerContext, { businessId, id }: Li
 }
 
 export async function saveLinkChanges(context: ServerContext, link: LinkKey, changes: PgUpdateSetSource<typeof paymentLinks>): Promise<LinkDetails> {
-  await context.database.update(paymentLinks).set(changes).where(and(eq(paymentLinks.businessId, link.businessId), eq(paymentLinks.id, link.id)))
+  await context.database.update(paymentLinks).set(changes).where(buildLinkIdCondition(link.businessId, link.id))
   return publishLink(context, link)
 }
 
-/** Changes the link alone. `applyLinkOutcome` in the checkout module also updates the row that carries it. */
+/** Changes the link alone. `applyLinkOutcome` in the checkout module also updates its order or event. */
 export async function closeLink(transactionContext: ServerContext, link: LinkKey, { status, failureReason }: LinkOutcome): Promise<LinkDetails> {
   await enqueueJob(transactionContext, CHECKOUT_CLOSING_QUEUE, { businessId: link.businessId, linkId: link.id })
   return saveLinkChanges(transactionContext, link, {

@@ -7,7 +7,7 @@ import { createConversation } from '../../../test/factories/conversations.ts'
 import { buildImageBytes, uploadMedia } from '../../../test/factories/media.ts'
 import { createApprovedTemplate } from '../../../test/factories/templates.ts'
 import { setUpServer } from '../../../test/server-fixture.ts'
-import { listStoredFiles } from '../../../test/table-scan.ts'
+import { listStoredFiles } from '../../../test/stored-files.ts'
 
 const server = await setUpServer()
 

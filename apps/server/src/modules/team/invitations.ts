@@ -55,11 +55,11 @@ export async function inviteMember(context: ServerContext, owner: MemberRow, ema
   const paragraphs = [translateText(locale, 'team:invitationSteps', values), translateText(locale, 'team:invitationExpiry', values)]
   await sendCodeEmail(context, { to: email, locale, subject, heading: subject, code, paragraphs })
 
-  const validity = { codeHash: hashInvitationCode(context.config.AUTH_SECRET, code), expiresAt: addDays(context.clock.now(), INVITATION_TTL_DAYS) }
+  const codeColumns = { codeHash: hashInvitationCode(context.config.AUTH_SECRET, code), expiresAt: addDays(context.clock.now(), INVITATION_TTL_DAYS) }
   const rows = await context.database
     .insert(invitations)
-    .values({ businessId, email, ...validity })
-    .onConflictDoUpdate({ target: [invitations.email, invitations.businessId], set: validity })
+    .values({ businessId, email, ...codeColumns })
+    .onConflictDoUpdate({ target: [invitations.email, invitations.businessId], set: codeColumns })
     .returning()
   invalidateResource(context, getOwnerRoom(businessId), 'members')
   return serializeInvitation(getOnlyRow(rows))

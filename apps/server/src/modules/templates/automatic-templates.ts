@@ -58,7 +58,7 @@ export async function submitAutomaticTemplates(context: ServerContext, channel: 
 }
 
 /** Shortens the longest value by as much as the rendered body exceeds Meta's limit. */
-function fitValues(content: TemplateContent, values: TemplateValues): TemplateValues {
+function truncateLongestValue(content: TemplateContent, values: TemplateValues): TemplateValues {
   const excessLength = renderTemplate(content, values).body.length - MAX_TEMPLATE_BODY_LENGTH
   const [longestEntry] = Object.entries(values).toSorted(([, first], [, second]) => second.length - first.length)
   if (excessLength <= 0 || !longestEntry) {
@@ -81,10 +81,10 @@ export async function fillAutomaticTemplates(context: ServerContext, businessId:
 
   const templateByChannelId = new Map<string, FilledTemplate>()
   for (const row of rows) {
-    const fittedValues = fitValues(row.content, bodyValues)
+    const truncatedValues = truncateLongestValue(row.content, bodyValues)
     // The owner can edit the template at Meta and add a variable that has no value here.
-    if (!templateByChannelId.has(row.channelId) && !getValuesRefusal(row.content, fittedValues)) {
-      templateByChannelId.set(row.channelId, fillTemplate(row, fittedValues))
+    if (!templateByChannelId.has(row.channelId) && !getValuesRefusal(row.content, truncatedValues)) {
+      templateByChannelId.set(row.channelId, fillTemplate(row, truncatedValues))
     }
   }
   return templateByChannelId

@@ -66,35 +66,35 @@ describe('creating a template', () => {
 
 describe('template webhooks', () => {
   it('records a rejection with its reason', async () => {
-    const business = await createConnectedBusiness(server)
-    await business.owner.post('/api/templates', TEMPLATE_FIELDS)
+    const fixture = await createConnectedBusiness(server)
+    await fixture.owner.post('/api/templates', TEMPLATE_FIELDS)
 
-    await reviewTemplate(server, business, 'follow_up', { event: 'REJECTED', reason: 'INVALID_FORMAT', rejection_info: { reason: 'Too vague.', recommendation: 'Add detail.' } })
+    await reviewTemplate(server, fixture, 'follow_up', { event: 'REJECTED', reason: 'INVALID_FORMAT', rejection_info: { reason: 'Too vague.', recommendation: 'Add detail.' } })
 
-    expect(await listTemplates(business.owner)).toMatchObject([{ approval: 'rejected', rejectionReason: 'INVALID_FORMAT', reviewNote: 'Too vague.\nAdd detail.' }])
+    expect(await listTemplates(fixture.owner)).toMatchObject([{ approval: 'rejected', rejectionReason: 'INVALID_FORMAT', reviewNote: 'Too vague.\nAdd detail.' }])
   })
 
   it('removes a paused template from the sendable ones', async () => {
-    const business = await createConnectedBusiness(server)
-    await createApprovedTemplate(server, business)
+    const fixture = await createConnectedBusiness(server)
+    await createApprovedTemplate(server, fixture)
 
-    await reviewTemplate(server, business, 'follow_up', { event: 'PAUSED' })
+    await reviewTemplate(server, fixture, 'follow_up', { event: 'PAUSED' })
 
-    expect(await listTemplates(business.owner, 'sendable=true')).toEqual([])
+    expect(await listTemplates(fixture.owner, 'sendable=true')).toEqual([])
   })
 
   it('keeps an approval that arrives during a synchronization', async () => {
-    const business = await createConnectedBusiness(server)
-    await business.owner.post('/api/templates', TEMPLATE_FIELDS)
+    const fixture = await createConnectedBusiness(server)
+    await fixture.owner.post('/api/templates', TEMPLATE_FIELDS)
     const barrier = server.meta.holdNextResponse('/message_templates')
-    const synchronization = business.owner.post('/api/templates/sync')
+    const synchronization = fixture.owner.post('/api/templates/sync')
     await barrier.waitUntilReached()
 
-    await reviewTemplate(server, business, 'follow_up', { event: 'APPROVED' })
+    await reviewTemplate(server, fixture, 'follow_up', { event: 'APPROVED' })
     barrier.release()
     await synchronization
 
-    expect(await listTemplates(business.owner, 'sendable=true')).toMatchObject([{ name: 'follow_up' }])
+    expect(await listTemplates(fixture.owner, 'sendable=true')).toMatchObject([{ name: 'follow_up' }])
   })
 })
 
@@ -130,13 +130,13 @@ describe('synchronizing templates', () => {
   })
 
   it('removes a template that was deleted at Meta', async () => {
-    const business = await createConnectedBusiness(server)
-    await createApprovedTemplate(server, business)
+    const fixture = await createConnectedBusiness(server)
+    await createApprovedTemplate(server, fixture)
     server.meta.state.templates.pop()
 
-    await business.owner.post('/api/templates/sync')
+    await fixture.owner.post('/api/templates/sync')
 
-    expect(await listTemplates(business.owner, 'sendable=true')).toEqual([])
+    expect(await listTemplates(fixture.owner, 'sendable=true')).toEqual([])
   })
 
   it('deletes one language of a name and keeps the other', async () => {

@@ -6,9 +6,11 @@ import type { JsonBody } from '../../api-client.ts'
 import type { GraphEnvironment, GraphState, MetaAccount } from './graph-state.ts'
 import { authenticateGraphRequests, buildGraphError, generateGraphId, recordSentMessage, storeFile } from './graph-state.ts'
 
+const INSTAGRAM_ID_ESCAPES: Record<string, string> = { 'Z': 'ZA', '/': 'ZB', '+': 'ZC', '=': 'ZD' }
+
 function encodeInstagramId(prefix: string, itemId: string): string {
   const base64 = Buffer.from(`${prefix}:1:IGMessageID:17840000000000042:340282366841710301:${itemId}`).toString('base64')
-  return base64.replaceAll(/[Z/+=]/g, character => `Z${'ABCD'['Z/+='.indexOf(character)]}`)
+  return base64.replaceAll(/[Z/+=]/g, character => INSTAGRAM_ID_ESCAPES[character] ?? character)
 }
 
 /** Instagram names one message differently in the send response and in webhooks. */

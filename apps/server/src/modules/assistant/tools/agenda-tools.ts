@@ -14,7 +14,7 @@ import { listOpenBookings } from '../customer-records.ts'
 import { addBookingSource, addItemSource } from '../record-sources.ts'
 import type { ReplySession } from '../reply-session.ts'
 import { addSource } from '../reply-session.ts'
-import { getBookableService, getOwnBooking, isBookingEnabled, localSlotSchema } from './booking-lookup.ts'
+import { getBookableService, getCustomerBooking, isBookingEnabled, localSlotSchema } from './booking-lookup.ts'
 import { defineTool } from './define-tool.ts'
 
 const SEARCH_DAY_COUNT = 14
@@ -52,7 +52,7 @@ export function createListAvailableSlotsTool(context: ServerContext, session: Re
     inputSchema: z.object({ date: localSlotSchema.shape.date, itemId: idSchema.nullish(), bookingId: idSchema.nullish() }),
     async execute({ date, itemId, bookingId }) {
       if (bookingId) {
-        const { id, durationMin } = await getOwnBooking(context, session, bookingId)
+        const { id, durationMin } = await getCustomerBooking(context, session, bookingId)
         return { days: await listAvailableDays(context, session, { date, durationMin, excludedEventId: id }) }
       }
       if (itemId) {

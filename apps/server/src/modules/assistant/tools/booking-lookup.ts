@@ -34,7 +34,7 @@ export async function getBookableService(context: ServerContext, { business }: R
 }
 
 /** Another customer's `bookingId` fails exactly as an unknown one does. */
-export async function getOwnBooking(context: ServerContext, session: ReplySession, bookingId: string): Promise<AgendaEvent> {
+export async function getCustomerBooking(context: ServerContext, session: ReplySession, bookingId: string): Promise<AgendaEvent> {
   const bookings = await listOpenBookings(context, session)
   return requireRow(bookings.filter(booking => booking.id === bookingId), 'Booking', bookingId)
 }

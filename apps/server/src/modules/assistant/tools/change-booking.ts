@@ -14,7 +14,7 @@ import { updateEvent } from '../../agenda/update-event.ts'
 import { getPaymentLink } from '../../payments/payment-links.ts'
 import { addBookingSource } from '../record-sources.ts'
 import type { ReplySession } from '../reply-session.ts'
-import { getOwnBooking, isBookingEnabled, localSlotSchema, resolveStartAt } from './booking-lookup.ts'
+import { getCustomerBooking, isBookingEnabled, localSlotSchema, resolveStartAt } from './booking-lookup.ts'
 import { defineTool, SIMULATED_RESULT } from './define-tool.ts'
 import { finishRecordChange, requireAgreement } from './write-guards.ts'
 
@@ -59,7 +59,7 @@ export function createRescheduleBookingTool(context: ServerContext, session: Rep
     description: 'Move a booking of this customer to a free time that they have agreed to. Its payment stays valid.',
     inputSchema: localSlotSchema.extend({ bookingId: idSchema }),
     async execute({ bookingId, ...slot }) {
-      const booking = await getOwnBooking(context, session, bookingId)
+      const booking = await getCustomerBooking(context, session, bookingId)
       const startAt = resolveStartAt(session, slot)
       await assertSlotOffered(context, session.business.id, { ...booking, startAt: new Date(startAt), endAt: addMinutes(startAt, booking.durationMin) })
       requireAgreement(session, { startAt }, buildSummary(session, 'reschedule', booking.title, startAt))
@@ -77,7 +77,7 @@ export function createCancelBookingTool(context: ServerContext, session: ReplySe
     description: 'Cancel a booking of this customer after they have agreed. A paid booking goes to a person instead.',
     inputSchema: z.object({ bookingId: idSchema }),
     async execute({ bookingId }) {
-      const booking = await getOwnBooking(context, session, bookingId)
+      const booking = await getCustomerBooking(context, session, bookingId)
       await requireUnpaidBooking(context, session, booking)
       requireAgreement(session, { startAt: booking.startAt }, buildSummary(session, 'cancellation', booking.title, booking.startAt))
       return changeBooking(context, session, booking, { status: 'cancelled' })

@@ -20,17 +20,17 @@ import { addBookingSource, loadLinkSource } from '../record-sources.ts'
 import type { ReplySession } from '../reply-session.ts'
 import { getBookableService, isBookingEnabled, localSlotSchema, resolveStartAt } from './booking-lookup.ts'
 import { defineTool, recordAction, SIMULATED_RESULT } from './define-tool.ts'
-import { assertUnpaidLimit, finishRecordChange, getTurnKey, requireAgreement } from './write-guards.ts'
+import { assertUnpaidLimit, finishRecordChange, getTurnIdempotencyKey, requireAgreement } from './write-guards.ts'
 
 /** The booking that this turn has already created, or else the customer's own booking at `startAt`. */
 async function findExistingBooking(context: ServerContext, session: ReplySession, startAt: string): Promise<AgendaEvent | undefined> {
-  const [turnBooking] = session.details ? await selectEvents(context, session.business.id, eq(events.idempotencyKey, getTurnKey(session.details))) : []
+  const [turnBooking] = session.details ? await selectEvents(context, session.business.id, eq(events.idempotencyKey, getTurnIdempotencyKey(session.details))) : []
   const openBookings = await listOpenBookings(context, session)
   return turnBooking ?? openBookings.find(booking => booking.startAt === startAt)
 }
 
 async function storeBooking(context: ServerContext, session: ReplySession, details: ConversationDetails, fields: EventInput): Promise<AgendaEvent> {
-  const input = { ...fields, customerId: details.customer.id, conversationId: details.conversation.id, idempotencyKey: getTurnKey(details) }
+  const input = { ...fields, customerId: details.customer.id, conversationId: details.conversation.id, idempotencyKey: getTurnIdempotencyKey(details) }
   return createEvent(context, session.business.id, input, {
     requiresOfferedSlot: true,
     shouldNotifyCustomer: false,

@@ -20,7 +20,7 @@ import { addItemSource, addOrderSource, loadLinkSource } from '../record-sources
 import type { ReplySession } from '../reply-session.ts'
 import { addSource } from '../reply-session.ts'
 import { defineTool, recordAction, SIMULATED_RESULT } from './define-tool.ts'
-import { assertUnpaidLimit, finishRecordChange, getTurnKey, requireAgreement } from './write-guards.ts'
+import { assertUnpaidLimit, finishRecordChange, getTurnIdempotencyKey, requireAgreement } from './write-guards.ts'
 
 const orderToolSchema = z.object({ lines: orderLinesInputSchema })
 
@@ -47,7 +47,7 @@ function hasSameLines(order: Order, lines: OrderLinesInput): boolean {
 
 /** The order that this turn has already created, or else an unpaid order with the same lines. */
 async function findExistingOrder(context: ServerContext, session: ReplySession, lines: OrderLinesInput): Promise<Order | undefined> {
-  const [turnOrder] = session.details ? await selectOrders(context, session.business.id, eq(orders.idempotencyKey, getTurnKey(session.details))) : []
+  const [turnOrder] = session.details ? await selectOrders(context, session.business.id, eq(orders.idempotencyKey, getTurnIdempotencyKey(session.details))) : []
   const unpaidOrders = await listUnpaidOrders(context, session)
   return turnOrder ? serializeOrder(turnOrder) : unpaidOrders.find(order => order.status === 'awaiting_payment' && hasSameLines(order, lines))
 }
@@ -74,7 +74,7 @@ async function orderProducts(context: ServerContext, session: ReplySession, line
     return SIMULATED_RESULT
   }
   const account = isPositiveAmount(quote.total) ? await getPaymentAccount(context, business.id) : null
-  const newOrder = { lines, provider: account?.provider, customerId: details.customer.id, idempotencyKey: getTurnKey(details) }
+  const newOrder = { lines, provider: account?.provider, customerId: details.customer.id, idempotencyKey: getTurnIdempotencyKey(details) }
   const order = await createOrder(context, business.id, newOrder, async (transactionContext, { id }) => {
     await assertUnpaidLimit(transactionContext, session, { additionalCount: 0 })
     await finishRecordChange(transactionContext, details, { kind: 'order', id })

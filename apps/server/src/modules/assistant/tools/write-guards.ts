@@ -13,7 +13,7 @@ import { assertAiMode } from './define-tool.ts'
 const MAX_UNPAID_COUNT = 2
 
 /** `answeredSequence` is constant while messages await a reply, so retried jobs and regenerated or discarded drafts share the key. */
-export function getTurnKey({ conversation }: ConversationDetails): string {
+export function getTurnIdempotencyKey({ conversation }: ConversationDetails): string {
   return `assistant:${conversation.id}:${conversation.answeredSequence}`
 }
 

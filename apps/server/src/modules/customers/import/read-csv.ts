@@ -8,7 +8,7 @@ import { findTableHeader } from './table-header.ts'
 const DELIMITERS = [',', ';', '\t', '|']
 const SAMPLE_LENGTH = 20_000
 
-/** A title above the header misleads the parser's own guess, so the delimiter is the one that gives the best header. */
+/** A title above the header breaks the parser's delimiter detection, so the delimiter is the one that gives the best header. */
 function chooseDelimiter(text: string): string | undefined {
   const fieldCounts = DELIMITERS.map(delimiter => findTableHeader(Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), { delimiter }).data)?.fieldCount ?? 0)
   return DELIMITERS[fieldCounts.indexOf(Math.max(...fieldCounts))]

@@ -3,9 +3,12 @@ import { normalizeText } from '@recado/contracts/text'
 const MAX_HEADER_ROW_INDEX = 50
 
 /** Words that qualify a header without changing its meaning, as in "Número de teléfono del cliente". */
-const FILLER_WORDS = /\b(?:de|del|do|da|no|n|nro|num|number|numero|address|direccion|endereco|value|primary|main|principal|customer|client|cliente|contact|contacto|contato|patient|paciente|\d+)\b/g
+const STOP_WORDS = new Set([
+  ...'de del do da no n nro num number numero address direccion endereco value primary main principal'.split(' '),
+  ...'customer client cliente contact contacto contato patient paciente'.split(' '),
+])
 
-/** Matched against a header without accents, filler words and spaces. */
+/** Matched against a header without accents, stop words, numbers and spaces. */
 const FIELD_PATTERNS = {
   name: /^(?:name|fullname|displayname|nombre|nombrecompleto|nombres?y?apellidos?|apellidos?y?nombres?|nome|nomecompleto|nomee?sobrenome)$/,
   firstName: /^(?:firstname|givenname|nombres|primernombre|primeironome)$/,
@@ -33,7 +36,8 @@ function identifyField(headerCell: string): ContactField | undefined {
   if (/^(?:customer|client|cliente|patient|paciente)$/.test(words)) {
     return 'name'
   }
-  const headerKey = words.replaceAll(FILLER_WORDS, '').replaceAll(' ', '').replace(/number$/, '')
+  const keywords = words.split(' ').filter(word => !STOP_WORDS.has(word) && !/^\d+$/.test(word))
+  const headerKey = keywords.join('').replace(/number$/, '')
   return CONTACT_FIELDS.find(field => FIELD_PATTERNS[field].test(headerKey))
 }
 

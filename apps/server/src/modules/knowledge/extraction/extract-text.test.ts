@@ -41,7 +41,7 @@ function buildImageParagraph() {
   return new Paragraph({ children: [new ImageRun({ type: 'jpg', data: photoBytes, transformation: { width: 400, height: 300 } })] })
 }
 
-describe('pDF layout', () => {
+describe('the layout of a PDF', () => {
   it('separates the cells of a table row', async () => {
     expect(await extractPositionedTexts([['Corte', 40, 700], ['30', 200, 700], ['150', 300, 700]])).toBe('Corte | 30 | 150')
   })
@@ -73,7 +73,7 @@ describe('pDF layout', () => {
   })
 })
 
-describe('dOCX layout', () => {
+describe('the layout of a DOCX', () => {
   it('reads a header with a logo, and the footer', async () => {
     const headers = { default: new Header({ children: [buildImageParagraph(), new Paragraph('Calle Colima 142')] }) }
     const footers = { default: new Footer({ children: [new Paragraph('Sol & Mar')] }) }

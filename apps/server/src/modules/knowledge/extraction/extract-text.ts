@@ -33,7 +33,7 @@ async function readPart(context: ServerContext, part: DocumentPart, locale: Loca
 }
 
 /** Gives the same text whichever editor saved the file. */
-function cleanText(text: string): string {
+function normalizeExtractedText(text: string): string {
   return stripVTControlCharacters(text)
     .normalize('NFC')
     .split(/\r\n|[\n\r\f\v\u0085\u2028\u2029]/)
@@ -62,5 +62,5 @@ export async function extractText(context: ServerContext, file: DocumentFile, lo
   if (!/[\p{L}\p{N}]/u.test(text)) {
     throw new ExtractionError('no_text')
   }
-  return cleanText(text)
+  return normalizeExtractedText(text)
 }

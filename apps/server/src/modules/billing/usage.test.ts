@@ -5,7 +5,6 @@ import { describe, expect, it } from 'vitest'
 import { requireSuccess } from '../../../test/api-client.ts'
 import { createConversation, sendText } from '../../../test/factories/conversations.ts'
 import { importKnowledgeFile } from '../../../test/factories/knowledge.ts'
-import { createLink, createMerchant, listTransactions, payLink } from '../../../test/factories/payments.ts'
 import { setUpServer } from '../../../test/server-fixture.ts'
 
 const server = await setUpServer()
@@ -31,21 +30,5 @@ describe('usage', () => {
     await server.context.database.update(messages).set({ isBillable: true }).where(eq(messages.id, newMessage.id))
 
     expect(await owner.get('/api/usage')).toMatchObject({ body: { billableMessageCount: 1 } })
-  })
-})
-
-describe('the transaction export', () => {
-  it('lists a payment in the time zone of the business', async () => {
-    server.clock.setTime('2027-03-04T05:30:00Z')
-    const { owner, customer } = await createMerchant(server)
-    await payLink(server, await createLink(owner, customer, { provider: 'paypal' }))
-    const [{ externalId }] = await listTransactions(owner, customer)
-
-    const { body } = await owner.get('/api/transactions/export')
-
-    expect(body.trim().split('\r\n')).toEqual([
-      'Date,Type,Amount,Currency,Customer,Description,Provider,Reference',
-      `2027-03-03 23:30,Payment,50.00,MXN,Teo Vidal,Consultation,PayPal,${externalId}`,
-    ])
   })
 })
