@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { onlineManager } from '@tanstack/react-query'
+import { focusManager, onlineManager } from '@tanstack/react-query'
 import { cleanup, render } from '@testing-library/react-native'
 import { getMockContext } from 'expo-router/testing-library'
 
@@ -20,6 +20,9 @@ afterEach(async () => {
   clearOutbox()
   useSessionStore.setState(useSessionStore.getInitialState())
   onlineManager.setOnline(true)
+  // Leaving the foreground resets the refused device permissions.
+  focusManager.setFocused(false)
+  focusManager.setFocused(true)
   await AsyncStorage.clear()
 })
 

@@ -240,7 +240,16 @@ describe('the composer', () => {
     await expectSentMessages(channel, [{ body: { type: 'audio' } }])
   })
 
-  it('hides the microphone and shows a tip after a refusal', async () => {
+  it('shows a tip when the microphone is refused', async () => {
+    await openChat()
+    Audio.requestRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false })
+
+    await pressButton('Record a voice message')
+
+    expect(await screen.findByText(/microphone/i)).toBeOnTheScreen()
+  })
+
+  it('hides the record button when the microphone is refused', async () => {
     await openChat()
     Audio.requestRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false })
 
@@ -262,6 +271,17 @@ describe('a voice note', () => {
     expect(Audio.useAudioPlayer.mock.lastCall[0].uri).toContain('variant=playback')
   })
 
+  it('cannot play during a recording', async () => {
+    const { channel } = await openChat()
+    await server.runFactory('receiveMedia', { channel, type: 'audio', bytes: VOICE_NOTE_BYTES })
+    await pressButton('Play')
+    await screen.findByRole('button', { name: 'Pause' })
+
+    await pressButton('Record a voice message')
+
+    expect(await screen.findByRole('button', { name: 'Play' })).toBeDisabled()
+  })
+
   it('shows a playback error', async () => {
     const { channel } = await openChat()
     await server.runFactory('receiveMedia', { channel, type: 'audio', bytes: VOICE_NOTE_BYTES })
@@ -274,7 +294,7 @@ describe('a voice note', () => {
   })
 })
 
-describe('organizing', () => {
+describe('the status and category', () => {
   it('closes a conversation', async () => {
     await openChat()
 

@@ -21,17 +21,18 @@ interface AudioControlsProps {
   durationMs: number | null
   positionMs?: number
   isPlaying?: boolean
+  isDisabled?: boolean
   onToggle: () => void
   onSeek?: (positionMs: number) => void
 }
 
-export function AudioControls({ durationMs, positionMs = 0, isPlaying, onToggle, onSeek }: AudioControlsProps): ReactNode {
+export function AudioControls({ durationMs, positionMs = 0, isPlaying, isDisabled, onToggle, onSeek }: AudioControlsProps): ReactNode {
   const { t } = useTranslation('audio')
   const [trackWidth, setTrackWidth] = useState(1)
   const shownTimeMs = positionMs || durationMs
   return (
     <View style={styles.controls}>
-      <IconButton icon={isPlaying ? Pause : Play} label={t(isPlaying ? 'pause' : 'play')} isFilled onPress={onToggle} />
+      <IconButton icon={isPlaying ? Pause : Play} label={t(isPlaying ? 'pause' : 'play')} isFilled isDisabled={isDisabled} onPress={onToggle} />
       <View
         style={styles.track}
         onLayout={event => setTrackWidth(event.nativeEvent.layout.width)}

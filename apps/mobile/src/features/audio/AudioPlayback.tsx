@@ -1,4 +1,5 @@
 import { useAudioPlayer, useAudioPlayerStatus } from 'expo-audio'
+import { useKeepAwake } from 'expo-keep-awake'
 import type { ReactNode } from 'react'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -21,6 +22,8 @@ export function AudioPlayback({ source, durationMs, onEnd }: AudioPlaybackProps)
   const { t } = useTranslation('audio')
   const player = useAudioPlayer(source, PLAYER_OPTIONS)
   const status = useAudioPlayerStatus(player)
+  // The screen lock would pause the player.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true })
 
   useEffect(() => {
     player.play()

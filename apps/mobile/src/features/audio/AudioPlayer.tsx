@@ -1,17 +1,14 @@
 import { useMutation } from '@tanstack/react-query'
 import { setAudioModeAsync } from 'expo-audio'
 import type { ReactNode } from 'react'
-import { create } from 'zustand'
 
 import type { AudioFile } from '@/device/device-services'
 import { useDeviceServices } from '@/device/device-services'
 
 import { PLAYBACK_MODE } from './audio-modes'
+import { useAudioStore } from './audio-store'
 import { AudioControls } from './AudioControls'
 import { AudioPlayback } from './AudioPlayback'
-
-/** One audio plays at a time. */
-const usePlaybackStore = create<{ activeUri?: string }>(() => ({}))
 
 interface AudioPlayerProps {
   source: AudioFile
@@ -21,10 +18,11 @@ interface AudioPlayerProps {
 /** Loads nothing until Play is pressed. In a recycling list, give it a `key` per file. */
 export function AudioPlayer({ source, durationMs }: AudioPlayerProps): ReactNode {
   const { files } = useDeviceServices()
-  const isActive = usePlaybackStore(state => state.activeUri === source.uri)
+  const isActive = useAudioStore(state => state.activeUri === source.uri)
+  const isRecording = useAudioStore(state => state.isRecording)
   const startMutation = useMutation({
     async mutationFn() {
-      usePlaybackStore.setState({ activeUri: source.uri })
+      useAudioStore.setState({ activeUri: source.uri })
       await setAudioModeAsync(PLAYBACK_MODE)
       return files.resolveAudioFile(source)
     },
@@ -33,5 +31,5 @@ export function AudioPlayer({ source, durationMs }: AudioPlayerProps): ReactNode
   if (isActive && startMutation.data) {
     return <AudioPlayback source={startMutation.data} durationMs={durationMs} onEnd={startMutation.reset} />
   }
-  return <AudioControls durationMs={durationMs} onToggle={startMutation.mutate} />
+  return <AudioControls durationMs={durationMs} isDisabled={isRecording} onToggle={startMutation.mutate} />
 }

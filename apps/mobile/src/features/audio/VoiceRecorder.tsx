@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query'
 import { RecordingPresets, setAudioModeAsync, useAudioRecorder, useAudioRecorderState } from 'expo-audio'
+import { useKeepAwake } from 'expo-keep-awake'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import Trash from 'lucide-react-native/icons/trash'
 import type { ReactNode } from 'react'
@@ -15,6 +16,7 @@ import { showTip } from '@/lib/feedback'
 import { SPACING } from '@/theme/tokens'
 
 import { PLAYBACK_MODE, RECORDING_MODE } from './audio-modes'
+import { useAudioStore } from './audio-store'
 import { formatPlaybackTime } from './playback-time'
 
 // Mono AAC in an M4A file, which all three channels accept.
@@ -36,6 +38,8 @@ export function VoiceRecorder({ onRecorded, onClose }: VoiceRecorderProps): Reac
   const { t } = useTranslation('audio')
   const recorder = useAudioRecorder(RECORDING_OPTIONS)
   const { durationMillis } = useAudioRecorderState(recorder)
+  // The screen lock would pause the recorder.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true })
 
   function reportFailure(): void {
     showTip(t('recordingFailed'))
@@ -63,9 +67,13 @@ export function VoiceRecorder({ onRecorded, onClose }: VoiceRecorderProps): Reac
   })
 
   useEffect(() => {
+    useAudioStore.setState({ activeUri: undefined, isRecording: true })
     startRecording()
-    // While recording is allowed, iOS plays audio through the earpiece.
-    return () => void setAudioModeAsync(PLAYBACK_MODE)
+    return () => {
+      useAudioStore.setState({ isRecording: false })
+      // While recording is allowed, iOS plays audio through the earpiece.
+      void setAudioModeAsync(PLAYBACK_MODE)
+    }
   }, [startRecording])
 
   const canStop = hasStarted && stopMutation.isIdle
