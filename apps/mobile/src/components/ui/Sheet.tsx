@@ -2,16 +2,18 @@ import type { BottomSheetBackdropProps, BottomSheetBackgroundProps, BottomSheetH
 import { BottomSheetBackdrop, BottomSheetHandle, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import X from 'lucide-react-native/icons/x'
 import type { PropsWithChildren, ReactNode } from 'react'
-import { useEffect, useRef } from 'react'
+import { useEffect, useEffectEvent, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { BackHandler, Keyboard, View } from 'react-native'
+import { Keyboard, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { useAndroidBack } from '@/lib/use-android-back'
 import { createThemedStyles } from '@/theme/theme'
 import { RADIUS, SPACING } from '@/theme/tokens'
 
 import { IconButton } from './IconButton'
 import { IsInsideSheetContext } from './sheet-context'
+import { registerOpenSheet } from './sheet-store'
 import { Text } from './Text'
 
 const FULL_HEIGHT_SNAP_POINTS = ['92%']
@@ -47,10 +49,14 @@ function Handle(props: BottomSheetHandleProps): ReactNode {
 }
 
 /** A component of its own, so that it reads the insets of the window and not those of the tab that opened it. */
-function SheetContent({ title, isFullHeight, onClose, children }: PropsWithChildren<Omit<SheetProps, 'isOpen'>>): ReactNode {
+function SheetContent({ title, isOpen, isFullHeight, onClose, children }: PropsWithChildren<SheetProps>): ReactNode {
   const { t } = useTranslation()
   const styles = useStyles()
   const { bottom } = useSafeAreaInsets()
+  const closeSheet = useEffectEvent(onClose)
+
+  useEffect(() => isOpen ? registerOpenSheet(() => closeSheet()) : undefined, [isOpen])
+
   const content = (
     <IsInsideSheetContext value>
       <View style={styles.header}>
@@ -82,15 +88,10 @@ export function Sheet({ isOpen, hasOwnGestures, ...contentProps }: PropsWithChil
     const modal = modalRef.current
     Keyboard.dismiss()
     modal?.present()
-    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      modal?.close()
-      return true
-    })
-    return () => {
-      backSubscription.remove()
-      modal?.close()
-    }
+    return () => modal?.close()
   }, [isOpen])
+
+  useAndroidBack(contentProps.onClose, { isEnabled: isOpen })
 
   return (
     <BottomSheetModal
@@ -110,7 +111,7 @@ export function Sheet({ isOpen, hasOwnGestures, ...contentProps }: PropsWithChil
       handleIndicatorStyle={styles.handle}
       onDismiss={isOpen ? contentProps.onClose : undefined}
     >
-      <SheetContent {...contentProps} />
+      <SheetContent {...contentProps} isOpen={isOpen} />
     </BottomSheetModal>
   )
 }

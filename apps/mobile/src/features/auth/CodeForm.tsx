@@ -7,6 +7,7 @@ import { FormTextField } from '@/components/form/FormTextField'
 import { useFormSubmission } from '@/components/form/use-form-submission'
 import { useSchemaForm } from '@/components/form/use-schema-form'
 import { Button } from '@/components/ui/Button'
+import { useAndroidBack } from '@/lib/use-android-back'
 
 interface CodeFormProps {
   email: string
@@ -20,6 +21,7 @@ export function CodeForm({ email, isResending, onSubmit, onResend, onChangeEmail
   const { t } = useTranslation('auth')
   const form = useSchemaForm(sessionRequestSchema, { email, code: '' })
   const { isSubmitting, submitForm } = useFormSubmission(form, onSubmit)
+  useAndroidBack(onChangeEmail)
   return (
     <>
       <FormTextField

@@ -12,6 +12,7 @@ import { JoinTeamView } from '@/features/team/JoinTeamView'
 import { acceptInvitation } from '@/features/team/team-mutations'
 import { useReceivedInvitationQuery } from '@/features/team/team-queries'
 import { useLocale } from '@/lib/i18n'
+import { useAndroidBack } from '@/lib/use-android-back'
 
 import { createBusiness } from './business-mutations'
 import { BusinessSetupView } from './BusinessSetupView'
@@ -30,13 +31,15 @@ export function BusinessSetupContainer(): ReactNode {
   const joinMutation = useMutation({ mutationFn: acceptInvitation })
   const invitationQuery = useReceivedInvitationQuery()
   const [chosenForm, setChosenForm] = useState<'create' | 'join'>()
+  const businessName = invitationQuery.data?.businessName ?? null
+  const defaultForm = businessName ? 'join' : 'create'
+  const visibleForm = chosenForm ?? defaultForm
+  useAndroidBack(() => setChosenForm(undefined), { isEnabled: visibleForm !== defaultForm })
 
   if (!invitationQuery.data) {
     return <Screen><QueryContent query={invitationQuery}>{() => null}</QueryContent></Screen>
   }
-  const { businessName } = invitationQuery.data
-  const defaultForm = businessName ? 'join' : 'create'
-  if ((chosenForm ?? defaultForm) === 'join') {
+  if (visibleForm === 'join') {
     return <JoinTeamView businessName={businessName} onSubmit={joinMutation.mutateAsync} onCreateInstead={() => setChosenForm('create')} onSignOut={endSession} />
   }
   return <BusinessSetupView defaultValues={readDeviceDefaults(locale)} onSubmit={setupMutation.mutateAsync} onJoinInstead={() => setChosenForm('join')} onSignOut={endSession} />

@@ -7,6 +7,7 @@ import { SubmitButton } from '@/components/form/SubmitButton'
 import { useSchemaForm } from '@/components/form/use-schema-form'
 import { Button } from '@/components/ui/Button'
 import { ScrollContent } from '@/components/ui/ScrollContent'
+import { useAndroidBack } from '@/lib/use-android-back'
 
 import { ContactFields } from './ContactFields'
 import { buildCustomerFormValues, customerFormSchema } from './customer-form'
@@ -26,6 +27,8 @@ export function InlineCustomerForm({ customer, onSaved, onCancel }: InlineCustom
     mutationFn: (contact: CustomerInput) => customer.id ? updateCustomer(customer.id, contact) : createCustomer(contact),
     onSuccess: savedCustomer => onSaved(savedCustomer),
   })
+  useAndroidBack(onCancel)
+
   return (
     <ScrollContent>
       <ContactFields control={form.control} />

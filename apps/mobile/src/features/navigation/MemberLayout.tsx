@@ -1,11 +1,12 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet'
 import { Stack } from 'expo-router'
 import type { ReactNode } from 'react'
 
 import { QueryContent } from '@/components/common/QueryContent'
 import { Screen } from '@/components/common/Screen'
+import { SheetProvider } from '@/components/ui/SheetProvider'
 import { useAccountQuery } from '@/features/auth/account-queries'
 import { BusinessSetupContainer } from '@/features/business/BusinessSetupContainer'
+import { useNotificationTaps } from '@/features/notifications/use-notification-taps'
 import { useOutboxSender } from '@/features/outbox/use-outbox-sender'
 import { useLocalReminders } from '@/features/reminders/use-local-reminders'
 import { AccountContext } from '@/lib/account-context'
@@ -21,6 +22,8 @@ function MemberStack(): ReactNode {
   useLiveUpdates()
   useOutboxSender()
   useLocalReminders()
+  useNotificationTaps()
+
   return (
     <Stack
       screenOptions={({ route }) => ({ headerShown: false, freezeOnBlur: true, ...route.name.startsWith('(modals)') && MODAL_OPTIONS })}
@@ -37,14 +40,14 @@ export function MemberLayout(): ReactNode {
   }
   const { member, business } = accountQuery.data
   if (!member || !business) {
-    return <BusinessSetupContainer />
+    return <SheetProvider><BusinessSetupContainer /></SheetProvider>
   }
   return (
     <AccountContext value={{ member, business }}>
       {/* Sheets render at their provider, so this one gives them the account. */}
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <MemberStack />
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </AccountContext>
   )
 }

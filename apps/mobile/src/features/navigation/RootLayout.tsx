@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet'
 import { QueryClientProvider } from '@tanstack/react-query'
-import { DefaultTheme, ThemeProvider } from 'expo-router'
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 import type { ReactNode } from 'react'
+import { useColorScheme } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 
@@ -15,6 +15,7 @@ import { useStartup } from './use-startup'
 
 export function RootLayout(): ReactNode {
   const colors = useColors()
+  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme
   const { isReady } = useStartup()
   if (!isReady) {
     return null
@@ -23,11 +24,9 @@ export function RootLayout(): ReactNode {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
-          <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.surface } }}>
+          <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.surface } }}>
             <StatusBar style="auto" />
-            <BottomSheetModalProvider>
-              <RootNavigator />
-            </BottomSheetModalProvider>
+            <RootNavigator />
             <ToastHost />
           </ThemeProvider>
         </QueryClientProvider>

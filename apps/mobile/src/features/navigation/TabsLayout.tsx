@@ -19,11 +19,11 @@ export function TabsLayout(): ReactNode {
   const unreadBadge = unreadCount ? formatUnreadCount(unreadCount) : undefined
   const canManageCrm = usePermission('crm.manage')
   const tabs: TabDefinition[] = [
-    { routeName: '(inbox)', label: t('tabs.inbox'), icon: Inbox, nativeIcon: { sf: 'tray', md: 'inbox' }, badge: unreadBadge },
+    { routeName: '(inbox)', label: t('tabs.inbox'), icon: Inbox, nativeIcon: { sf: { default: 'tray', selected: 'tray.fill' }, md: 'inbox' }, badge: unreadBadge },
     { routeName: 'agenda', label: t('tabs.agenda'), icon: CalendarDays, nativeIcon: { sf: 'calendar', md: 'calendar_month' } },
-    { routeName: 'sales', label: t('tabs.sales'), icon: ShoppingBag, nativeIcon: { sf: 'bag', md: 'shopping_bag' } },
-    { routeName: 'crm', label: t('tabs.crm'), icon: Users, nativeIcon: { sf: 'person.2', md: 'group' }, isHidden: !canManageCrm },
-    { routeName: 'settings', label: t('tabs.settings'), icon: Settings, nativeIcon: { sf: 'gearshape', md: 'settings' } },
+    { routeName: 'sales', label: t('tabs.sales'), icon: ShoppingBag, nativeIcon: { sf: { default: 'bag', selected: 'bag.fill' }, md: 'shopping_bag' } },
+    { routeName: 'crm', label: t('tabs.crm'), icon: Users, nativeIcon: { sf: { default: 'person.2', selected: 'person.2.fill' }, md: 'group' }, isHidden: !canManageCrm },
+    { routeName: 'settings', label: t('tabs.settings'), icon: Settings, nativeIcon: { sf: { default: 'gearshape', selected: 'gearshape.fill' }, md: 'settings' } },
   ]
   return <services.TabNavigator tabs={tabs} />
 }

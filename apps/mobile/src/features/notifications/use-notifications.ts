@@ -1,7 +1,6 @@
 import type { Notification } from '@recado/contracts/notifications'
 import { focusManager } from '@tanstack/react-query'
-import type { Href } from 'expo-router'
-import { router, usePathname } from 'expo-router'
+import { usePathname } from 'expo-router'
 import { useEffect } from 'react'
 
 import { useDeviceServices } from '@/device/device-services'
@@ -9,7 +8,7 @@ import { useInboxSummaryQuery } from '@/features/inbox/inbox-queries'
 import { isScheduledLocally } from '@/features/reminders/local-reminders'
 import { requestDevicePermission } from '@/lib/device-permissions'
 
-/** Opens the screen of a tapped notification. Returns the function that shows one from the server, and resolves to whether the member can see it. */
+/** Returns the function that shows a notification from the server, and resolves to whether the member can see it. */
 export function useNotifications(): (notification: Notification) => Promise<boolean> {
   const { notifications } = useDeviceServices()
   const currentPath = usePathname()
@@ -21,8 +20,6 @@ export function useNotifications(): (notification: Notification) => Promise<bool
       void requestDevicePermission('notifications', notifications.requestPermission)
     }
   }, [hasChannel, notifications])
-
-  useEffect(() => notifications.subscribeToTaps(path => router.navigate(path as Href, { withAnchor: true })), [notifications])
 
   return async (notification) => {
     const isAlreadyOnScreen = focusManager.isFocused() && currentPath === notification.path

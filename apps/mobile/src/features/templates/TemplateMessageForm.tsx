@@ -12,6 +12,7 @@ import { Button } from '@/components/ui/Button'
 import { ScrollContent } from '@/components/ui/ScrollContent'
 import { useAccount } from '@/lib/account-context'
 import { useIsOffline } from '@/lib/connectivity'
+import { useAndroidBack } from '@/lib/use-android-back'
 
 import { FormHeaderFileField } from './FormHeaderFileField'
 import { requireHeaderFile } from './header-file-check'
@@ -39,6 +40,7 @@ export function TemplateMessageForm({ template, customerId, onSubmit, onBack }: 
   })
   const { control } = form
   const [values = {}, mediaKey] = useWatch({ control, name: ['values', 'mediaKey'] })
+  useAndroidBack(onBack)
   return (
     <ScrollContent>
       <TemplatePreview content={renderPreview(template, values)} mediaKey={mediaKey} />

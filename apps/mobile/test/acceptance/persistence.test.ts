@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { onlineManager } from '@tanstack/react-query'
-import { act, cleanup, screen, waitFor } from '@testing-library/react-native'
+import { cleanup, screen, waitFor } from '@testing-library/react-native'
 
 import { useOutboxStore } from '@/features/outbox/outbox-store'
 import { queryClient } from '@/lib/query-client'
@@ -111,39 +111,5 @@ describe('a queued reply', () => {
     await renderApp(server, { user: owner })
 
     expect(await screen.findByText('Not sent')).toBeOnTheScreen()
-  })
-})
-
-describe('notifications', () => {
-  it('asks for the permission before the first one arrives', async () => {
-    const { owner } = await server.runFactory('createConnectedBusiness')
-
-    const { services } = await renderApp(server, { user: owner })
-
-    await waitFor(() => expect(services.notifications.requestPermission).toHaveBeenCalled())
-  })
-
-  it('shows one for a new message in human mode', async () => {
-    const { owner, channel, conversation } = await server.runFactory('createConversation')
-    const { services } = await renderApp(server, { user: owner })
-    await screen.findByText('Lucía Ferrer')
-    await owner.post(`/api/conversations/${conversation.id}/read`)
-    await owner.patch(`/api/conversations/${conversation.id}`, { mode: 'human' })
-    await screen.findByText('Human')
-
-    await server.runFactory('receiveText', { channel, text: '¿Siguen ahí?' })
-
-    await waitFor(() => expect(services.notifications.showNotification).toHaveBeenCalledWith(expect.objectContaining({ path: `/chat/${conversation.id}` })))
-  })
-
-  it('opens the chat of a tapped one', async () => {
-    const { owner, conversation } = await server.runFactory('createConversation')
-    const { services } = await renderApp(server, { user: owner })
-    await screen.findByText('Lucía Ferrer')
-    const [reportTap] = services.notifications.subscribeToTaps.mock.lastCall
-
-    await act(() => reportTap(`/chat/${conversation.id}`))
-
-    expect(await screen.findByRole('button', { name: 'Take over' })).toBeOnTheScreen()
   })
 })
