@@ -59,6 +59,9 @@ export const FONT_FAMILIES = {
   mono: 'GeistMono_400Regular',
 }
 
+/** Limits of the system's text scale, which reaches 3.6 on iOS. `header` is for text that shares one line with controls. */
+export const MAX_FONT_SCALES = { content: 2, header: 1.4 }
+
 export const TEXT_SIZES = {
   title: { fontSize: 28, lineHeight: 34 },
   figure: { fontSize: 22, lineHeight: 28 },

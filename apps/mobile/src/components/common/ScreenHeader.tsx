@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
-import { SPACING } from '@/theme/tokens'
+import { MAX_FONT_SCALES, SPACING } from '@/theme/tokens'
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, minHeight: 56, paddingLeft: SPACING.xs, paddingRight: SPACING.md },
@@ -25,7 +25,7 @@ interface HeaderProps {
 export function TabHeader({ title, actions }: HeaderProps): ReactNode {
   return (
     <View style={styles.header}>
-      <Text role="heading" size="title" font="semibold" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.tabTitle}>{title}</Text>
+      <Text role="heading" size="title" font="semibold" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALES.header} style={styles.tabTitle}>{title}</Text>
       {actions}
     </View>
   )
@@ -37,7 +37,7 @@ export function StackHeader({ title, actions, isModal, children }: PropsWithChil
   return (
     <View style={styles.header}>
       <IconButton icon={isModal ? X : ChevronLeft} label={t(isModal ? 'close' : 'back')} onPress={router.back} />
-      {children ?? <Text role="heading" size="figure" font="semibold" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.title}>{title}</Text>}
+      {children ?? <Text role="heading" size="figure" font="semibold" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALES.header} style={styles.title}>{title}</Text>}
       {actions}
     </View>
   )

@@ -15,27 +15,28 @@ export function FormAmountField<Input extends FieldValues, Output>(
   { control, name, label, currency, ...props }: FormControlProps<Input, Output> & TextFieldProps & { currency: string },
 ): ReactNode {
   const locale = useMoneyLocale()
-  const { field, fieldState } = useController({ control, name })
+  const { field: { ref, value, onChange, onBlur }, fieldState } = useController({ control, name })
   const [typedText, setTypedText] = useState('')
-  const amount: string = field.value ?? ''
-  // The typed text gives way when the form sets another amount.
+  const amount: string = value ?? ''
+  // An amount that the form sets replaces `typedText`.
   const text = (parseAmount(typedText, locale) ?? '') === amount ? typedText : formatAmountInput(amount, locale)
 
   function changeText(newText: string): void {
     setTypedText(newText)
-    field.onChange(parseAmount(newText, locale) ?? '')
+    onChange(parseAmount(newText, locale) ?? '')
   }
 
   return (
     <TextField
       {...props}
+      ref={ref}
       label={`${label} (${currency})`}
       inputMode="decimal"
       maxLength={16}
       value={text}
       error={fieldState.error?.message}
       onChangeText={changeText}
-      onBlur={field.onBlur}
+      onBlur={onBlur}
     />
   )
 }

@@ -9,13 +9,13 @@ import type { FormControlProps } from './form-control'
 
 /** A whole number that is not negative. An empty field has the value null, and other input is ignored. */
 export function FormNumberField<Input extends FieldValues, Output>({ control, name, ...props }: FormControlProps<Input, Output> & TextFieldProps): ReactNode {
-  const { field, fieldState } = useController({ control, name })
+  const { field: { ref, value, onChange }, fieldState } = useController({ control, name })
 
   function changeText(text: string): void {
     if (/^\d*$/.test(text)) {
-      field.onChange(text === '' ? null : Number(text))
+      onChange(text === '' ? null : Number(text))
     }
   }
 
-  return <TextField inputMode="numeric" maxLength={9} {...props} value={String(field.value ?? '')} error={fieldState.error?.message} onChangeText={changeText} />
+  return <TextField inputMode="numeric" maxLength={9} {...props} ref={ref} value={String(value ?? '')} error={fieldState.error?.message} onChangeText={changeText} />
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
 import { useColors } from '@/theme/theme'
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/tokens'
+import { MAX_FONT_SCALES, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/tokens'
 
 import { Icon } from './Icon'
 import { Text } from './Text'
@@ -36,12 +36,13 @@ export interface ButtonProps {
 export function Button({ label, onPress, variant = 'primary', icon, isCompact, isLoading, isDisabled }: ButtonProps): ReactNode {
   const colors = useColors()
   const { fill, content } = VARIANT_COLORS[variant]
+  const maxFontScale = isCompact ? MAX_FONT_SCALES.header : MAX_FONT_SCALES.content
   return (
     <Touchable aria-label={label} aria-busy={isLoading} disabled={isDisabled || isLoading} style={styles.target} onPress={() => onPress()}>
       <View style={[styles.content, isCompact ? styles.compact : styles.regular, { backgroundColor: colors[fill] }]}>
         {isLoading && <ActivityIndicator color={colors[content]} />}
         {icon && !isLoading && <Icon icon={icon} size={16} color={content} />}
-        <Text size={isCompact ? 'secondary' : 'body'} font="semibold" color={content} style={styles.label}>{label}</Text>
+        <Text size={isCompact ? 'secondary' : 'body'} font="semibold" color={content} maxFontSizeMultiplier={maxFontScale} style={styles.label}>{label}</Text>
       </View>
     </Touchable>
   )

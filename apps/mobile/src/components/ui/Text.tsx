@@ -4,7 +4,7 @@ import { Text as NativeText } from 'react-native'
 
 import { useColors } from '@/theme/theme'
 import type { ColorName } from '@/theme/tokens'
-import { FONT_FAMILIES, TEXT_SIZES } from '@/theme/tokens'
+import { FONT_FAMILIES, MAX_FONT_SCALES, TEXT_SIZES } from '@/theme/tokens'
 
 interface TextProps extends NativeTextProps {
   size?: keyof typeof TEXT_SIZES
@@ -14,5 +14,5 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ size = 'body', font = 'regular', color = 'textPrimary', style, ...props }: TextProps): ReactNode {
   const colors = useColors()
-  return <NativeText {...props} style={[TEXT_SIZES[size], { fontFamily: FONT_FAMILIES[font], color: colors[color] }, style]} />
+  return <NativeText maxFontSizeMultiplier={MAX_FONT_SCALES.content} {...props} style={[TEXT_SIZES[size], { fontFamily: FONT_FAMILIES[font], color: colors[color] }, style]} />
 }

@@ -1,11 +1,10 @@
-import type { ReactNode } from 'react'
+import type { ComponentProps, ReactNode } from 'react'
 import { use } from 'react'
-import type { TextInputProps } from 'react-native'
 import { TextInput as NativeTextInput } from 'react-native'
 
 import { useDeviceServices } from '@/device/device-services'
 import { createThemedStyles, useColors } from '@/theme/theme'
-import { FONT_FAMILIES, MIN_TOUCH_SIZE, SPACING, TEXT_SIZES } from '@/theme/tokens'
+import { FONT_FAMILIES, MAX_FONT_SCALES, MIN_TOUCH_SIZE, SPACING, TEXT_SIZES } from '@/theme/tokens'
 
 import { IsInsideSheetContext } from './sheet-context'
 
@@ -24,11 +23,13 @@ const useStyles = createThemedStyles(colors => ({
   },
 }))
 
+export type TextInputProps = ComponentProps<typeof NativeTextInput>
+
 /** An input without a frame. Inside a sheet it uses the input that moves the sheet above the keyboard. */
 export function TextInput({ style, ...props }: TextInputProps): ReactNode {
   const styles = useStyles()
   const colors = useColors()
   const services = useDeviceServices()
-  const inputProps = { ...props, placeholderTextColor: colors.textSecondary, style: [styles.input, style] }
+  const inputProps = { ...props, maxFontSizeMultiplier: MAX_FONT_SCALES.content, placeholderTextColor: colors.textSecondary, style: [styles.input, style] }
   return use(IsInsideSheetContext) ? <services.SheetTextInput {...inputProps} /> : <NativeTextInput {...inputProps} />
 }

@@ -28,7 +28,7 @@ const useStyles = createThemedStyles(colors => ({
 function ToastMessage({ message, isError }: { message?: string, isError?: boolean }): ReactNode {
   const styles = useStyles()
   return (
-    <View aria-live="polite" style={styles.toast}>
+    <View style={styles.toast}>
       <Icon icon={isError ? CircleAlert : CircleCheck} size={18} color="surface" />
       <Text color="surface" style={styles.message}>{message}</Text>
     </View>

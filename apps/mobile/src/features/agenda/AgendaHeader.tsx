@@ -15,7 +15,7 @@ import { Touchable } from '@/components/ui/Touchable'
 import { useDeviceServices } from '@/device/device-services'
 import { useAccount } from '@/lib/account-context'
 import { useDateFormatter } from '@/lib/dates'
-import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens'
+import { MAX_FONT_SCALES, MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens'
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, minHeight: 56, paddingLeft: SPACING.lg, paddingRight: SPACING.md },
@@ -44,7 +44,7 @@ export function AgendaHeader({ selectedDate, today, isOffline, onSelectDate, onC
   return (
     <View style={styles.header}>
       <Touchable aria-label={`${month}, ${t('goToDate')}`} style={styles.monthButton} onPress={() => setIsPickerOpen(true)}>
-        <Text role="heading" size="title" font="semibold" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.month}>{month}</Text>
+        <Text role="heading" size="title" font="semibold" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALES.header} style={styles.month}>{month}</Text>
         <Icon icon={ChevronDown} size={18} color="textSecondary" />
       </Touchable>
       <Chip label={t('common:today')} onPress={() => onSelectDate(today)} />

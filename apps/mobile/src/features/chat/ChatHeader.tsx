@@ -13,7 +13,7 @@ import { getCustomerName } from '@/lib/customer-name'
 import { useDurationFormatter } from '@/lib/durations'
 import { useNow } from '@/lib/use-now'
 import { createThemedStyles } from '@/theme/theme'
-import { SPACING } from '@/theme/tokens'
+import { MAX_FONT_SCALES, SPACING } from '@/theme/tokens'
 
 const useStyles = createThemedStyles(colors => ({
   header: { paddingBottom: SPACING.xs, borderBottomWidth: 1, borderBottomColor: colors.separator },
@@ -43,8 +43,8 @@ export function ChatHeader({ conversation, isUpdating, onChangeMode, onOpenCusto
         <Touchable accessibilityHint={t('customerDetails')} style={styles.customer} onPress={() => onOpenCustomer()}>
           <Avatar name={conversation.customer.displayName} channelKind={conversation.channel.kind} />
           <View style={styles.labels}>
-            <Text role="heading" font="semibold" numberOfLines={1}>{getCustomerName(conversation.customer)}</Text>
-            <Text size="secondary" color="textSecondary" numberOfLines={2}>{[conversation.category, windowLabel].filter(Boolean).join(' · ')}</Text>
+            <Text role="heading" font="semibold" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALES.header}>{getCustomerName(conversation.customer)}</Text>
+            <Text size="secondary" color="textSecondary" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALES.header}>{[conversation.category, windowLabel].filter(Boolean).join(' · ')}</Text>
           </View>
         </Touchable>
       </StackHeader>
