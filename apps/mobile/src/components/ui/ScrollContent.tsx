@@ -12,7 +12,7 @@ const styles = StyleSheet.create({ content: { flexGrow: 1, gap: SPACING.lg, padd
 /** The padded, scrolling body of a screen. It keeps the focused field above the keyboard. */
 export function ScrollContent({ children }: PropsWithChildren): ReactNode {
   return (
-    <KeyboardAwareScrollView bottomOffset={KEYBOARD_OFFSET} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <KeyboardAwareScrollView bottomOffset={KEYBOARD_OFFSET} keyboardDismissMode="interactive" keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {children}
     </KeyboardAwareScrollView>
   )

@@ -62,6 +62,7 @@ export function ImportPreviewView({ fileName, preview, isImporting, onChooseFile
         keyExtractor={row => String(row.rowNumber)}
         renderItem={({ item }) => <PreviewRow row={item} />}
         keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
         ListHeaderComponent={header}
         ListFooterComponent={counts[status] > rows.length ? <ListRow title={t('moreRows', { total: counts[status] - rows.length })} /> : null}
       />

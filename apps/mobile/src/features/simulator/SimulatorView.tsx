@@ -1,6 +1,8 @@
+import type { FlashListRef } from '@shopify/flash-list'
 import { FlashList } from '@shopify/flash-list'
 import FlaskConical from 'lucide-react-native/icons/flask-conical'
 import type { ReactNode } from 'react'
+import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
@@ -11,6 +13,7 @@ import { Button } from '@/components/ui/Button'
 import { Chip, ChipRow } from '@/components/ui/Chip'
 import { Placeholder } from '@/components/ui/Placeholder'
 import { Composer } from '@/features/chat/composer/Composer'
+import { useEndAnchor } from '@/features/chat/use-end-anchor'
 import type { ComposedMessage } from '@/features/outbox/use-queue-message'
 import { useIsOffline } from '@/lib/connectivity'
 import { SPACING } from '@/theme/tokens'
@@ -38,6 +41,8 @@ interface SimulatorViewProps {
 export function SimulatorView({ exchanges, isReplying, onSend, onRetry, onReset }: SimulatorViewProps): ReactNode {
   const { t } = useTranslation('simulator')
   const isOffline = useIsOffline()
+  const listRef = useRef<FlashListRef<Exchange>>(null)
+  const anchorProps = useEndAnchor(listRef)
   const resetButton = <Button label={t('reset')} variant="secondary" isCompact isDisabled={exchanges.length === 0} onPress={onReset} />
   return (
     <Screen header={<StackHeader title={t('title')} actions={resetButton} />}>
@@ -54,6 +59,8 @@ export function SimulatorView({ exchanges, isReplying, onSend, onRetry, onReset 
         )}
         {exchanges.length > 0 && (
           <FlashList
+            {...anchorProps}
+            ref={listRef}
             data={exchanges}
             keyExtractor={exchange => exchange.id}
             renderItem={({ item }) => <ExchangeBubbles exchange={item} onRetry={() => onRetry(item)} />}
