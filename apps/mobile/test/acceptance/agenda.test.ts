@@ -59,12 +59,21 @@ describe('the agenda', () => {
     expect(await screen.findByRole('button', { name: 'Mark done' })).toBeDisabled()
   })
 
-  it('names a clashing event and books the free time that it offers', async () => {
+  it('names the event that a new one overlaps', async () => {
+    const { owner, event } = await createBooking(3)
+    await renderApp(server, { user: owner, location: `/event-editor?startAt=${event.startAt}` })
+
+    await fillField('Title', 'Follow-up')
+    await pressButton('Save')
+
+    expect(await screen.findByText('“First visit” is already booked at 10:00–11:00.')).toBeOnTheScreen()
+  })
+
+  it('books the free time that is offered after an overlap', async () => {
     const { owner, event } = await createBooking(3)
     await renderApp(server, { user: owner, location: `/event-editor?startAt=${event.startAt}` })
     await fillField('Title', 'Follow-up')
     await pressButton('Save')
-    await screen.findByText('“First visit” is already booked at 10:00–11:00.')
 
     await pressButton(/, 11:00$/)
     await pressButton('Save')
@@ -96,7 +105,7 @@ describe('the agenda', () => {
     expect((await owner.get(`/api/events/${event.id}`)).body).toMatchObject({ location: 'Colima 142', startAt: getStartAt(5) })
   })
 
-  it('moves an edited event to the free time that a conflict offers', async () => {
+  it('moves an edited event to the free time that is offered after an overlap', async () => {
     const { owner } = await createBooking(3)
     const { body: event } = await owner.post('/api/events', { title: 'Call', type: 'other', startAt: getStartAt(3), durationMin: 60 })
     await renderApp(server, { user: owner, location: `/event-editor?eventId=${event.id}` })

@@ -16,7 +16,7 @@ describe('inbox', () => {
     expect(await screen.findByText('No conversations yet — connect a channel.')).toBeOnTheScreen()
   })
 
-  it('narrows the list to the searched name', async () => {
+  it('filters the list by the searched name', async () => {
     const { owner, channel } = await server.runFactory('createConversation')
     await server.runFactory('receiveText', { channel, from: '5215555550103', name: 'Iván Soto', text: 'Buenas' })
     await renderApp(server, { user: owner })

@@ -1,12 +1,11 @@
 import type { FlashListProps } from '@shopify/flash-list'
 import { FlashList } from '@shopify/flash-list'
 import type { ReactElement, ReactNode } from 'react'
-import { useState } from 'react'
 
 import { Spinner } from '@/components/ui/Spinner'
-import { useIsOffline } from '@/lib/connectivity'
 import type { PagedData, PagingState } from '@/lib/paged-data'
 import { getNextPageLoader, listPagedItems } from '@/lib/paged-data'
+import { usePullToRefresh } from '@/lib/use-pull-to-refresh'
 
 import type { QueryState } from './QueryContent'
 import { QueryContent } from './QueryContent'
@@ -20,14 +19,7 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
 
 /** A virtualized list over an infinite query, with paging, pull to refresh and every loading state. */
 export function PagedList<Item extends { id: string }>({ query, emptyState, ...listProps }: PagedListProps<Item>): ReactNode {
-  const isOffline = useIsOffline()
-  const [isRefreshing, setIsRefreshing] = useState(false)
-
-  async function refreshList(): Promise<void> {
-    setIsRefreshing(true)
-    await query.refetch()
-    setIsRefreshing(false)
-  }
+  const refreshProps = usePullToRefresh(query.refetch)
 
   return (
     <QueryContent query={query}>
@@ -39,11 +31,10 @@ export function PagedList<Item extends { id: string }>({ query, emptyState, ...l
           keyboardDismissMode="on-drag"
           // A new first row must come into view instead of being inserted above the viewport.
           maintainVisibleContentPosition={{ disabled: true }}
-          refreshing={isRefreshing && !isOffline}
           ListEmptyComponent={emptyState}
           ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
-          onRefresh={refreshList}
           onEndReached={getNextPageLoader(query)}
+          {...refreshProps}
           {...listProps}
         />
       )}

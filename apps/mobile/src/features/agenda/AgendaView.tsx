@@ -47,7 +47,7 @@ export function AgendaView({ weekQuery, week, flaggedEvents, selectedDate, onCha
   const isEmpty = weekQuery.data !== undefined && visibleDays.every(day => day.blocks.length === 0)
   const [flaggedEvent] = flaggedEvents
 
-  function createAtFreeTime(): void {
+  function createEventAtFreeTime(): void {
     const earliestMinute = Math.max(DEFAULT_START_MINUTE, selectedDate === today ? Math.ceil(currentMinute / 30) * 30 : 0)
     onCreateEvent(selectedDate, findFreeMinute(selectedDays.flatMap(day => day.blocks), earliestMinute))
   }
@@ -58,7 +58,7 @@ export function AgendaView({ weekQuery, week, flaggedEvents, selectedDate, onCha
   }
 
   return (
-    <Screen header={<AgendaHeader selectedDate={selectedDate} today={today} isOffline={isOffline} onSelectDate={onSelectDate} onCreateEvent={createAtFreeTime} />}>
+    <Screen header={<AgendaHeader selectedDate={selectedDate} today={today} isOffline={isOffline} onSelectDate={onSelectDate} onCreateEvent={createEventAtFreeTime} />}>
       <SegmentedControl options={MODES.map(value => ({ value, label: t(`modes.${value}`) }))} value={mode} isInset onChange={onChangeMode} />
       <SwipeArea onSwipe={direction => onSelectDate(addCalendarDays(selectedDate, direction * daysInWeek))}>
         <WeekStrip week={week} mode={mode} selectedDate={selectedDate} today={today} onSelectDate={openDay} />
@@ -70,7 +70,7 @@ export function AgendaView({ weekQuery, week, flaggedEvents, selectedDate, onCha
       </SwipeArea>
       {isEmpty && (
         <View style={styles.banner}>
-          <Banner tone="neutral" message={t(`empty.${mode}`)} action={isOffline ? undefined : { label: t('addEvent'), onPress: createAtFreeTime }} />
+          <Banner tone="neutral" message={t(`empty.${mode}`)} action={isOffline ? undefined : { label: t('addEvent'), onPress: createEventAtFreeTime }} />
         </View>
       )}
       {flaggedEvent && (

@@ -43,14 +43,14 @@ export function DayColumn({ day, mode, today, currentMinute, isOffline, onOpenEv
       {day.closedRanges.map(range => <View key={range.startMinute} style={[styles.closedRange, getRangeFrame(range)]} />)}
       {HOURS.map((hour) => {
         const freeMinute = findFreeMinute(day.blocks, hour * 60)
-        const isTaken = freeMinute >= (hour + 1) * 60
+        const isOccupied = freeMinute >= (hour + 1) * 60
         return (
           <Pressable
             key={hour}
             role="button"
             aria-label={t('newEventAt', { date: dateLabel, time: formatMinuteOfDay(freeMinute) })}
-            aria-hidden={isTaken}
-            disabled={isOffline || isTaken}
+            aria-hidden={isOccupied}
+            disabled={isOffline || isOccupied}
             style={({ pressed }) => [styles.hour, pressed && styles.pressedHour]}
             onPress={() => onCreateEvent(day.date, freeMinute)}
           />

@@ -1,9 +1,10 @@
 import { formatMinuteOfDay } from '@recado/contracts/wall-clock'
 import type { ComponentRef, ReactNode } from 'react'
-import { useRef, useState } from 'react'
+import { useRef } from 'react'
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native'
 
 import { Text } from '@/components/ui/Text'
+import { usePullToRefresh } from '@/lib/use-pull-to-refresh'
 import { SPACING } from '@/theme/tokens'
 
 import type { AgendaDay } from './agenda-days'
@@ -24,25 +25,20 @@ interface TimelineProps extends TimelineOptions {
 }
 
 export function Timeline({ days, onRefresh, ...options }: TimelineProps): ReactNode {
-  const { mode, today, currentMinute, isOffline } = options
+  const { mode, today, currentMinute } = options
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null)
-  const [isRefreshing, setIsRefreshing] = useState(false)
+  const refreshProps = usePullToRefresh(onRefresh)
 
   function scrollToInitialHour(): void {
     const showsOnlyToday = days.every(day => day.date === today)
     scrollViewRef.current?.scrollTo({ y: getInitialHour(days, showsOnlyToday ? currentMinute : undefined) * HOUR_HEIGHT, animated: false })
   }
 
-  function refreshEvents(): void {
-    setIsRefreshing(true)
-    void onRefresh().finally(() => setIsRefreshing(false))
-  }
-
   return (
     <ScrollView
       ref={scrollViewRef}
       contentContainerStyle={styles.content}
-      refreshControl={<RefreshControl refreshing={isRefreshing && !isOffline} onRefresh={refreshEvents} />}
+      refreshControl={<RefreshControl {...refreshProps} />}
       onContentSizeChange={scrollToInitialHour}
     >
       <View aria-hidden style={{ width: GUTTER_WIDTHS[mode] }}>

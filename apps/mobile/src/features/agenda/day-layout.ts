@@ -22,9 +22,9 @@ function assignColumns(blocks: EventBlock[]): void {
       block.columnIndex++
     }
     group = usedColumns.length > 0 ? [...group, block] : [block]
-    const columnCount = Math.max(...group.map(member => member.columnIndex)) + 1
-    for (const member of group) {
-      member.columnCount = columnCount
+    const columnCount = Math.max(...group.map(({ columnIndex }) => columnIndex)) + 1
+    for (const groupedBlock of group) {
+      groupedBlock.columnCount = columnCount
     }
   }
 }

@@ -1,20 +1,13 @@
-import type { BusinessHours } from '@recado/contracts/business-hours'
-import { businessHoursSchema } from '@recado/contracts/business-hours'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { PendingEditor } from '@/components/form/PendingEditor'
-import { requestApi } from '@/lib/api-client'
 import { showSuccess } from '@/lib/feedback'
-import { queryClient } from '@/lib/query-client'
 
 import { BusinessHoursView } from './BusinessHoursView'
-import { BUSINESS_HOURS_KEY, useBusinessHoursQuery } from './hours-queries'
-
-async function saveBusinessHours(body: BusinessHours): Promise<void> {
-  queryClient.setQueryData(BUSINESS_HOURS_KEY, await requestApi('/api/business-hours', { method: 'PUT', body, schema: businessHoursSchema }))
-}
+import { saveBusinessHours } from './hours-mutations'
+import { useBusinessHoursQuery } from './hours-queries'
 
 export function BusinessHoursContainer(): ReactNode {
   const { t } = useTranslation('businessHours')

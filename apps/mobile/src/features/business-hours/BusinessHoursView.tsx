@@ -12,7 +12,7 @@ import { ClosedDatesField } from './ClosedDatesField'
 import { DayShiftsField } from './DayShiftsField'
 
 const WEEKDAYS = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'] as const
-const NOTICES_MIN = [0, 30, 60, 120, 240, 720, 1440, 2880]
+const NOTICE_MINUTE_COUNTS = [0, 30, 60, 120, 240, 720, 1440, 2880]
 
 export function BusinessHoursView({ hours, onSubmit }: { hours: BusinessHours, onSubmit: (hours: BusinessHours) => Promise<void> }): ReactNode {
   const { t } = useTranslation('businessHours')
@@ -22,7 +22,7 @@ export function BusinessHoursView({ hours, onSubmit }: { hours: BusinessHours, o
     <EditorScreen title={t('title')} form={form} onSubmit={onSubmit}>
       <Text color="textSecondary">{t('introduction')}</Text>
       {WEEKDAYS.map((weekday, index) => <DayShiftsField key={weekday} control={control} weekdayIndex={index} label={t(`weekdays.${weekday}`)} />)}
-      <FormMinutesField control={control} name="minNoticeMin" label={t('minNotice')} hint={t('minNoticeHint')} minuteCounts={NOTICES_MIN} />
+      <FormMinutesField control={control} name="minNoticeMin" label={t('minNotice')} hint={t('minNoticeHint')} minuteCounts={NOTICE_MINUTE_COUNTS} />
       <ClosedDatesField control={control} />
     </EditorScreen>
   )

@@ -27,9 +27,9 @@ export function ClosedDatesField({ control }: { control: Control<BusinessHours> 
 
   return (
     <>
-      {[...dates.entries()].map(([position, date]) => (
-        <RemovableField key={position} label={t('removeClosedDate')} onRemove={() => onChange(dates.filter((_, index) => index !== position))}>
-          <DateField mode="date" label={t('closedOn')} value={resolveNoon(date, timezone)} onChange={instant => onChange(dates.with(position, formatCalendarDate(instant, timezone)))} />
+      {[...dates.entries()].map(([index, date]) => (
+        <RemovableField key={index} label={t('removeClosedDate')} onRemove={() => onChange(dates.toSpliced(index, 1))}>
+          <DateField mode="date" label={t('closedOn')} value={resolveNoon(date, timezone)} onChange={instant => onChange(dates.with(index, formatCalendarDate(instant, timezone)))} />
         </RemovableField>
       ))}
       <Button label={t('addClosedDate')} icon={Plus} variant="secondary" isDisabled={dates.length >= MAX_CLOSED_DATES} onPress={addDate} />

@@ -24,7 +24,7 @@ const useStyles = createThemedStyles(colors => ({
   day: { gap: SPACING.sm, paddingBottom: SPACING.lg, borderBottomWidth: 1, borderColor: colors.separator },
 }))
 
-/** Two hours after a break of one, or undefined when the day has no room for it. */
+/** A 2 h shift that starts 1 h after the last of `shifts`. Undefined at `MAX_SHIFTS_PER_DAY` or past midnight. */
 function suggestNextShift(shifts: Shift[]): Shift | undefined {
   const startMinute = getShiftRange(shifts.at(-1) ?? DEFAULT_SHIFT).endMinute + 60
   if (shifts.length >= MAX_SHIFTS_PER_DAY || startMinute >= minutesInDay) {
@@ -43,11 +43,11 @@ export function DayShiftsField({ control, weekdayIndex, label }: { control: Cont
   return (
     <View style={styles.day}>
       <SwitchField label={label} hint={shifts.length > 0 ? undefined : t('closed')} value={shifts.length > 0} onChange={isOpen => onChange(isOpen ? initialShifts : [])} />
-      {[...shifts.entries()].map(([position, shift]) => (
-        <ShiftRow key={position} shift={shift} onChange={newShift => onChange(shifts.with(position, newShift))}>
-          {position === 0
+      {[...shifts.entries()].map(([index, shift]) => (
+        <ShiftRow key={index} shift={shift} onChange={newShift => onChange(shifts.with(index, newShift))}>
+          {index === 0
             ? <IconButton icon={Plus} label={t('addShift', { weekday: label })} isDisabled={!nextShift} onPress={() => onChange([...shifts, nextShift])} />
-            : <IconButton icon={X} label={t('removeShift', { weekday: label })} onPress={() => onChange(shifts.filter((_, index) => index !== position))} />}
+            : <IconButton icon={X} label={t('removeShift', { weekday: label })} onPress={() => onChange(shifts.toSpliced(index, 1))} />}
         </ShiftRow>
       ))}
       {error && <Text role="alert" size="secondary" color="danger">{error.message}</Text>}

@@ -14,7 +14,7 @@ import { FormTextField } from '@/components/form/FormTextField'
 import { useSchemaForm } from '@/components/form/use-schema-form'
 import { SwitchField } from '@/components/ui/SwitchField'
 import { requireHeaderFile } from '@/features/templates/header-file-check'
-import { formatTemplateName } from '@/features/templates/use-template-labels'
+import { formatTemplateName } from '@/features/templates/template-formatters'
 
 import type { AudienceOptions } from './AudienceField'
 import { AudienceField } from './AudienceField'

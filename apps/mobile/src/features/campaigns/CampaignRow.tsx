@@ -3,9 +3,9 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
+import { StatusRow } from '@/components/common/StatusRow'
 import { Badge } from '@/components/ui/Badge'
 import { Text } from '@/components/ui/Text'
-import { StatusRow } from '@/features/templates/StatusRow'
 import { SPACING } from '@/theme/tokens'
 
 import { SUMMARY_COUNT_NAMES, useCampaignFacts } from './use-campaign-facts'

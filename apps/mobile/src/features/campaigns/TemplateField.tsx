@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { PickerField } from '@/components/ui/PickerField'
 import { Sheet } from '@/components/ui/Sheet'
 import { SendableTemplateList } from '@/features/templates/SendableTemplateList'
-import { formatTemplateName } from '@/features/templates/use-template-labels'
+import { formatTemplateName } from '@/features/templates/template-formatters'
 
 import type { CampaignControl } from './campaign-form'
 

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query'
-import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -7,11 +6,10 @@ import { showSuccess } from '@/lib/feedback'
 
 import { connectChannel } from './channel-mutations'
 import { ChannelCredentialsView } from './ChannelCredentialsView'
-import { connectionTargetSchema } from './connection-target'
+import type { ConnectionTarget } from './connection-target'
 
-export function ChannelCredentialsContainer(): ReactNode {
+export function ChannelCredentialsContainer({ target }: { target: ConnectionTarget }): ReactNode {
   const { t } = useTranslation('channels')
-  const target = connectionTargetSchema.parse(useLocalSearchParams())
   const connectMutation = useMutation({ mutationFn: connectChannel, onSuccess: () => showSuccess(t('connected')) })
   return <ChannelCredentialsView target={target} onSubmit={connectMutation.mutateAsync} />
 }

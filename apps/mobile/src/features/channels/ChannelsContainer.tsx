@@ -27,7 +27,7 @@ export function ChannelsContainer(): ReactNode {
   const connectMutation = useMutation({ mutationFn: connectLoginAccount, onSuccess: () => showSuccess(t('connected')) })
   const loginMutation = useMutation({ mutationFn: (kind: ChannelKind) => logInAtMeta(kind, openBrowserLogin) })
 
-  async function confirmDisconnect(channel: Channel): Promise<void> {
+  async function confirmDisconnection(channel: Channel): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('disconnectTitle', { name: channel.displayName }),
       message: t('disconnectMessage'),
@@ -49,7 +49,7 @@ export function ChannelsContainer(): ReactNode {
       onEnterCredentials={openCredentialsForm}
       onChooseAccount={(loginId, externalAccountId) => connectMutation.mutate({ loginId, externalAccountId })}
       onDismissLogin={loginMutation.reset}
-      onDisconnect={confirmDisconnect}
+      onDisconnect={confirmDisconnection}
       onOpenPlan={() => router.push('/plan')}
     />
   )

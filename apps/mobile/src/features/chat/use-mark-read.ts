@@ -11,12 +11,12 @@ export function useMarkRead(conversationId: string, unreadCount: number): void {
   const isFocused = useIsFocused()
   const isForeground = useIsForeground()
   const isOffline = useIsOffline()
-  const { mutate } = useMutation({ mutationFn: markConversationRead, onError: () => {} })
+  const { mutate: markRead } = useMutation({ mutationFn: markConversationRead, onError: () => {} })
   const canMarkRead = isFocused && isForeground && !isOffline
 
   useEffect(() => {
     if (canMarkRead && unreadCount > 0) {
-      mutate(conversationId)
+      markRead(conversationId)
     }
-  }, [canMarkRead, conversationId, unreadCount, mutate])
+  }, [canMarkRead, conversationId, unreadCount, markRead])
 }

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { Screen } from '@/components/common/Screen'
 import { TabHeader } from '@/components/common/ScreenHeader'
 import { SegmentedControl } from '@/components/ui/SegmentedControl'
-import { CampaignsPane } from '@/features/campaigns/CampaignsPane'
+import { CampaignsContainer } from '@/features/campaigns/CampaignsContainer'
 
 import { CustomerListActions } from './CustomerListActions'
 import { CustomersContainer } from './CustomersContainer'
@@ -22,7 +22,7 @@ export function CrmScreen({ sectionName }: { sectionName?: string }): ReactNode 
   const sections = {
     overview: { content: <OverviewContainer periodDays={periodDays} />, actions: <PeriodChip periodDays={periodDays} onChange={setPeriodDays} /> },
     customers: { content: <CustomersContainer />, actions: <CustomerListActions /> },
-    campaigns: { content: <CampaignsPane />, actions: null },
+    campaigns: { content: <CampaignsContainer />, actions: null },
   }
   const selectedName = SECTION_NAMES.find(name => name === sectionName) ?? 'overview'
   const { content, actions } = sections[selectedName]

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next'
 
 import type { PagedQueryState } from '@/components/common/PagedList'
 import { PagedList } from '@/components/common/PagedList'
+import { FilterChips } from '@/components/ui/FilterChips'
 import { Placeholder } from '@/components/ui/Placeholder'
 import { SearchField } from '@/components/ui/SearchField'
 import { useTagFormatter } from '@/features/customers/use-tag-formatter'
-import { FilterChips } from '@/features/sales/FilterChips'
 
 import { CustomerRow } from './CustomerRow'
 

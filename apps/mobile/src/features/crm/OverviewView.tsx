@@ -5,7 +5,7 @@ import { RefreshControl, ScrollView, StyleSheet } from 'react-native'
 
 import type { QueryState } from '@/components/common/QueryContent'
 import { QueryContent } from '@/components/common/QueryContent'
-import { useIsOffline } from '@/lib/connectivity'
+import { usePullToRefresh } from '@/lib/use-pull-to-refresh'
 import { SPACING } from '@/theme/tokens'
 
 import { DailyChart } from './DailyChart'
@@ -23,20 +23,13 @@ interface OverviewViewProps {
 }
 
 export function OverviewView({ statisticsQuery, insightQuery, isRefreshingInsight, onRefreshInsight }: OverviewViewProps): ReactNode {
-  const isOffline = useIsOffline()
   const [metricName, setMetricName] = useState<MetricName>('revenue')
-  const [isRefetching, setIsRefetching] = useState(false)
-
-  async function refetchOverview(): Promise<void> {
-    setIsRefetching(true)
-    await Promise.all([statisticsQuery.refetch(), insightQuery.refetch()])
-    setIsRefetching(false)
-  }
+  const refreshProps = usePullToRefresh(() => Promise.all([statisticsQuery.refetch(), insightQuery.refetch()]))
 
   return (
     <QueryContent query={statisticsQuery}>
       {statistics => (
-        <ScrollView contentContainerStyle={styles.content} refreshControl={<RefreshControl refreshing={isRefetching && !isOffline} onRefresh={refetchOverview} />}>
+        <ScrollView contentContainerStyle={styles.content} refreshControl={<RefreshControl {...refreshProps} />}>
           <MetricTiles statistics={statistics} selectedName={metricName} onSelect={setMetricName} />
           <DailyChart days={statistics.days} metricName={metricName} />
           <InsightCard insightQuery={insightQuery} isRefreshing={isRefreshingInsight} onRefresh={onRefreshInsight} />

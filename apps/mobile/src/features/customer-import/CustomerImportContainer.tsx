@@ -6,7 +6,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { LocalFile } from '@/device/device-services'
-import { getErrorMessage, showSuccess } from '@/lib/feedback'
+import { getErrorMessage, showError, showSuccess } from '@/lib/feedback'
 import { pickDocument } from '@/lib/file-pickers'
 import { useUploadFile } from '@/lib/use-upload-file'
 
@@ -35,7 +35,7 @@ export function CustomerImportContainer(): ReactNode {
   })
 
   async function chooseFile(): Promise<void> {
-    const file = await pickDocument()
+    const file = await pickDocument().catch(showError)
     if (file) {
       previewMutation.mutate({ file, dryRun: true })
     }

@@ -21,7 +21,7 @@ export function buildCustomerFormValues(customer: Partial<Customer> = {}): Custo
   }
 }
 
-/** Only the edited fields, with the tags that were added since `initialCustomer`, so that an opt-out in the meantime is not overwritten. */
+/** Only the edited fields, with the tags that were added since `initialCustomer`, so that a concurrent opt-out is not overwritten. */
 export function getCustomerChanges(initialCustomer: Customer, input: CustomerInput, currentCustomer = initialCustomer): CustomerUpdate {
   const fieldNames = customerInputSchema.keyof().options
   const changedNames = fieldNames.filter(name => JSON.stringify(input[name]) !== JSON.stringify(initialCustomer[name]))

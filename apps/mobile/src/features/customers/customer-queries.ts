@@ -4,6 +4,7 @@ import type { QueryKey, UseInfiniteQueryResult, UseQueryResult } from '@tanstack
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query'
 
 import { requestApi } from '@/lib/api-client'
+import { useIsOffline } from '@/lib/connectivity'
 import type { PagedData } from '@/lib/paged-data'
 import { CURSOR_PAGINATION } from '@/lib/paged-data'
 
@@ -12,11 +13,13 @@ export function getCustomerKey(customerId: string | null | undefined): QueryKey 
 }
 
 export function useCustomersQuery(filters: Pick<CustomerQuery, 'search' | 'tag'>): UseInfiniteQueryResult<PagedData<Customer>> {
+  const isOffline = useIsOffline()
+
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,
     queryKey: ['customers', 'list', filters],
     queryFn: ({ pageParam, signal }) => requestApi('/api/customers', { query: { ...filters, cursor: pageParam }, schema: customerPageSchema, signal }),
-    placeholderData: keepPreviousData,
+    placeholderData: isOffline ? undefined : keepPreviousData,
   })
 }
 

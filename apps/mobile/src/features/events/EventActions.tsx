@@ -11,12 +11,12 @@ import { SPACING } from '@/theme/tokens'
 const styles = StyleSheet.create({ actions: { gap: SPACING.sm } })
 
 export interface EventActionProps {
-  isDisabled: boolean
+  areActionsDisabled: boolean
   onEdit: () => void
   onRequestStatus: (status: RequestedStatus) => void
 }
 
-export function EventActions({ event, isDisabled, onEdit, onRequestStatus }: EventActionProps & { event: AgendaEvent }): ReactNode {
+export function EventActions({ event, areActionsDisabled, onEdit, onRequestStatus }: EventActionProps & { event: AgendaEvent }): ReactNode {
   const { t } = useTranslation('agenda')
   const actions: { status: RequestedStatus, variant: ButtonProps['variant'] }[] = [
     { status: 'done', variant: event.needsNewTime ? 'secondary' : 'primary' },
@@ -25,9 +25,9 @@ export function EventActions({ event, isDisabled, onEdit, onRequestStatus }: Eve
   ]
   return (
     <View style={styles.actions}>
-      {event.needsNewTime && <Button label={t('chooseNewTime')} isDisabled={isDisabled} onPress={onEdit} />}
+      {event.needsNewTime && <Button label={t('chooseNewTime')} isDisabled={areActionsDisabled} onPress={onEdit} />}
       {actions.filter(({ status }) => canRequestStatus(event, status)).map(({ status, variant }) => (
-        <Button key={status} label={t(`actions.${status}.label`)} variant={variant} isDisabled={isDisabled} onPress={() => onRequestStatus(status)} />
+        <Button key={status} label={t(`actions.${status}.label`)} variant={variant} isDisabled={areActionsDisabled} onPress={() => onRequestStatus(status)} />
       ))}
     </View>
   )

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next'
 
 import type { Confirmation } from '@/device/device-services'
 import { useDeviceServices } from '@/device/device-services'
-import { openLink } from '@/features/chat/content/open-link'
 import { useIsOffline } from '@/lib/connectivity'
 import { showSuccess } from '@/lib/feedback'
+import { openLink } from '@/lib/open-link'
 
 import { updateEvent } from './event-mutations'
 import { useEventQuery } from './event-queries'
@@ -40,7 +40,7 @@ export function EventContainer({ eventId }: { eventId: string }): ReactNode {
   return (
     <EventView
       eventQuery={eventQuery}
-      isDisabled={isOffline || statusMutation.isPending}
+      areActionsDisabled={isOffline || statusMutation.isPending}
       onEdit={() => router.push({ pathname: '/event-editor', params: { eventId } })}
       onRequestStatus={requestStatus}
       onOpenChat={conversationId => router.push(`/chat/${conversationId}`)}

@@ -23,7 +23,7 @@ import { EventActions } from './EventActions'
 import type { EventLinkProps } from './EventFacts'
 import { EventFacts } from './EventFacts'
 import { useEventStatus } from './use-event-status'
-import { useTimeRangeFormatter } from './use-time-range'
+import { useTimeRangeFormatter } from './use-time-range-formatter'
 
 const styles = StyleSheet.create({ heading: { gap: SPACING.sm, paddingHorizontal: SPACING.xs } })
 
@@ -31,13 +31,13 @@ interface EventViewProps extends EventActionProps, EventLinkProps {
   eventQuery: QueryState<AgendaEvent>
 }
 
-export function EventView({ eventQuery, isDisabled, onEdit, onRequestStatus, ...linkProps }: EventViewProps): ReactNode {
+export function EventView({ eventQuery, areActionsDisabled, onEdit, onRequestStatus, ...linkProps }: EventViewProps): ReactNode {
   const { t } = useTranslation('agenda')
   const now = useNow()
   const { formatDay } = useDateFormatter()
   const formatTimeRange = useTimeRangeFormatter()
   const getStatus = useEventStatus()
-  const editButton = eventQuery.data && canEditEvent(eventQuery.data) && <Button label={t('edit')} variant="secondary" isCompact isDisabled={isDisabled} onPress={onEdit} />
+  const editButton = eventQuery.data && canEditEvent(eventQuery.data) && <Button label={t('edit')} variant="secondary" isCompact isDisabled={areActionsDisabled} onPress={onEdit} />
   return (
     <Screen header={<StackHeader title={t('event')} actions={editButton} />} isGrouped>
       <QueryContent query={eventQuery}>
@@ -55,7 +55,7 @@ export function EventView({ eventQuery, isDisabled, onEdit, onRequestStatus, ...
             )}
             <EventFacts event={event} {...linkProps} />
             {event.reminders.length > 0 && <ReminderSection reminders={event.reminders} />}
-            <EventActions event={event} isDisabled={isDisabled} onEdit={onEdit} onRequestStatus={onRequestStatus} />
+            <EventActions event={event} areActionsDisabled={areActionsDisabled} onEdit={onEdit} onRequestStatus={onRequestStatus} />
           </ScrollContent>
         )}
       </QueryContent>

@@ -11,7 +11,7 @@ import { useDateFormatter } from '@/lib/dates'
 import { SPACING } from '@/theme/tokens'
 
 import type { EventForm } from './event-form'
-import { useTimeRangeFormatter } from './use-time-range'
+import { useTimeRangeFormatter } from './use-time-range-formatter'
 
 const styles = StyleSheet.create({ slots: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm } })
 

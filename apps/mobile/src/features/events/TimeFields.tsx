@@ -12,7 +12,7 @@ import { useAccount } from '@/lib/account-context'
 
 import type { EventForm } from './event-form'
 
-const DURATIONS_MIN = [10, 15, 20, 30, 40, 45, 50, 60, 75, 90, 120, 150, 180, 240, 360, 480]
+const DURATION_MINUTE_COUNTS = [10, 15, 20, 30, 40, 45, 50, 60, 75, 90, 120, 150, 180, 240, 360, 480]
 
 function isWithinHours(hours: BusinessHours, startAt: Date, durationMin: number, timeZone: string): boolean {
   const minute = getMinuteOfDay(startAt, timeZone)
@@ -27,7 +27,7 @@ export function TimeFields({ form: { control }, hours }: { form: EventForm, hour
   return (
     <>
       <FormDateTimeField control={control} name="startAt" />
-      <FormMinutesField control={control} name="durationMin" label={t('fields.duration')} hint={isOutsideHours ? t('outsideHours') : undefined} minuteCounts={DURATIONS_MIN} />
+      <FormMinutesField control={control} name="durationMin" label={t('fields.duration')} hint={isOutsideHours ? t('outsideHours') : undefined} minuteCounts={DURATION_MINUTE_COUNTS} />
     </>
   )
 }

@@ -1,7 +1,5 @@
 import type { KnowledgeFile } from '@recado/contracts/knowledge'
 import { MAX_KNOWLEDGE_TOTAL_BYTES } from '@recado/contracts/knowledge'
-import { MEGABYTE } from '@recado/contracts/media'
-import type { TFunction } from 'i18next'
 import FileText from 'lucide-react-native/icons/file-text'
 import ImageIcon from 'lucide-react-native/icons/image'
 import Upload from 'lucide-react-native/icons/upload'
@@ -15,6 +13,7 @@ import { Placeholder } from '@/components/ui/Placeholder'
 import { ProgressBar } from '@/components/ui/ProgressBar'
 import { StatusLabel } from '@/components/ui/StatusLabel'
 import { Text } from '@/components/ui/Text'
+import { useFileSizeFormatter } from '@/lib/file-sizes'
 import { SPACING } from '@/theme/tokens'
 
 import { KnowledgeRow } from './KnowledgeRow'
@@ -27,19 +26,14 @@ const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
 })
 
-function formatSize(t: TFunction<'knowledge'>, sizeBytes: number): string {
-  return sizeBytes < MEGABYTE
-    ? t('files.kilobytes', { value: Math.ceil(sizeBytes / 1024) })
-    : t('files.megabytes', { value: Math.round(10 * sizeBytes / MEGABYTE) / 10 })
-}
-
 function FileRow({ file, onDelete }: { file: KnowledgeFile, onDelete: () => void }): ReactNode {
   const { t } = useTranslation('knowledge')
+  const formatSize = useFileSizeFormatter()
   return (
     <KnowledgeRow icon={file.mime.startsWith('image/') ? ImageIcon : FileText} title={file.fileName} onDelete={onDelete}>
       <View style={styles.facts}>
         <StatusLabel label={t(`files.statuses.${file.status}`)} tone={STATUS_TONES[file.status]} />
-        <Text size="caption" color="textSecondary">{formatSize(t, file.sizeBytes)}</Text>
+        <Text size="caption" color="textSecondary">{formatSize(file.sizeBytes)}</Text>
       </View>
       {file.error !== null && <Text size="secondary" color="danger">{file.error}</Text>}
     </KnowledgeRow>
@@ -56,7 +50,8 @@ interface FileListProps {
 
 export function FileList({ query, uploads, usedBytes, onUpload, onDelete }: FileListProps): ReactNode {
   const { t } = useTranslation('knowledge')
-  const storageLabel = t('files.storage', { used: formatSize(t, usedBytes), total: formatSize(t, MAX_KNOWLEDGE_TOTAL_BYTES) })
+  const formatSize = useFileSizeFormatter()
+  const storageLabel = t('files.storage', { used: formatSize(usedBytes), total: formatSize(MAX_KNOWLEDGE_TOTAL_BYTES) })
   const header = (
     <>
       {usedBytes > 0 && (

@@ -9,10 +9,9 @@ import { useTranslation } from 'react-i18next'
 import { Screen } from '@/components/common/Screen'
 import { StackHeader } from '@/components/common/ScreenHeader'
 import { IconButton } from '@/components/ui/IconButton'
-import { ListRow } from '@/components/ui/ListRow'
 import type { Option } from '@/components/ui/OptionSheet'
+import { OptionSheet } from '@/components/ui/OptionSheet'
 import { SegmentedControl } from '@/components/ui/SegmentedControl'
-import { Sheet } from '@/components/ui/Sheet'
 import { useIsOffline } from '@/lib/connectivity'
 import { useIsPermissionRefused } from '@/lib/device-permissions'
 
@@ -39,21 +38,24 @@ export function KnowledgeView({ tab, questionCount, onChangeTab, onPickDocument,
     { value: 'questions', label: questionCount > 0 ? t('tabs.questionsWithCount', { total: questionCount }) : t('tabs.questions') },
   ]
   const addButton = <IconButton icon={Plus} label={t('add')} isFilled isDisabled={isOffline} onPress={() => setIsSheetOpen(true)} />
-
-  function selectAction(runAction: () => void): void {
-    setIsSheetOpen(false)
-    runAction()
-  }
+  const addHandlers = { document: onPickDocument, photo: onPickPhoto, note: onWriteNote }
+  const addOptions: Option<keyof typeof addHandlers>[] = [
+    { value: 'document', label: t('files.upload'), description: t('files.formats'), icon: FileText },
+    { value: 'photo', label: t('files.choosePhoto'), description: t('files.choosePhotoDescription'), icon: ImageIcon },
+    { value: 'note', label: t('notes.write'), description: t('notes.writeDescription'), icon: StickyNote },
+  ]
 
   return (
     <Screen header={<StackHeader title={t('title')} actions={addButton} />}>
       <SegmentedControl options={tabOptions} value={tab} isInset onChange={onChangeTab} />
       {children}
-      <Sheet title={t('add')} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
-        <ListRow icon={FileText} title={t('files.upload')} description={t('files.formats')} onPress={() => selectAction(onPickDocument)} />
-        {!arePhotosRefused && <ListRow icon={ImageIcon} title={t('files.choosePhoto')} description={t('files.choosePhotoDescription')} onPress={() => selectAction(onPickPhoto)} />}
-        <ListRow icon={StickyNote} title={t('notes.write')} description={t('notes.writeDescription')} onPress={() => selectAction(onWriteNote)} />
-      </Sheet>
+      <OptionSheet
+        title={t('add')}
+        options={addOptions.filter(({ value }) => value !== 'photo' || !arePhotosRefused)}
+        isOpen={isSheetOpen}
+        onSelect={source => addHandlers[source]()}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </Screen>
   )
 }

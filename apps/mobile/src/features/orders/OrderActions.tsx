@@ -16,28 +16,28 @@ const styles = StyleSheet.create({ actions: { gap: SPACING.sm } })
 export interface OrderActionProps {
   providers: PaymentProviderKind[]
   canManage: boolean
-  isDisabled: boolean
+  areActionsDisabled: boolean
   onRequestPayment: (provider: PaymentProviderKind) => void
   onFulfil: () => void
   onCancel: () => void
 }
 
-export function OrderActions({ status, providers, canManage, isDisabled, onRequestPayment, onFulfil, onCancel }: OrderActionProps & { status: OrderStatus }): ReactNode {
+export function OrderActions({ status, providers, canManage, areActionsDisabled, onRequestPayment, onFulfil, onCancel }: OrderActionProps & { status: OrderStatus }): ReactNode {
   const { t } = useTranslation('orders')
   return (
     <View style={styles.actions}>
-      {canManage && canChangeOrderStatus(status, 'fulfilled') && <Button label={t('fulfil')} icon={Check} isDisabled={isDisabled} onPress={onFulfil} />}
+      {canManage && canChangeOrderStatus(status, 'fulfilled') && <Button label={t('fulfil')} icon={Check} isDisabled={areActionsDisabled} onPress={onFulfil} />}
       {canChangeOrderStatus(status, 'awaiting_payment') && providers.map(provider => (
         <Button
           key={provider}
           label={t('requestPayment', { providerName: PAYMENT_PROVIDERS[provider].name })}
           icon={Link}
           variant="secondary"
-          isDisabled={isDisabled}
+          isDisabled={areActionsDisabled}
           onPress={() => onRequestPayment(provider)}
         />
       ))}
-      {canManage && canChangeOrderStatus(status, 'cancelled') && <Button label={t('cancel')} variant="danger" isDisabled={isDisabled} onPress={onCancel} />}
+      {canManage && canChangeOrderStatus(status, 'cancelled') && <Button label={t('cancel')} variant="danger" isDisabled={areActionsDisabled} onPress={onCancel} />}
     </View>
   )
 }

@@ -41,7 +41,7 @@ export function OrderContainer({ orderId }: { orderId: string }): ReactNode {
       orderQuery={orderQuery}
       providers={providers}
       canManage={canManage}
-      isDisabled={isOffline || updateMutation.isPending || paymentMutation.isPending}
+      areActionsDisabled={isOffline || updateMutation.isPending || paymentMutation.isPending}
       onOpenLink={openPaymentLink}
       onRequestPayment={provider => paymentMutation.mutate(provider, { onSuccess: link => openPaymentLink(link.id) })}
       onFulfil={() => updateMutation.mutate({ status: 'fulfilled' })}

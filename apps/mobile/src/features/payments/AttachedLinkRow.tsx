@@ -4,8 +4,9 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { ListRow } from '@/components/ui/ListRow'
-import { usePaymentLinkQuery } from '@/features/payments/payment-queries'
-import { useLinkStatus } from '@/features/payments/use-link-status'
+
+import { usePaymentLinkQuery } from './payment-queries'
+import { useLinkStatus } from './use-link-status'
 
 /** The link that an order or event carries. */
 export function AttachedLinkRow({ linkId, onPress }: { linkId: string, onPress: (linkId: string) => void }): ReactNode {

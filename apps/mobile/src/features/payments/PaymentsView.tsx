@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next'
 
 import type { PagedQueryState } from '@/components/common/PagedList'
 import { PagedList } from '@/components/common/PagedList'
+import { FilterChips } from '@/components/ui/FilterChips'
 import { Placeholder } from '@/components/ui/Placeholder'
-import { FilterChips } from '@/features/sales/FilterChips'
 
 import type { PaymentFilter } from './payment-cache'
 import { PAYMENT_FILTERS } from './payment-cache'

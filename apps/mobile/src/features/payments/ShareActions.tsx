@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking'
 import Copy from 'lucide-react-native/icons/copy'
 import ExternalLink from 'lucide-react-native/icons/external-link'
 import Share2 from 'lucide-react-native/icons/share-2'
@@ -10,6 +9,7 @@ import { ListRow } from '@/components/ui/ListRow'
 import { Section } from '@/components/ui/Section'
 import { copyText } from '@/lib/clipboard'
 import { showError } from '@/lib/feedback'
+import { openLink } from '@/lib/open-link'
 
 export function ShareActions({ url }: { url: string }): ReactNode {
   const { t } = useTranslation('payments')
@@ -17,7 +17,7 @@ export function ShareActions({ url }: { url: string }): ReactNode {
     <Section>
       <ListRow title={t('copy')} icon={Copy} accessory={false} onPress={() => copyText(url)} />
       <ListRow title={t('share')} icon={Share2} accessory={false} onPress={() => Share.share({ message: url }).catch(showError)} />
-      <ListRow title={t('open')} icon={ExternalLink} accessory={false} onPress={() => openURL(url).catch(showError)} />
+      <ListRow title={t('open')} icon={ExternalLink} accessory={false} onPress={() => openLink(url)} />
     </Section>
   )
 }

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 
-import { openLink } from '@/features/chat/content/open-link'
+import { openLink } from '@/lib/open-link'
 import { useRefetchOnFocus } from '@/lib/use-refetch-on-focus'
 
 import { createPlanCheckout, saveKeptChannel } from './plan-mutations'

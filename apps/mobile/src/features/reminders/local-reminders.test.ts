@@ -31,7 +31,7 @@ describe('synchronizeReminders', () => {
     expect(await isScheduledLocally('first')).toBe(true)
   })
 
-  it('leaves to the server a reminder that was due before the phone knew of it', async () => {
+  it('does not record a reminder that was due before its first synchronization', async () => {
     await synchronizeReminders(createNotifications(), [buildReminder('first', -1)])
 
     expect(await isScheduledLocally('first')).toBe(false)

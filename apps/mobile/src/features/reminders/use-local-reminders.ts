@@ -22,7 +22,7 @@ async function fetchUpcomingEvents({ signal }: { signal: AbortSignal }): Promise
   return page.items
 }
 
-/** Keeps the reminders that the owner's phone has scheduled in step with the agenda. */
+/** Synchronizes the scheduled notifications of the owner's phone with the agenda. */
 export function useLocalReminders(): void {
   const { t } = useTranslation('reminders')
   const { notifications } = useDeviceServices()
@@ -41,7 +41,7 @@ export function useLocalReminders(): void {
     }))
   }
 
-  const { mutate: synchronize } = useMutation({
+  const { mutate: synchronizeSchedule } = useMutation({
     // Mutations of one scope run one after another.
     scope: { id: 'local-reminders' },
     mutationFn: (upcomingEvents: AgendaEvent[]) => synchronizeReminders(notifications, upcomingEvents.flatMap(buildNotifications)),
@@ -50,7 +50,7 @@ export function useLocalReminders(): void {
   // `dataUpdatedAt` changes on each return to the foreground, which picks up a newly granted permission.
   useEffect(() => {
     if (events) {
-      synchronize(events)
+      synchronizeSchedule(events)
     }
-  }, [events, dataUpdatedAt, synchronize])
+  }, [events, dataUpdatedAt, synchronizeSchedule])
 }

@@ -11,7 +11,7 @@ describe('buildRequestMessages', () => {
     ])
   })
 
-  it('leaves out a failed exchange', () => {
+  it('omits a failed exchange', () => {
     expect(buildRequestMessages([{ text: 'Hola', error: new Error('Timeout') }], { text: 'Hi' })).toEqual([{ author: 'customer', text: 'Hi' }])
   })
 

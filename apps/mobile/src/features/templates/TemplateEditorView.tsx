@@ -12,8 +12,8 @@ import { TextField } from '@/components/ui/TextField'
 import { LANGUAGE_OPTIONS } from '@/lib/i18n'
 
 import { normalizeTemplateName } from './template-form'
+import { formatTemplateLanguage } from './template-formatters'
 import { TemplateContentFields } from './TemplateContentFields'
-import { formatTemplateLanguage } from './use-template-labels'
 
 interface TemplateEditorViewProps {
   initialFields: TemplateFields

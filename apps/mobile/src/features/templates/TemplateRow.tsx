@@ -2,10 +2,11 @@ import type { Template } from '@recado/contracts/templates'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { StatusRow } from '@/components/common/StatusRow'
 import { Text } from '@/components/ui/Text'
 
-import { StatusRow } from './StatusRow'
-import { formatTemplateLanguage, useTemplateLabels } from './use-template-labels'
+import { formatTemplateLanguage } from './template-formatters'
+import { useTemplateLabels } from './use-template-labels'
 
 interface TemplateRowProps {
   template: Template

@@ -13,8 +13,9 @@ import { ScrollContent } from '@/components/ui/ScrollContent'
 import { Section } from '@/components/ui/Section'
 import { StatusLabel } from '@/components/ui/StatusLabel'
 
+import { formatTemplateLanguage } from './template-formatters'
 import { TemplatePreview } from './TemplatePreview'
-import { formatTemplateLanguage, useTemplateLabels } from './use-template-labels'
+import { useTemplateLabels } from './use-template-labels'
 
 const REJECTION_REASONS = ['ABUSIVE_CONTENT', 'INCORRECT_CATEGORY', 'INVALID_FORMAT', 'PROMOTIONAL', 'SCAM', 'TAG_CONTENT_MISMATCH'] as const
 

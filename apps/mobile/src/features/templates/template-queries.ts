@@ -1,7 +1,7 @@
 import type { Template, TemplateQuery } from '@recado/contracts/templates'
 import { templatePageSchema, templateSchema } from '@recado/contracts/templates'
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query'
-import { skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
 
 import { requestApi } from '@/lib/api-client'
 import type { PagedData } from '@/lib/paged-data'
@@ -18,6 +18,7 @@ export function useTemplatesQuery(filters: Pick<TemplateQuery, 'sendable' | 'exc
 export function useTemplateQuery(templateId: string | undefined): UseQueryResult<Template> {
   return useQuery({
     queryKey: ['templates', 'detail', templateId],
-    queryFn: templateId ? ({ signal }) => requestApi(`/api/templates/${templateId}`, { schema: templateSchema, signal }) : skipToken,
+    queryFn: ({ signal }) => requestApi(`/api/templates/${templateId}`, { schema: templateSchema, signal }),
+    enabled: templateId !== undefined,
   })
 }

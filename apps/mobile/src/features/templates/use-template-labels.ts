@@ -1,12 +1,12 @@
 import type { TemplateContent, TemplateValues, TemplateVariable } from '@recado/contracts/template-content'
 import { isPositionalName, listTemplateVariables, renderTemplate } from '@recado/contracts/template-content'
 import type { Template, TemplateApproval } from '@recado/contracts/templates'
-import { getTemplateLanguage } from '@recado/contracts/templates'
 import { useTranslation } from 'react-i18next'
 
 import type { StatusAppearance } from '@/components/common/AmountStatus'
-import { LANGUAGE_OPTIONS } from '@/lib/i18n'
 import type { Tone } from '@/theme/tokens'
+
+import { formatTemplateName } from './template-formatters'
 
 const APPROVAL_TONES: Record<TemplateApproval, Tone> = { pending: 'warning', approved: 'success', rejected: 'danger', paused: 'warning', disabled: 'danger' }
 
@@ -16,19 +16,6 @@ interface TemplateLabels {
   getVariableLabel: (variable: TemplateVariable, template?: Template) => string
   /** The content with `values`. An automatic template shows the label of each variable that has no value. */
   renderPreview: (template: Template, values?: Partial<TemplateValues>) => TemplateContent
-}
-
-/** Turns `monthly_offer` into "Monthly offer". */
-export function formatTemplateName(name: string): string {
-  return name.replaceAll('_', ' ').replace(/^\w/, letter => letter.toUpperCase())
-}
-
-/** A language that the app is not translated into shows Meta's code. */
-export function formatTemplateLanguage(language: string): string {
-  const option = LANGUAGE_OPTIONS.find(({ value }) => getTemplateLanguage(value) === language)
-  const [baseLanguage, region] = language.split('_')
-  const baseOption = LANGUAGE_OPTIONS.find(({ value }) => value === baseLanguage)
-  return option?.label ?? (baseOption ? `${baseOption.label} (${region})` : language.replace('_', '-').toUpperCase())
 }
 
 /** An automatic template has English identifiers in every language, so its name and variables are translated. */

@@ -3,8 +3,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { Text } from '@/components/ui/Text'
-
-import { openLink } from './open-link'
+import { openLink } from '@/lib/open-link'
 
 // A customer's text must not open a local file or another app's scheme.
 const OPENABLE_LINK_PATTERN = /^(?:https?|mailto):/i

@@ -6,12 +6,12 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Text } from '@/components/ui/Text'
+import { openLink } from '@/lib/open-link'
 
 import { ButtonLabels } from './ButtonLabels'
 import { ContentTile } from './ContentTile'
 import { LinkedText } from './LinkedText'
 import { MediaContent } from './MediaContent'
-import { openLink } from './open-link'
 import { TemplateText } from './TemplateText'
 
 const FINAL_PAYMENT_URL_PATTERN = /\shttps?:\/\/[^\s/]+\/pay\/[\w-]+$/

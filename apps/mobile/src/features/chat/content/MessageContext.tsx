@@ -6,10 +6,9 @@ import { View } from 'react-native'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
 import { useSnippet } from '@/features/inbox/use-snippet'
+import { openLink } from '@/lib/open-link'
 import { createThemedStyles } from '@/theme/theme'
 import { SPACING } from '@/theme/tokens'
-
-import { openLink } from './open-link'
 
 const useStyles = createThemedStyles(colors => ({
   quotation: { marginVertical: 2, paddingLeft: SPACING.sm, borderLeftWidth: 2, borderLeftColor: colors.textSecondary },

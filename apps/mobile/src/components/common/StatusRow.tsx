@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
-import type { StatusAppearance } from '@/components/common/AmountStatus'
 import { StatusLabel } from '@/components/ui/StatusLabel'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
 import { createThemedStyles } from '@/theme/theme'
 import { SPACING } from '@/theme/tokens'
+
+import type { StatusAppearance } from './AmountStatus'
 
 const useStyles = createThemedStyles(colors => ({
   row: { gap: SPACING.xs, marginHorizontal: SPACING.lg, paddingVertical: SPACING.md, borderBottomWidth: 1, borderBottomColor: colors.separator },

@@ -1,8 +1,8 @@
 import * as Linking from 'expo-linking'
 import i18next from 'i18next'
 
-import { showTip } from '@/lib/feedback'
+import { showTip } from './feedback'
 
 export function openLink(url: string): void {
-  Linking.openURL(url).catch(() => showTip(i18next.t('chat:linkFailed')))
+  Linking.openURL(url).catch(() => showTip(i18next.t('common:linkFailed')))
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { Chip, ChipRow } from '@/components/ui/Chip'
-import type { Option } from '@/components/ui/OptionSheet'
+import { Chip, ChipRow } from './Chip'
+import type { Option } from './OptionSheet'
 
 interface FilterChipsProps<Value> {
   options: Option<Value>[]

@@ -7,7 +7,7 @@ import { useCampaignsQuery } from './campaign-queries'
 import { CampaignsView } from './CampaignsView'
 
 /** The campaign history, for a screen that supplies the header. */
-export function CampaignsPane(): ReactNode {
+export function CampaignsContainer(): ReactNode {
   const campaignsQuery = useCampaignsQuery()
   const isOffline = useIsOffline()
   return (
