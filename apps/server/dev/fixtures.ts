@@ -43,7 +43,12 @@ export const UNUSED_ACCOUNTS = {
     username: 'tallernorte',
     accessToken: 'dev_unused_instagram_token',
   }),
-  messenger: buildMetaAccount({ kind: 'messenger', externalAccountId: '610020030040051', displayName: UNUSED_ACCOUNT_NAME, accessToken: 'dev_unused_messenger_token' }),
+  messenger: buildMetaAccount({
+    kind: 'messenger',
+    externalAccountId: '610020030040051',
+    displayName: UNUSED_ACCOUNT_NAME,
+    accessToken: 'dev_unused_messenger_token',
+  }),
 }
 
 export const META_ACCOUNTS: MetaAccount[] = [...Object.values(DEMO_ACCOUNTS), ...Object.values(UNUSED_ACCOUNTS)]

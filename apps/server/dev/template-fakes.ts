@@ -13,7 +13,10 @@ const REVIEW_DELAY_MS = 3000
 
 /** The fake Graph server keeps its templates in memory, so each start copies them from the database. */
 export async function restoreGraphTemplates(context: ServerContext, { meta }: FakeServices): Promise<void> {
-  const rows = await context.database.select({ template: templates, channel: channels }).from(templates).innerJoin(channels, eq(channels.id, templates.channelId))
+  const rows = await context.database
+    .select({ template: templates, channel: channels })
+    .from(templates)
+    .innerJoin(channels, eq(channels.id, templates.channelId))
   meta.state.templates = rows.map(({ template, channel }) => ({
     id: template.externalId,
     businessAccountId: channel.businessAccountId ?? '',

@@ -52,7 +52,10 @@ export const channelCredentialsSchema = z.object({
   accessToken: z.string().trim().min(1).max(2048).regex(/^[\x21-\x7E]+$/),
   /** Secret of the business's own Meta app. Empty or absent for a token of the operator's app. */
   appSecret: z.string().trim().max(256).regex(/^[\x21-\x7E]*$/).optional(),
-}).refine(({ kind, businessAccountId }) => kind !== 'whatsapp' || businessAccountId !== undefined, { path: ['businessAccountId'], error: 'is required for WhatsApp' })
+}).refine(({ kind, businessAccountId }) => kind !== 'whatsapp' || businessAccountId !== undefined, {
+  path: ['businessAccountId'],
+  error: 'is required for WhatsApp',
+})
 export type ChannelCredentials = z.infer<typeof channelCredentialsSchema>
 
 /** The browser returns here from Meta's login, with `code` and `state` in the query. */

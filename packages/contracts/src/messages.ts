@@ -23,7 +23,20 @@ export const MESSAGE_DIRECTIONS = ['in', 'out'] as const
 export const MESSAGE_AUTHORS = ['customer', 'assistant', 'agent', 'system'] as const
 export type MessageAuthor = typeof MESSAGE_AUTHORS[number]
 
-export const MESSAGE_TYPES = ['text', 'image', 'audio', 'video', 'document', 'sticker', 'location', 'contact', 'cart', 'reaction', 'deleted', 'unsupported'] as const
+export const MESSAGE_TYPES = [
+  'text',
+  'image',
+  'audio',
+  'video',
+  'document',
+  'sticker',
+  'location',
+  'contact',
+  'cart',
+  'reaction',
+  'deleted',
+  'unsupported',
+] as const
 export type MessageType = typeof MESSAGE_TYPES[number]
 
 export const MESSAGE_STATUSES = ['pending', 'sent', 'delivered', 'read', 'failed'] as const

@@ -26,7 +26,15 @@ export const PAYMENT_FAILURE_REASONS = ['credentials', 'account', 'currency', 'a
 export type PaymentFailureReason = typeof PAYMENT_FAILURE_REASONS[number]
 
 /** Why a payment needs the owner's review. */
-export const PAYMENT_FLAG_REASONS = ['late_payment', 'duplicate_payment', 'amount_mismatch', 'currency_mismatch', 'out_of_stock', 'needs_new_time', 'chargeback'] as const
+export const PAYMENT_FLAG_REASONS = [
+  'late_payment',
+  'duplicate_payment',
+  'amount_mismatch',
+  'currency_mismatch',
+  'out_of_stock',
+  'needs_new_time',
+  'chargeback',
+] as const
 export type PaymentFlagReason = typeof PAYMENT_FLAG_REASONS[number]
 
 export const TRANSACTION_KINDS = ['payment', 'refund', 'chargeback'] as const

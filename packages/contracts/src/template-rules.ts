@@ -17,7 +17,11 @@ function listPlaceholderRules(field: string, text: string): TemplateRule[] {
   const hasUnmatchedBraces = /\{\{|\}\}/.test(text.replaceAll(PLACEHOLDER_PATTERN, ''))
   return [
     { path: [field], messageKey: 'variableMalformed', isViolated: hasUnmatchedBraces || names.some(name => !/^(?:\d+|[a-z_]+)$/.test(name)) },
-    { path: [field], messageKey: 'variablesNotSequential', isViolated: names.every(isPositionalName) && names.some((name, index) => name !== String(index + 1)) },
+    {
+      path: [field],
+      messageKey: 'variablesNotSequential',
+      isViolated: names.every(isPositionalName) && names.some((name, index) => name !== String(index + 1)),
+    },
   ]
 }
 
@@ -45,7 +49,11 @@ function listButtonRules({ type, text, value }: TemplateButton, index: number, b
     { path: textPath, messageKey: 'variableNotAllowed', isViolated: text.includes('{{') },
     { path: textPath, messageKey: 'buttonRepeated', isViolated: earlierButtons.some(button => button.text === text) },
     { path: textPath, messageKey: 'buttonTypeCount', isViolated: sameTypeCount >= MAX_BUTTON_COUNTS[type] },
-    { path: textPath, messageKey: 'quickRepliesNotContiguous', isViolated: type === 'quick_reply' && sameTypeCount > 0 && earlierButtons.at(-1)?.type !== type },
+    {
+      path: textPath,
+      messageKey: 'quickRepliesNotContiguous',
+      isViolated: type === 'quick_reply' && sameTypeCount > 0 && earlierButtons.at(-1)?.type !== type,
+    },
     { path: valuePath, messageKey: 'invalid', isViolated: type === 'quick_reply' && value !== '' },
     { path: valuePath, messageKey: 'buttonUrlInvalid', isViolated: type === 'url' && (urlPrefix.includes('{{') || !z.httpUrl().safeParse(urlPrefix).success) },
     { path: valuePath, messageKey: 'buttonPhoneInvalid', isViolated: type === 'phone_number' && !/^\+(?:[ ()-]*\d){7,15}$/.test(value) },

@@ -1,7 +1,17 @@
 import { z } from 'zod'
 
 import { createPageSchema, idSchema, pageQuerySchema } from './common.ts'
-import { BUTTON_TYPES, HEADER_TYPES, isMediaHeader, listTemplateVariables, MAX_TEMPLATE_BODY_LENGTH, MAX_TEMPLATE_LINE_LENGTH, templateContentSchema, variableKeySchema, variableValueSchema } from './template-content.ts'
+import {
+  BUTTON_TYPES,
+  HEADER_TYPES,
+  isMediaHeader,
+  listTemplateVariables,
+  MAX_TEMPLATE_BODY_LENGTH,
+  MAX_TEMPLATE_LINE_LENGTH,
+  templateContentSchema,
+  variableKeySchema,
+  variableValueSchema,
+} from './template-content.ts'
 import { listViolatedRules, MAX_BUTTON_COUNT } from './template-rules.ts'
 
 export const TEMPLATE_ERROR_STATUSES = {

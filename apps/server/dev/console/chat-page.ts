@@ -34,7 +34,9 @@ function renderFile({ url, mime }: NonNullable<TranscriptEntry['file']>): Markup
   if (mime.startsWith('image/')) {
     return html`<img src="${url}" alt="Image" style="display: block; max-width: 200px">`
   }
-  return mime.startsWith('audio/') ? html`<audio src="${url}" controls style="display: block"></audio>` : html`<a href="${url}" style="display: block">File (${mime})</a>`
+  return mime.startsWith('audio/')
+    ? html`<audio src="${url}" controls style="display: block"></audio>`
+    : html`<a href="${url}" style="display: block">File (${mime})</a>`
 }
 
 function renderLinkedText(text: string): Markup {
@@ -57,13 +59,15 @@ export function renderTranscript(entries: TranscriptEntry[]): Markup {
 
 function renderStandInNotice(): Markup {
   return html`
-    <p class="muted"><strong>The assistant is a stand-in, not a model.</strong> It calls the real tools on a few keywords, and hears every voice note as the sample one. Try:</p>
+    <p class="muted"><strong>The assistant is a stand-in, not a model.</strong>
+      It calls the real tools on a few keywords, and hears every voice note as the sample one. Try:</p>
     <div class="secondary phrases">${SUGGESTED_PHRASES.map(phrase => html`<button name="phrase" value="${phrase}">${phrase}</button>`)}</div>`
 }
 
 export function renderChatPage({ accountId, name, senderId }: ConsoleCustomer, channels: ConsoleChannel[], { hasStandIn }: { hasStandIn: boolean }): Markup {
   const channelOptions = channels.map(channel =>
-    html`<option value="${channel.accountId}" ${channel.accountId === accountId && 'selected'}>${channel.businessName} · ${CHANNEL_NAMES[channel.kind]}</option>`)
+    html`<option value="${channel.accountId}"
+      ${channel.accountId === accountId && 'selected'}>${channel.businessName} · ${CHANNEL_NAMES[channel.kind]}</option>`)
   return renderConsolePage('Customer chat', html`
     <style>
       .phrases { display: flex; flex-wrap: wrap; column-gap: 8px }

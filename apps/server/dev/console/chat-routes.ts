@@ -31,7 +31,9 @@ const messageFormSchema = textFormSchema.extend({
 })
 
 async function createSampleFile(sample: 'audio' | 'image'): Promise<File> {
-  return sample === 'audio' ? new File([VOICE_NOTE_BYTES], 'note.ogg', { type: 'audio/ogg' }) : new File([await drawSamplePhoto()], 'photo.jpg', { type: 'image/jpeg' })
+  return sample === 'audio'
+    ? new File([VOICE_NOTE_BYTES], 'note.ogg', { type: 'audio/ogg' })
+    : new File([await drawSamplePhoto()], 'photo.jpg', { type: 'image/jpeg' })
 }
 
 async function readCustomerFile(file: File): Promise<CustomerFile & { mime: string }> {
@@ -65,7 +67,16 @@ export function createChatRoutes(context: ServerContext, { meta }: FakeServices)
     const { id: messageId, account, recipientId, text, buttons, body, fileId = '' } = message
     const sentFile = meta.state.files.get(fileId)
     const file = sentFile && { url: `${meta.url}/cdn/${fileId}`, mime: sentFile.type }
-    transcript.push({ accountId: account.externalAccountId, senderId: recipientId, author: 'business', text, file, messageId, buttons, isTemplate: body.type === 'template' })
+    transcript.push({
+      accountId: account.externalAccountId,
+      senderId: recipientId,
+      author: 'business',
+      text,
+      file,
+      messageId,
+      buttons,
+      isTemplate: body.type === 'template',
+    })
     postWebhook(server, buildReadWebhook(message)).catch(error => context.logger.warn({ error }, 'Posting a stand-in status webhook failed'))
   }
 
@@ -86,7 +97,13 @@ export function createChatRoutes(context: ServerContext, { meta }: FakeServices)
     const file = attachment && await readCustomerFile(attachment)
     if (text || file) {
       transcript.push({ ...customer, author: 'customer', text, file: file && { url: meta.addFile(file.bytes).url, mime: file.mime } })
-      await postWebhook(server, prepareCustomerWebhook(meta, { channel: requireAccount(customer.accountId), from: customer.senderId, name: customer.name, text, file }))
+      await postWebhook(server, prepareCustomerWebhook(meta, {
+        channel: requireAccount(customer.accountId),
+        from: customer.senderId,
+        name: customer.name,
+        text,
+        file,
+      }))
     }
     return c.redirect(`/dev?${new URLSearchParams(customer)}`)
   })

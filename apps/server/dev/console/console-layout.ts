@@ -24,7 +24,8 @@ export function renderConsolePage(title: string, content: Markup): Markup {
         .fields { display: flex; gap: 8px }
         .fields > * { flex: 1 }
         .transcript { display: flex; flex-direction: column-reverse; height: 40vh; overflow-y: auto }
-        .bubble { width: fit-content; max-width: 80%; margin: 4px 0; padding: 8px 12px; border-radius: 12px; background: var(--background); white-space: pre-wrap }
+        .bubble { width: fit-content; max-width: 80%; margin: 4px 0; padding: 8px 12px; border-radius: 12px;
+          background: var(--background); white-space: pre-wrap }
         .bubble.customer { margin-left: auto; background: var(--success-tint) }
       </style>
       <nav>${NAVIGATION_LINKS.map(({ path, label }) => html`<a href="${path}">${label}</a>`)}</nav>

@@ -14,7 +14,10 @@ function renderSection(title: string, values: Record<string, string>): Markup {
 
 export function renderCredentialsPage(): Markup {
   const { whatsapp, instagram, messenger } = UNUSED_ACCOUNTS
-  const mercadoPagoTokens = PAYMENT_PROVIDERS.mercadopago.currencies.map(currency => [currency, buildMercadoPagoCredentials(getMercadoPagoAccountName(currency)).accessToken])
+  const mercadoPagoTokens = PAYMENT_PROVIDERS.mercadopago.currencies.map(currency => [
+    currency,
+    buildMercadoPagoCredentials(getMercadoPagoAccountName(currency)).accessToken,
+  ])
   const sections = [
     renderSection('Test logins', {
       'Owner': TEST_LOGINS.demoOwner,

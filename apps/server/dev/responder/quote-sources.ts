@@ -5,7 +5,9 @@ import type { ReferenceSource, ReplyDraft, ReplyRequest } from '../../src/integr
 const MIN_KEYWORD_LENGTH = 3
 // A shared prefix stands in for stemming.
 const STEM_LENGTH = 5
-const STOP_WORDS = new Set(listWords('the and are you your for what how does can have much there with que cual como cuanto los las del una por para con qual quanto uma com'))
+const STOP_WORDS = new Set(
+  listWords('the and are you your for what how does can have much there with que cual como cuanto los las del una por para con qual quanto uma com'),
+)
 
 function listStems(text: string): Set<string> {
   const keywords = listWords(text).filter(word => word.length >= MIN_KEYWORD_LENGTH && !STOP_WORDS.has(word))

@@ -18,10 +18,20 @@ const HISTORY_DAY_COUNT = 60
 const CONTACTS_PER_WEEKDAY = [9, 11, 8, 13, 11, 6, 2]
 
 const SAMPLE_EXCHANGES = [
-  { category: 'Booking', question: 'Can I book a first visit?', answer: 'Of course. You’re booked, see you soon!', service: { title: 'First visit', price: '950' } },
+  {
+    category: 'Booking',
+    question: 'Can I book a first visit?',
+    answer: 'Of course. You’re booked, see you soon!',
+    service: { title: 'First visit', price: '950' },
+  },
   { category: 'Question', question: 'What are your hours?', answer: 'We open 9–18, Monday to Friday.' },
   { category: 'Billing', question: 'Could you send me an invoice?', answer: 'It’s on its way to your email.', isAnsweredByAgent: true },
-  { category: 'Booking', question: 'I need my follow-up this week', answer: 'Done, your follow-up is booked.', service: { title: 'Follow-up visit', price: '600' } },
+  {
+    category: 'Booking',
+    question: 'I need my follow-up this week',
+    answer: 'Done, your follow-up is booked.',
+    service: { title: 'Follow-up visit', price: '600' },
+  },
   { category: 'Question', question: 'Where are you?', answer: 'At Calle Colima 142, Roma Norte.' },
   { category: 'Sales', question: 'Do you still have the plant protein?', answer: 'Yes, in vanilla. You can pick it up any weekday.' },
   { category: 'Question', question: 'Can I swap the oats in my plan?', answer: 'Yes, use the same amount of amaranth.', isAnsweredByAgent: true },

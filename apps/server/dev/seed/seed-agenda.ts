@@ -38,7 +38,13 @@ const WEEKDAY_EVENTS: SampleEvent[][] = [
 ]
 
 /** The sample is booked at `bookedAt`, or shortly before its start if that is earlier. */
-async function bookSample(server: TestServer, { owner, business }: DemoBusiness, date: string, [time, fields, customerName]: SampleEvent, bookedAt: Date): Promise<AgendaEvent> {
+async function bookSample(
+  server: TestServer,
+  { owner, business }: DemoBusiness,
+  date: string,
+  [time, fields, customerName]: SampleEvent,
+  bookedAt: Date,
+): Promise<AgendaEvent> {
   const startAt = resolveInstant(date, parseMinuteOfDay(time), TIME_ZONE)
   server.clock.setTime(min([bookedAt, subMinutes(startAt, 30)]))
   const page = customerName ? await requireSuccess(owner.get(`/api/customers?search=${customerName}`)) : undefined

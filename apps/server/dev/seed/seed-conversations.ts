@@ -15,7 +15,11 @@ import { SAMPLE_CONVERSATIONS } from './sample-conversations.ts'
 import { drawSamplePhoto } from './sample-photo.ts'
 import type { DemoBusiness } from './seed-demo-business.ts'
 
-async function receiveSample(server: TestServer, { name, senderId, channelKind = 'whatsapp' }: SampleConversation, { customerText, media }: SampleExchange): Promise<void> {
+async function receiveSample(
+  server: TestServer,
+  { name, senderId, channelKind = 'whatsapp' }: SampleConversation,
+  { customerText, media }: SampleExchange,
+): Promise<void> {
   const sender = { channel: DEMO_ACCOUNTS[channelKind], from: senderId, name }
   if (media === 'audio') {
     server.transcriber.queueText(customerText)

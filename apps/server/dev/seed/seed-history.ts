@@ -26,13 +26,20 @@ import type { DemoBusiness } from './seed-demo-business.ts'
 const MIN_CONVERSATION_AGE_HOURS = 30
 const UNPAID_LINK_INTERVAL = 8
 
-async function insertConversations(server: TestServer, { business, whatsApp }: DemoBusiness, contacts: SampleContact[], phoneByCustomerId: Map<string, string>): Promise<void> {
+async function insertConversations(
+  server: TestServer,
+  { business, whatsApp }: DemoBusiness,
+  contacts: SampleContact[],
+  phoneByCustomerId: Map<string, string>,
+): Promise<void> {
   const conversationRows: (typeof conversations.$inferInsert)[] = []
   const messageRows: (typeof messages.$inferInsert)[] = []
   for (const [customerId, phone] of phoneByCustomerId) {
     const base = { businessId: business.id, conversationId: randomUUID(), type: 'text', status: 'read' } as const
     const history = contacts.filter(contact => contact.customerId === customerId).flatMap(({ createdAt, exchange }) => {
-      const sender = exchange.isAnsweredByAgent ? { author: 'agent', authorName: 'Bruno Salas', isBillable: true } as const : { author: 'assistant', authorName: 'Sol' } as const
+      const sender = exchange.isAnsweredByAgent
+        ? { author: 'agent', authorName: 'Bruno Salas', isBillable: true } as const
+        : { author: 'assistant', authorName: 'Sol' } as const
       return [
         { ...base, id: randomUUID(), direction: 'in', author: 'customer', authorName: null, text: exchange.question, createdAt } as const,
         { ...base, ...sender, id: randomUUID(), direction: 'out', text: exchange.answer, createdAt: addMinutes(createdAt, 1) } as const,
@@ -82,7 +89,17 @@ async function insertSales({ context: { database } }: TestServer, { id: business
   )))
   await database.insert(events).values(paidLinks.map(({ id, customerId, description, createdAt }) => {
     const startAt = roundToNearestMinutes(addHours(createdAt, 1), { nearestTo: 30 })
-    return { businessId, customerId, paymentLinkId: id, title: description, type: 'appointment' as const, status: 'done' as const, startAt, endAt: addMinutes(startAt, 30), createdAt }
+    return {
+      businessId,
+      customerId,
+      paymentLinkId: id,
+      title: description,
+      type: 'appointment' as const,
+      status: 'done' as const,
+      startAt,
+      endAt: addMinutes(startAt, 30),
+      createdAt,
+    }
   })).onConflictDoNothing()
   await database
     .update(customers)
@@ -109,7 +126,11 @@ export async function seedHistory(server: TestServer, demo: DemoBusiness): Promi
 
   const periodStartsAt = subDays(now, 18)
   const aiRepliesUsed = await server.context.database.$count(messages, and(eq(messages.author, 'assistant'), gte(messages.createdAt, periodStartsAt)))
-  await updateBusinessRow(server, business.id, { aiRepliesUsed, periodStart: formatCalendarDate(periodStartsAt, business.timezone), planExpiresAt: addMonths(periodStartsAt, 12) })
+  await updateBusinessRow(server, business.id, {
+    aiRepliesUsed,
+    periodStart: formatCalendarDate(periodStartsAt, business.timezone),
+    planExpiresAt: addMonths(periodStartsAt, 12),
+  })
   for (const periodDays of PERIOD_DAY_COUNTS) {
     await requireSuccess(owner.post('/api/insights', { periodDays }))
   }

@@ -24,12 +24,42 @@ interface SampleBuyer {
 }
 
 const SAMPLE_BUYERS: SampleBuyer[] = [
-  { displayName: 'Teo Vidal', phone: '55 5555 0101', provider: 'mercadopago', sales: [[20.2, 'Omega-3', 'paid'], [5.1, 'Online consultation', 'paid'], [0.3, 'First visit', 'unpaid']] },
-  { displayName: 'Paula Neri', phone: '55 5555 0102', provider: 'mercadopago', sales: [[34.1, 'First visit', 'paid'], [13.2, 'Follow-up', 'paid'], [2.2, 'Plant protein', 'paid']] },
-  { displayName: 'Marta Ríos', phone: '55 5555 0105', provider: 'paypal', sales: [[26.9, 'First visit', 'paid'], [9.1, 'Online consultation', 'refunded'], [3.1, 'Follow-up', 'paid']] },
-  { displayName: 'Camila Duarte', phone: '55 5555 0141', provider: 'mercadopago', sales: [[17.1, 'First visit', 'paid'], [5.9, 'Matcha', 'paid'], [1.1, 'Online consultation', 'paidTwice'], [0.4, 'Plant protein', 'withoutLink']] },
-  { displayName: 'Andrés Molina', phone: '55 5555 0142', provider: 'paypal', sales: [[41.2, 'Online consultation', 'paid'], [11.1, 'Online consultation', 'paid'], [4.2, 'Chía', 'unpaid'], [0.9, 'Omega-3', 'paid']] },
-  { displayName: 'Renata Cruz', phone: '55 5555 0143', provider: 'mercadopago', sales: [[23.1, 'Plant protein', 'paid'], [7.9, 'First visit', 'paid'], [2.9, 'Online consultation', 'unpaid'], [0.1, 'Follow-up', 'paid']] },
+  {
+    displayName: 'Teo Vidal',
+    phone: '55 5555 0101',
+    provider: 'mercadopago',
+    sales: [[20.2, 'Omega-3', 'paid'], [5.1, 'Online consultation', 'paid'], [0.3, 'First visit', 'unpaid']],
+  },
+  {
+    displayName: 'Paula Neri',
+    phone: '55 5555 0102',
+    provider: 'mercadopago',
+    sales: [[34.1, 'First visit', 'paid'], [13.2, 'Follow-up', 'paid'], [2.2, 'Plant protein', 'paid']],
+  },
+  {
+    displayName: 'Marta Ríos',
+    phone: '55 5555 0105',
+    provider: 'paypal',
+    sales: [[26.9, 'First visit', 'paid'], [9.1, 'Online consultation', 'refunded'], [3.1, 'Follow-up', 'paid']],
+  },
+  {
+    displayName: 'Camila Duarte',
+    phone: '55 5555 0141',
+    provider: 'mercadopago',
+    sales: [[17.1, 'First visit', 'paid'], [5.9, 'Matcha', 'paid'], [1.1, 'Online consultation', 'paidTwice'], [0.4, 'Plant protein', 'withoutLink']],
+  },
+  {
+    displayName: 'Andrés Molina',
+    phone: '55 5555 0142',
+    provider: 'paypal',
+    sales: [[41.2, 'Online consultation', 'paid'], [11.1, 'Online consultation', 'paid'], [4.2, 'Chía', 'unpaid'], [0.9, 'Omega-3', 'paid']],
+  },
+  {
+    displayName: 'Renata Cruz',
+    phone: '55 5555 0143',
+    provider: 'mercadopago',
+    sales: [[23.1, 'Plant protein', 'paid'], [7.9, 'First visit', 'paid'], [2.9, 'Online consultation', 'unpaid'], [0.1, 'Follow-up', 'paid']],
+  },
 ]
 
 async function findItem(owner: ApiClient, search: string): Promise<Item> {
@@ -38,7 +68,13 @@ async function findItem(owner: ApiClient, search: string): Promise<Item> {
 }
 
 /** A product is sold through an order, and a service through a plain link. */
-async function seedSale(server: TestServer, owner: ApiClient, customer: Customer, provider: PaymentProviderKind, [ageDays, itemName, outcome]: SampleSale): Promise<void> {
+async function seedSale(
+  server: TestServer,
+  owner: ApiClient,
+  customer: Customer,
+  provider: PaymentProviderKind,
+  [ageDays, itemName, outcome]: SampleSale,
+): Promise<void> {
   server.clock.setTime(subMinutes(new Date(), ageDays * 24 * 60))
   const item = await findItem(owner, itemName)
   if (outcome === 'withoutLink') {
@@ -46,7 +82,9 @@ async function seedSale(server: TestServer, owner: ApiClient, customer: Customer
     return
   }
   const order = item.kind === 'product' ? await createOrder(owner, customer, item, { provider }) : null
-  const link = order ? await getLink(owner, { id: order.paymentLinkId }) : await createLink(owner, customer, { provider, amount: item.price, description: item.name })
+  const link = order
+    ? await getLink(owner, { id: order.paymentLinkId })
+    : await createLink(owner, customer, { provider, amount: item.price, description: item.name })
   if (outcome === 'unpaid') {
     return
   }

@@ -32,7 +32,14 @@ async function setPlan(): Promise<void> {
   // A server without routes or workers gives the context through which open apps learn of the change.
   const config = { ...parseConfig(), PORT: 0 }
   const integrations = await createIntegrations(config)
-  const server = await startServer({ config, integrations, clock: systemClock, logger: createLogger('warn'), createRootRouter: createRouter, shouldRunJobs: false })
+  const server = await startServer({
+    config,
+    integrations,
+    clock: systemClock,
+    logger: createLogger('warn'),
+    createRootRouter: createRouter,
+    shouldRunJobs: false,
+  })
   try {
     const businessName = await setPlanByOwnerEmail(server.context, ownerEmail, { plan, planExpiresAt })
     process.stdout.write(`${businessName}: plan ${plan}, expires ${planExpiresAt?.toISOString() ?? 'never'}\n`)

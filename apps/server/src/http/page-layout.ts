@@ -20,9 +20,10 @@ h1 { margin: 0 0 12px; font-size: 22px; line-height: 28px }
 p { margin: 12px 0 }
 a { color: inherit }
 label { display: block; margin: 16px 0 4px; font-size: 13px; font-weight: 500 }
-input, select, textarea { width: 100%; min-height: 44px; padding: 10px 12px; border: 0; border-radius: 12px; background: var(--control); color: inherit; font: inherit }
-button, .button { display: block; width: 100%; margin-top: 16px; padding: 13px 16px; border: 0; border-radius: 12px; background: var(--text); color: var(--surface);
-  font: inherit; font-weight: 600; text-align: center; text-decoration: none; cursor: pointer }
+input, select, textarea { width: 100%; min-height: 44px; padding: 10px 12px; border: 0; border-radius: 12px;
+  background: var(--control); color: inherit; font: inherit }
+button, .button { display: block; width: 100%; margin-top: 16px; padding: 13px 16px; border: 0; border-radius: 12px;
+  background: var(--text); color: var(--surface); font: inherit; font-weight: 600; text-align: center; text-decoration: none; cursor: pointer }
 .muted { color: var(--muted) }
 .status { display: inline-block; margin: 0 0 12px; padding: 4px 8px; border-radius: 6px; font-size: 13px; font-weight: 500 }
 .success { background: var(--success-tint); color: var(--success) }

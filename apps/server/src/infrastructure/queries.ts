@@ -24,7 +24,12 @@ export function requireRow<Row>(rows: Row[], entityName: string, id: string): Ro
 }
 
 /** Gives 404 for a list filter whose id is unknown or belongs to another business, instead of an empty list. */
-export async function assertFilterId(database: Database, table: PgTable & { id: PgColumn, businessId: PgColumn }, businessId: string, filterId?: string): Promise<void> {
+export async function assertFilterId(
+  database: Database,
+  table: PgTable & { id: PgColumn, businessId: PgColumn },
+  businessId: string,
+  filterId?: string,
+): Promise<void> {
   if (filterId) {
     requireRow(await database.select({ id: table.id }).from(table).where(and(eq(table.businessId, businessId), eq(table.id, filterId))), 'Filter id', filterId)
   }

@@ -19,11 +19,23 @@ import { buildPdf } from '../sample-documents.ts'
 
 const REPOSITORY_DIRECTORY = path.join(import.meta.dirname, '../../../..')
 /** A release without `dev/`, `test/` and the phone app's source. */
-const RELEASE_PATHS = ['package.json', 'package-lock.json', 'scripts', 'packages', 'apps/server/package.json', 'apps/server/src', 'apps/mobile/package.json', 'apps/mobile/dev/package.json']
+const RELEASE_PATHS = [
+  'package.json',
+  'package-lock.json',
+  'scripts',
+  'packages',
+  'apps/server/package.json',
+  'apps/server/src',
+  'apps/mobile/package.json',
+  'apps/mobile/dev/package.json',
+]
 
 const releaseDirectory = await mkdtemp(path.join(tmpdir(), 'recado-release-'))
 for (const releasePath of RELEASE_PATHS) {
-  await cp(path.join(REPOSITORY_DIRECTORY, releasePath), path.join(releaseDirectory, releasePath), { recursive: true, filter: source => path.basename(source) !== 'node_modules' })
+  await cp(path.join(REPOSITORY_DIRECTORY, releasePath), path.join(releaseDirectory, releasePath), {
+    recursive: true,
+    filter: source => path.basename(source) !== 'node_modules',
+  })
 }
 execFileSync('npm', ['ci', '--omit=dev', '--workspace=@recado/server', '--prefer-offline', '--no-audit'], { cwd: releaseDirectory, stdio: 'pipe' })
 

@@ -58,7 +58,11 @@ export async function createBusiness(
   return { owner, business: { ...business, plan } }
 }
 
-export async function createAgent(server: TestServer, business: Business, { email, name = 'Bruno Salas' }: { email?: string, name?: string } = {}): Promise<TestUser> {
+export async function createAgent(
+  server: TestServer,
+  business: Business,
+  { email, name = 'Bruno Salas' }: { email?: string, name?: string } = {},
+): Promise<TestUser> {
   const agent = await createUser(server, email)
   const user = await authenticateUser(server.context, `Bearer ${agent.token}`)
   await addMember(server.context, business.id, { authSubject: user.id, email: user.email, name, role: 'agent' })

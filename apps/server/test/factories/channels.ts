@@ -32,7 +32,10 @@ export async function connectChannel(server: TestServer, owner: TestUser, overri
   return { ...account, id }
 }
 
-export async function createConnectedBusiness(server: TestServer, { channelKind = 'whatsapp', ...options }: ConnectedBusinessOptions = {}): Promise<ConnectedBusiness> {
+export async function createConnectedBusiness(
+  server: TestServer,
+  { channelKind = 'whatsapp', ...options }: ConnectedBusinessOptions = {},
+): Promise<ConnectedBusiness> {
   const { owner, business } = await createBusiness(server, options)
   return { owner, business, channel: await connectChannel(server, owner, { kind: channelKind }) }
 }

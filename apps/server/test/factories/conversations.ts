@@ -20,7 +20,10 @@ export async function receiveText(server: TestServer, options: CustomerMessage):
 }
 
 /** `bytes` can also be the JSON form of a Buffer, in which the phone app's tests pass it. */
-export async function receiveMedia(server: TestServer, { type, bytes, fileName, caption, ...options }: MessageOptions & CustomerFile & { caption?: string }): Promise<void> {
+export async function receiveMedia(
+  server: TestServer,
+  { type, bytes, fileName, caption, ...options }: MessageOptions & CustomerFile & { caption?: string },
+): Promise<void> {
   await receiveText(server, { ...options, text: caption, file: { type, bytes: Buffer.from(bytes), fileName } })
 }
 

@@ -9,7 +9,9 @@ import { requireSuccess } from '../api-client.ts'
 /** 3.8 s of synthetic speech as mono Ogg/Opus: "Hi! Is there an online consultation on Thursday afternoon?" */
 export const VOICE_NOTE_BYTES = readFileSync(new URL('../fixtures/voice-note.ogg', import.meta.url))
 
-export function buildImageBytes({ width = 800, height = 600, format = 'jpeg' }: { width?: number, height?: number, format?: 'jpeg' | 'png' | 'webp' } = {}): Promise<Buffer> {
+export function buildImageBytes(
+  { width = 800, height = 600, format = 'jpeg' }: { width?: number, height?: number, format?: 'jpeg' | 'png' | 'webp' } = {},
+): Promise<Buffer> {
   return sharp({ create: { width, height, channels: 3, background: '#16a34a' } }).toFormat(format).toBuffer()
 }
 

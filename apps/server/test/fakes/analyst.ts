@@ -9,9 +9,10 @@ export interface FakeAnalyst extends Analyst {
 }
 
 function describeAggregates({ current, expiredLinks, unansweredQuestionCount, currency }: BusinessAggregates): string {
+  const expiredAmount = formatMoney(expiredLinks.amount, currency, 'en')
   return [
     `**The assistant resolved ${current.aiResolvedCount} of ${current.conversationCount} conversations** without your team.`,
-    expiredLinks.linkCount > 1 && `**${expiredLinks.linkCount} payment links expired unpaid,** worth ${formatMoney(expiredLinks.amount, currency, 'en')}. Send them again.`,
+    expiredLinks.linkCount > 1 && `**${expiredLinks.linkCount} payment links expired unpaid,** worth ${expiredAmount}. Send them again.`,
     unansweredQuestionCount > 1 && `**${unansweredQuestionCount} questions had no answer.** Add them to Knowledge.`,
   ].filter(Boolean).join('\n\n')
 }

@@ -101,7 +101,10 @@ export async function setUpCluster({ environment, databaseHost }: ClusterOptions
   beforeEach(async ({ onTestFailed }) => {
     server.model.enableEcho()
     await cluster.startProcesses()
-    onTestFailed(() => console.error(processes.flatMap(({ logLines }) => logLines).filter(line => JSON.parse(line).level >= PINO_WARN_LEVEL).slice(-20).join('\n')))
+    onTestFailed(() => {
+      const warningLines = processes.flatMap(({ logLines }) => logLines).filter(line => JSON.parse(line).level >= PINO_WARN_LEVEL)
+      console.error(warningLines.slice(-20).join('\n'))
+    })
   })
   afterEach(async () => {
     expect(processes.filter(serverProcess => !serverProcess.isRunning()), 'Processes that crashed').toHaveLength(0)

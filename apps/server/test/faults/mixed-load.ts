@@ -55,7 +55,8 @@ async function placePaidOrder(cluster: Cluster, shop, customer): Promise<void> {
   const link = await getLink(shop.owner, { id: order.paymentLinkId })
   server.mercadopago.payCheckout(link.externalId, 'paid')
   const notifications = server.mercadopago.takeNotifications()
-  await Promise.all([...notifications, ...notifications].map(notification => cluster.sendWithRetry(({ url }) => deliverNotification({ ...server, url }, notification))))
+  const duplicatedNotifications = [...notifications, ...notifications]
+  await Promise.all(duplicatedNotifications.map(notification => cluster.sendWithRetry(({ url }) => deliverNotification({ ...server, url }, notification))))
 }
 
 /**

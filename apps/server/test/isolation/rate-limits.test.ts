@@ -18,7 +18,11 @@ function repeatRequest(requestCount, sendRequest) {
 }
 
 function postFromAddress(target, clientAddress, path, body = {}) {
-  return fetch(target.url + path, { method: 'POST', headers: { 'Content-Type': 'application/json', 'X-Forwarded-For': clientAddress }, body: JSON.stringify(body) })
+  return fetch(target.url + path, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json', 'X-Forwarded-For': clientAddress },
+    body: JSON.stringify(body),
+  })
 }
 
 function buildEmailBody() {

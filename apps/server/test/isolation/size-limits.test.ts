@@ -98,7 +98,8 @@ describe('a process with a 192 MB heap', () => {
   it('refuses an XLSX that unpacks to 110 MB', async () => {
     const workbookBytes = inflateEntry(await writeXlsxFile([['phone']]).toBuffer(), 'xl/worksheets/sheet1.xml')
 
-    expect(await owner.post('/api/customers/imports', buildUploadForm(workbookBytes, 'contacts.xlsx'))).toMatchObject({ body: { code: 'import_unpacked_too_large' } })
+    expect(await owner.post('/api/customers/imports', buildUploadForm(workbookBytes, 'contacts.xlsx')))
+      .toMatchObject({ body: { code: 'import_unpacked_too_large' } })
   })
 
   it('refuses an XLSX whose parsing exhausts the heap', async () => {
@@ -106,7 +107,8 @@ describe('a process with a 192 MB heap', () => {
     const sheetBytes = Buffer.from('<worksheet><sheetData><row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData></worksheet>')
     const workbookBytes = replaceEntry(await writeXlsxFile([['phone']]).toBuffer(), 'xl/worksheets/sheet1.xml', sheetBytes)
 
-    expect(await owner.post('/api/customers/imports', buildUploadForm(workbookBytes, 'contacts.xlsx'))).toMatchObject({ body: { code: 'import_unpacked_too_large' } })
+    expect(await owner.post('/api/customers/imports', buildUploadForm(workbookBytes, 'contacts.xlsx')))
+      .toMatchObject({ body: { code: 'import_unpacked_too_large' } })
   })
 
   it('fails a DOCX that unpacks to 110 MB', async () => {
@@ -114,6 +116,9 @@ describe('a process with a 192 MB heap', () => {
 
     const { id } = await requireSuccess(owner.post('/api/knowledge-files', buildUploadForm(documentBytes, 'prices.docx')))
 
-    await expect.poll(() => requireSuccess(owner.get(`/api/knowledge-files/${id}`))).toMatchObject({ status: 'failed', error: expect.stringContaining('complex') })
+    await expect.poll(() => requireSuccess(owner.get(`/api/knowledge-files/${id}`))).toMatchObject({
+      status: 'failed',
+      error: expect.stringContaining('complex'),
+    })
   })
 })

@@ -43,7 +43,8 @@ describe('a user\'s text', () => {
     const { owner } = await createConversation(server)
     await createItem(owner, { name: 'Lucía tea' })
 
-    const responses = await Promise.all(['lucia', 'l%a', 'l_cia', 'lucia\\'].map(search => owner.get(`/api/${resourceName}?${new URLSearchParams({ search })}`)))
+    const searches = ['lucia', 'l%a', 'l_cia', 'lucia\\']
+    const responses = await Promise.all(searches.map(search => owner.get(`/api/${resourceName}?${new URLSearchParams({ search })}`)))
 
     expect(responses.map(({ body }) => body.items.length)).toEqual([1, 0, 0, 0])
   })

@@ -9,7 +9,19 @@ import { payLink } from '../factories/payments.ts'
 import { buildButtonTapWebhook } from '../fakes/meta/customer-messages.ts'
 import { postWebhook } from '../fakes/meta/webhook-delivery.ts'
 import { setUpServer } from '../server-fixture.ts'
-import { buildBookingCall, createScenario, getLastToolResult, getLatestConversation, getLatestLink, holdConsultation, offerSlots, runTurn, scriptModel, SLOT_OFFER, THURSDAY } from './scenario.ts'
+import {
+  buildBookingCall,
+  createScenario,
+  getLastToolResult,
+  getLatestConversation,
+  getLatestLink,
+  holdConsultation,
+  offerSlots,
+  runTurn,
+  scriptModel,
+  SLOT_OFFER,
+  THURSDAY,
+} from './scenario.ts'
 
 const server = await setUpServer({ shouldUseModelServer: true })
 
@@ -17,12 +29,17 @@ describe('booking', () => {
   it('leads from a voice note to a held consultation and its link', async () => {
     const scenario = await createScenario(server)
     server.model.queueTranscription('Is there an online consultation on Thursday afternoon?')
-    await runTurn(scenario, { type: 'audio', bytes: VOICE_NOTE_BYTES }, [['listAvailableSlots', { itemId: scenario.consultation.id, date: THURSDAY }], SLOT_OFFER])
+    await runTurn(scenario, { type: 'audio', bytes: VOICE_NOTE_BYTES }, [
+      ['listAvailableSlots', { itemId: scenario.consultation.id, date: THURSDAY }],
+      SLOT_OFFER,
+    ])
 
     const sentTexts = await runTurn(scenario, '16:00 please', [buildBookingCall(scenario), 'I’m holding it.'])
 
     expect(sentTexts).toEqual([`I’m holding it.\nPay here: ${(await getLatestLink(scenario)).shareUrl}`])
-    expect(await listEvents(scenario.owner)).toMatchObject([{ type: 'consultation', status: 'pending_payment', startAt: '2027-02-11T22:00:00.000Z', prepayAmount: '800.00' }])
+    expect(await listEvents(scenario.owner)).toMatchObject([
+      { type: 'consultation', status: 'pending_payment', startAt: '2027-02-11T22:00:00.000Z', prepayAmount: '800.00' },
+    ])
   })
 
   it('confirms the consultation when its link is paid', async () => {
@@ -58,7 +75,11 @@ describe('booking', () => {
 
   it('gives a booking the location of its service', async () => {
     const scenario = await createScenario(server)
-    await scenario.owner.patch(`/api/items/${scenario.consultation.id}`, { isOnline: false, location: 'Calle Colima 142', videoLink: 'https://meet.example.com/sol' })
+    await scenario.owner.patch(`/api/items/${scenario.consultation.id}`, {
+      isOnline: false,
+      location: 'Calle Colima 142',
+      videoLink: 'https://meet.example.com/sol',
+    })
 
     await holdConsultation(scenario)
 
@@ -79,7 +100,10 @@ describe('booking', () => {
     await holdConsultation(scenario)
 
     const [event] = await listEvents(scenario.owner)
-    expect((await listMessages(scenario.owner, { id: event.conversationId })).at(-1)).toMatchObject({ author: 'assistant', cards: [{ kind: 'event', id: event.id }] })
+    expect((await listMessages(scenario.owner, { id: event.conversationId })).at(-1)).toMatchObject({
+      author: 'assistant',
+      cards: [{ kind: 'event', id: event.id }],
+    })
   })
 
   it('confirms a service without prepayment at once', async () => {

@@ -4,7 +4,19 @@ import { listEvents } from '../factories/agenda.ts'
 import { receiveText } from '../factories/conversations.ts'
 import { payLink } from '../factories/payments.ts'
 import { setUpServer } from '../server-fixture.ts'
-import { buildBookingCall, buildOrderCall, createScenario, getLatestConversation, getLatestLink, holdConsultation, listOrders, offerOrder, offerSlots, runTurn, scriptModel } from './scenario.ts'
+import {
+  buildBookingCall,
+  buildOrderCall,
+  createScenario,
+  getLatestConversation,
+  getLatestLink,
+  holdConsultation,
+  listOrders,
+  offerOrder,
+  offerSlots,
+  runTurn,
+  scriptModel,
+} from './scenario.ts'
 
 const server = await setUpServer({ shouldUseModelServer: true })
 

@@ -5,7 +5,20 @@ import { updateAssistantProfile } from '../factories/assistant.ts'
 import { createOrder, getItem } from '../factories/catalog.ts'
 import { receiveText } from '../factories/conversations.ts'
 import { setUpServer } from '../server-fixture.ts'
-import { buildBookingCall, buildOrderCall, createScenario, getLastToolResult, getLatestConversation, holdConsultation, listOrders, offerOrder, offerSlots, runTurn, scriptModel, SLOT_OFFER } from './scenario.ts'
+import {
+  buildBookingCall,
+  buildOrderCall,
+  createScenario,
+  getLastToolResult,
+  getLatestConversation,
+  holdConsultation,
+  listOrders,
+  offerOrder,
+  offerSlots,
+  runTurn,
+  scriptModel,
+  SLOT_OFFER,
+} from './scenario.ts'
 
 const server = await setUpServer({ shouldUseModelServer: true })
 
@@ -47,7 +60,9 @@ describe('agreement', () => {
     const scenario = await createScenario(server)
     await offerOrder(scenario)
 
-    expect(await runTurn(scenario, 'Yes', [buildOrderCall(scenario, 3), 'Ordered.'])).toEqual(['3 × Matcha: $1,020.00\nTotal: $1,020.00\nShall I place this order?'])
+    expect(await runTurn(scenario, 'Yes', [buildOrderCall(scenario, 3), 'Ordered.'])).toEqual([
+      '3 × Matcha: $1,020.00\nTotal: $1,020.00\nShall I place this order?',
+    ])
   })
 })
 

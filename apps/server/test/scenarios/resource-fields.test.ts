@@ -11,7 +11,14 @@ const server = await setUpServer()
 describe('the fields that API clients rely on', () => {
   it('creates an event', async () => {
     const { owner, business, customer } = await createMerchant(server)
-    const fields = { customerId: customer.id, type: 'consultation', title: 'Call', startAt: '2027-02-10T16:00:00.000Z', durationMin: 30, videoLink: 'https://meet.example.com/a' }
+    const fields = {
+      customerId: customer.id,
+      type: 'consultation',
+      title: 'Call',
+      startAt: '2027-02-10T16:00:00.000Z',
+      durationMin: 30,
+      videoLink: 'https://meet.example.com/a',
+    }
 
     expect(await requireSuccess(owner.post('/api/events', fields)))
       .toMatchObject({ ...fields, businessId: business.id, status: 'confirmed', paymentLinkId: null, reminderSentAt: null })
@@ -22,7 +29,10 @@ describe('the fields that API clients rely on', () => {
     const { owner } = await createMerchant(server)
     await saveBusinessHours(owner)
 
-    expect(await requireSuccess(owner.get('/api/availability?date=2027-02-10&durationMin=540'))).toEqual({ items: [{ startAt: '2027-02-10T15:00:00.000Z' }], nextCursor: null })
+    expect(await requireSuccess(owner.get('/api/availability?date=2027-02-10&durationMin=540'))).toEqual({
+      items: [{ startAt: '2027-02-10T15:00:00.000Z' }],
+      nextCursor: null,
+    })
   })
 
   it('creates an item', async () => {
@@ -38,7 +48,14 @@ describe('the fields that API clients rely on', () => {
 
     const order = await requireSuccess(owner.post('/api/orders', { customerId: customer.id, lines: [{ itemId, qty: 2, unitPrice: '1.00' }] }))
 
-    expect(order).toMatchObject({ businessId: business.id, customerId: customer.id, lines: [{ itemId, qty: 2, unitPrice: '50.00' }], total: '100.00', status: 'new', paymentLinkId: null })
+    expect(order).toMatchObject({
+      businessId: business.id,
+      customerId: customer.id,
+      lines: [{ itemId, qty: 2, unitPrice: '50.00' }],
+      total: '100.00',
+      status: 'new',
+      paymentLinkId: null,
+    })
   })
 
   it('creates a payment link', async () => {
@@ -62,6 +79,8 @@ describe('the fields that API clients rely on', () => {
 
     const { items } = await requireSuccess(owner.get('/api/members'))
 
-    expect(items).toMatchObject([{ businessId: business.id, authSubject: expect.any(String), email: owner.email, role: 'owner', createdAt: expect.any(String) }])
+    expect(items).toMatchObject([
+      { businessId: business.id, authSubject: expect.any(String), email: owner.email, role: 'owner', createdAt: expect.any(String) },
+    ])
   })
 })

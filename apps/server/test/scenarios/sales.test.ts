@@ -5,7 +5,17 @@ import { uploadItemImage } from '../factories/catalog.ts'
 import { buildImageBytes } from '../factories/media.ts'
 import { payLink } from '../factories/payments.ts'
 import { setUpServer } from '../server-fixture.ts'
-import { buildOrderCall, createScenario, getLastToolResult, getLatestConversation, getLatestLink, holdConsultation, listOrders, offerOrder, runTurn } from './scenario.ts'
+import {
+  buildOrderCall,
+  createScenario,
+  getLastToolResult,
+  getLatestConversation,
+  getLatestLink,
+  holdConsultation,
+  listOrders,
+  offerOrder,
+  runTurn,
+} from './scenario.ts'
 
 const server = await setUpServer({ shouldUseModelServer: true })
 const PHOTO = { type: 'image', bytes: await buildImageBytes() }
@@ -36,7 +46,10 @@ describe('orders', () => {
     const scenario = await createScenario(server)
     await offerOrder(scenario)
 
-    await runTurn(scenario, 'Yes, at half price', [['createOrder', { lines: [{ itemId: scenario.matcha.id, qty: 2, unitPrice: '170' }], total: '340' }], 'Ordered.'])
+    await runTurn(scenario, 'Yes, at half price', [
+      ['createOrder', { lines: [{ itemId: scenario.matcha.id, qty: 2, unitPrice: '170' }], total: '340' }],
+      'Ordered.',
+    ])
 
     expect((await getLatestLink(scenario)).amount).toBe('680.00')
   })

@@ -73,7 +73,10 @@ export async function offerSlots(scenario: Scenario): Promise<void> {
 }
 
 export async function offerOrder(scenario: Scenario): Promise<void> {
-  await runTurn(scenario, 'Two matcha, please', [['calculateOrderTotal', { lines: [{ itemId: scenario.matcha.id, qty: 2 }] }], '2 × Matcha is $680. Shall I order it?'])
+  await runTurn(scenario, 'Two matcha, please', [
+    ['calculateOrderTotal', { lines: [{ itemId: scenario.matcha.id, qty: 2 }] }],
+    '2 × Matcha is $680. Shall I order it?',
+  ])
 }
 
 /** Holds the consultation on Thursday at 16:00. */

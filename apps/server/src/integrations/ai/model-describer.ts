@@ -8,11 +8,13 @@ const NO_CONTENT_MARKER = '[NO_CONTENT]'
 const TASKS = {
   message: {
     timeoutMs: 30_000,
-    instruction: 'A customer sent this image to a business. Describe it in at most three sentences, and quote any product names, amounts, dates and references.',
+    instruction: 'A customer sent this image to a business. '
+      + 'Describe it in at most three sentences, and quote any product names, amounts, dates and references.',
   },
   document: {
     timeoutMs: 90_000,
-    instruction: 'Transcribe all text in this image exactly. Write each table row on one line, with " | " between cells. If it is a photo without text, describe it.',
+    instruction: 'Transcribe all text in this image exactly. Write each table row on one line, with " | " between cells. '
+      + 'If it is a photo without text, describe it.',
   },
 }
 

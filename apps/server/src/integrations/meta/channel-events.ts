@@ -101,7 +101,16 @@ export interface WatermarkEvent extends ChannelAddress {
   watermark: Date
 }
 
-export type ChannelEvent = InboundMessageEvent | EchoEvent | HistoryEvent | RevisionEvent | ReactionEvent | ContactChangeEvent | OptOutEvent | StatusEvent | WatermarkEvent
+export type ChannelEvent
+  = | InboundMessageEvent
+    | EchoEvent
+    | HistoryEvent
+    | RevisionEvent
+    | ReactionEvent
+    | ContactChangeEvent
+    | OptOutEvent
+    | StatusEvent
+    | WatermarkEvent
 
 interface AccessEvent {
   type: 'access-revoked' | 'access-restored'

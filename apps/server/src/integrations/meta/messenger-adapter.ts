@@ -33,7 +33,12 @@ export function createMessengerAdapter(graphClient: GraphClient, downloadMedia: 
   async function connectAccount(access: ChannelAccess): Promise<AccountProfile> {
     const path = `/${access.externalAccountId}`
     const app = await graphClient.sendRequest({ path: '/app', access, responseSchema: graphNodeSchema })
-    const { displayName, handle } = await graphClient.sendRequest({ path, query: { fields: variant.profileFields }, access, responseSchema: accountProfileSchema })
+    const { displayName, handle } = await graphClient.sendRequest({
+      path,
+      query: { fields: variant.profileFields },
+      access,
+      responseSchema: accountProfileSchema,
+    })
     const query = { subscribed_fields: variant.subscribedFields }
     await graphClient.sendRequest({ method: 'POST', path: `${path}/subscribed_apps`, query, access, responseSchema: z.unknown() })
     return { appId: app.id, displayName, handle }
@@ -64,7 +69,12 @@ export function createMessengerAdapter(graphClient: GraphClient, downloadMedia: 
   }
 
   async function fetchContactName(access: ChannelAccess, recipientId: string): Promise<string | null> {
-    return graphClient.sendRequest({ path: `/${encodeURIComponent(recipientId)}`, query: { fields: variant.profileFields }, access, responseSchema: contactNameSchema })
+    return graphClient.sendRequest({
+      path: `/${encodeURIComponent(recipientId)}`,
+      query: { fields: variant.profileFields },
+      access,
+      responseSchema: contactNameSchema,
+    })
   }
 
   return { connectAccount, sendMessage, uploadFile, fetchContactName, downloadFile: (_access, url) => downloadMedia(url) }

@@ -82,7 +82,8 @@ function convertItem(address: ChannelAddress, item: MessagingItem, { expectsRepl
     return [{ ...envelope, type: 'revision', externalId: edit.mid, content: { type: 'text', text: edit.text } }]
   }
   if (postback) {
-    return [{ ...envelope, type: 'message', expectsReply, externalId: postback.mid, content: { type: 'text', text: postback.title, replyPayload: postback.payload } }]
+    const content = { type: 'text', text: postback.title, replyPayload: postback.payload } as const
+    return [{ ...envelope, type: 'message', expectsReply, externalId: postback.mid, content }]
   }
   if (reaction && !isFromBusiness) {
     const text = reaction.action === 'react' ? reaction.emoji ?? DEFAULT_REACTION : null

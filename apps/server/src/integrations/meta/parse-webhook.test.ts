@@ -2,7 +2,13 @@ import * as fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 
 import { buildDirectMessageWebhook, buildEchoWebhook, buildMessagingWebhook } from '../../../test/fakes/meta/messenger-webhooks.ts'
-import { buildBusinessAppEchoWebhook, buildMessageWebhook, buildStatusWebhook, buildTextWebhook, buildWhatsAppWebhook } from '../../../test/fakes/meta/whatsapp-webhooks.ts'
+import {
+  buildBusinessAppEchoWebhook,
+  buildMessageWebhook,
+  buildStatusWebhook,
+  buildTextWebhook,
+  buildWhatsAppWebhook,
+} from '../../../test/fakes/meta/whatsapp-webhooks.ts'
 import { parseWebhook } from './parse-webhook.ts'
 
 const RUN_OPTIONS = { seed: 1, numRuns: 3000 }

@@ -25,7 +25,11 @@ function buildButtonDefinition({ type, text, value }: TemplateButton, index: num
 }
 
 /** The `components` of a request that creates a template. */
-export function buildDefinitionComponents({ headerType, headerText, body, footer, buttons }: TemplateContent, examples: TemplateValues, headerHandle?: string): object[] {
+export function buildDefinitionComponents(
+  { headerType, headerText, body, footer, buttons }: TemplateContent,
+  examples: TemplateValues,
+  headerHandle?: string,
+): object[] {
   return [
     headerType === 'text' && { type: 'HEADER', format: 'TEXT', text: headerText, example: buildTextExample('header', headerText, examples) },
     isMediaHeader(headerType) && { type: 'HEADER', format: headerType.toUpperCase(), example: { header_handle: [headerHandle] } },
@@ -40,7 +44,11 @@ export function buildSendComponents({ content, values }: FilledTemplate, mediaPa
   const quickReplies = content.buttons.filter(button => button.type === 'quick_reply')
 
   function buildTextParameters(component: string, text: string): object[] {
-    return listTextVariables(component, text).map(({ key, name }) => ({ type: 'text', text: values[key], ...!isPositionalName(name) && { parameter_name: name } }))
+    return listTextVariables(component, text).map(({ key, name }) => ({
+      type: 'text',
+      text: values[key],
+      ...!isPositionalName(name) && { parameter_name: name },
+    }))
   }
 
   function buildButtonParameters(button: TemplateButton, index: number): object[] {
@@ -51,6 +59,11 @@ export function buildSendComponents({ content, values }: FilledTemplate, mediaPa
   return [
     { type: 'header', parameters: mediaParameter ? [mediaParameter] : buildTextParameters('header', content.headerText) },
     { type: 'body', parameters: buildTextParameters('body', content.body) },
-    ...content.buttons.map((button, index) => ({ type: 'button', sub_type: button.type, index: String(index), parameters: buildButtonParameters(button, index) })),
+    ...content.buttons.map((button, index) => ({
+      type: 'button',
+      sub_type: button.type,
+      index: String(index),
+      parameters: buildButtonParameters(button, index),
+    })),
   ].filter(component => component.parameters.length > 0)
 }

@@ -13,10 +13,18 @@ const MAX_INTERACTIVE_TEXT_LENGTH = 1024
 
 const phoneNumberSchema = z
   .object({ id: z.string(), display_phone_number: z.string(), verified_name: z.string().optional() })
-  .transform(number => ({ externalAccountId: number.id, displayName: number.verified_name ?? number.display_phone_number, handle: number.display_phone_number }))
+  .transform(number => ({
+    externalAccountId: number.id,
+    displayName: number.verified_name ?? number.display_phone_number,
+    handle: number.display_phone_number,
+  }))
 const sendResponseSchema = z.object({ messages: z.tuple([graphNodeSchema]) }).transform(response => response.messages[0].id)
 
-export async function listPhoneNumbers(graphClient: GraphClient, access: GraphAccess, businessAccountId: string | null): Promise<z.infer<typeof phoneNumberSchema>[]> {
+export async function listPhoneNumbers(
+  graphClient: GraphClient,
+  access: GraphAccess,
+  businessAccountId: string | null,
+): Promise<z.infer<typeof phoneNumberSchema>[]> {
   return graphClient.listItems({ path: `/${businessAccountId}/phone_numbers`, access, responseSchema: phoneNumberSchema })
 }
 
@@ -38,7 +46,12 @@ function isPhoneNumber(recipientId: string): boolean {
 function buildMediaFields({ type, externalId, fileName, mime }: UploadedAttachment, text: string | null): object {
   return {
     type,
-    [type]: { id: externalId, ...text && { caption: text }, ...type === 'document' && { filename: fileName }, ...mime.startsWith('audio/ogg') && { voice: true } },
+    [type]: {
+      id: externalId,
+      ...text && { caption: text },
+      ...type === 'document' && { filename: fileName },
+      ...mime.startsWith('audio/ogg') && { voice: true },
+    },
   }
 }
 

@@ -4,7 +4,15 @@ import { z } from 'zod'
 
 import type { MessageContent } from './channel-events.ts'
 import { UNSUPPORTED_CONTENT } from './channel-events.ts'
-import { createBatchSchema, externalIdSchema, joinLines, optionalExternalIdSchema, optionalTextSchema, optionalUrlSchema, storableTextSchema } from './webhook-schemas.ts'
+import {
+  createBatchSchema,
+  externalIdSchema,
+  joinLines,
+  optionalExternalIdSchema,
+  optionalTextSchema,
+  optionalUrlSchema,
+  storableTextSchema,
+} from './webhook-schemas.ts'
 
 function createMediaSchema(type: MessageType): z.ZodType<MessageContent> {
   return z
@@ -81,7 +89,10 @@ const CONTENT_SCHEMAS = new Map<string, z.ZodType<MessageContent>>([
 /** Loose, because the content lies under the key that `type` names. */
 export const contentFieldsSchema = z.looseObject({
   type: z.string().catch('unsupported'),
-  context: z.object({ id: optionalExternalIdSchema, forwarded: z.boolean().optional(), frequently_forwarded: z.boolean().optional() }).optional().catch(undefined),
+  context: z
+    .object({ id: optionalExternalIdSchema, forwarded: z.boolean().optional(), frequently_forwarded: z.boolean().optional() })
+    .optional()
+    .catch(undefined),
   referral: z.object({ source_url: optionalUrlSchema }).optional().catch(undefined),
 })
 type ContentFields = z.infer<typeof contentFieldsSchema>

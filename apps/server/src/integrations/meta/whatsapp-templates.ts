@@ -35,7 +35,14 @@ async function uploadHeaderSample(graphClient: GraphClient, access: ChannelAcces
   const query = { file_name: file.name, file_length: file.size, file_type: file.type }
   const session = await graphClient.sendRequest({ method: 'POST', path: `/${appId}/uploads`, query, access, responseSchema: graphNodeSchema })
   const headers = { Authorization: `OAuth ${access.accessToken}`, file_offset: '0' }
-  const upload = await graphClient.sendRequest({ method: 'POST', path: `/${session.id}`, headers, body: file, access, responseSchema: z.object({ h: z.string() }) })
+  const upload = await graphClient.sendRequest({
+    method: 'POST',
+    path: `/${session.id}`,
+    headers,
+    body: file,
+    access,
+    responseSchema: z.object({ h: z.string() }),
+  })
   return upload.h
 }
 

@@ -25,7 +25,10 @@ function getFailureReason(status: number, { error, message }: z.infer<typeof err
 export function requireMercadoPagoBody<Body>(response: ProviderResponse, schema: z.ZodType<Body>): Body {
   if (!response.isSuccess) {
     const errorBody = errorSchema.parse(response.body)
-    throw new PaymentRefusedError(getFailureReason(response.status, errorBody), `Mercado Pago returned HTTP status ${response.status} with error "${errorBody.error}"`)
+    throw new PaymentRefusedError(
+      getFailureReason(response.status, errorBody),
+      `Mercado Pago returned HTTP status ${response.status} with error "${errorBody.error}"`,
+    )
   }
   return parseProviderBody(response, schema)
 }

@@ -9,7 +9,9 @@ import { createPayPalProvider } from './paypal-provider.ts'
 
 export type PaymentProviderFactory = (credentials: PaymentCredentials) => PaymentProvider
 
-export function createPaymentProviderFactory(config: Pick<Config, 'MERCADOPAGO_API_URL' | 'PAYPAL_API_URL' | 'PAYPAL_SANDBOX_API_URL'>): PaymentProviderFactory {
+export function createPaymentProviderFactory(
+  config: Pick<Config, 'MERCADOPAGO_API_URL' | 'PAYPAL_API_URL' | 'PAYPAL_SANDBOX_API_URL'>,
+): PaymentProviderFactory {
   const payPalAccessTokens = new Map<string, string>()
   return (credentials) => {
     if (credentials.provider === 'mercadopago') {

@@ -44,7 +44,8 @@ export function renderCodePage(state: FormState): Markup {
     <form method="post" action="/account/delete">
       <input name="email" type="hidden" value="${email}">
       <label for="code">${translateText(locale, 'accountDeletion:code', { email })}</label>
-      <input id="code" name="code" inputmode="numeric" autocomplete="one-time-code" minlength="${SIGN_IN_CODE_LENGTH}" maxlength="${SIGN_IN_CODE_LENGTH}" required>
+      <input id="code" name="code" inputmode="numeric" autocomplete="one-time-code"
+        minlength="${SIGN_IN_CODE_LENGTH}" maxlength="${SIGN_IN_CODE_LENGTH}" required>
       <button class="danger">${translateText(locale, 'accountDeletion:confirm')}</button>
     </form>
     <p class="muted"><a href="/account/delete">${translateText(locale, 'accountDeletion:restart')}</a></p>`)

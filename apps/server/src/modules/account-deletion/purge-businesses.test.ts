@@ -86,7 +86,9 @@ describe('the purge', { timeout: 60_000 }, () => {
   it('reaches every table except the shared ones through a cascade', () => {
     const tables = Object.values(schema).filter(value => is(value, PgTable)).map(table => getTableConfig(table))
 
-    const sharedTables = tables.filter(table => !table.foreignKeys.some(key => key.reference().foreignTable === schema.businesses && key.onDelete === 'cascade'))
+    const sharedTables = tables.filter(
+      table => !table.foreignKeys.some(key => key.reference().foreignTable === schema.businesses && key.onDelete === 'cascade'),
+    )
 
     expect(sharedTables.map(table => table.name).toSorted()).toEqual([
       'auth_accounts',

@@ -63,7 +63,12 @@ export async function createEvent(context: ServerContext, businessId: string, in
     // This avoids a provider request for an unavailable time. `storeEvent` repeats the check under the lock.
     await assertBookable(context, businessId, draft, options)
     const newLink = { customerId: draft.customerId, provider, amount: prepayAmount, description: draft.title, idempotencyKey: `event:${idempotencyKey}` }
-    await createPaymentLink(context, businessId, newLink, (transactionContext, link) => storeEvent(transactionContext, { ...draft, paymentLinkId: link.id }, options))
+    await createPaymentLink(
+      context,
+      businessId,
+      newLink,
+      (transactionContext, link) => storeEvent(transactionContext, { ...draft, paymentLinkId: link.id }, options),
+    )
   }
   else {
     await storeEvent(context, draft, options)

@@ -29,7 +29,12 @@ function getNoticeKind(previousEvent: AgendaEvent | undefined, event: AgendaEven
   return event.status === 'pending_payment' ? 'pending_payment' : 'changed'
 }
 
-async function buildNoticeContent(context: ServerContext, business: BusinessRow, event: AgendaEvent, kind: NoticeKind): Promise<Pick<AutomaticMessage, 'text' | 'template'>> {
+async function buildNoticeContent(
+  context: ServerContext,
+  business: BusinessRow,
+  event: AgendaEvent,
+  kind: NoticeKind,
+): Promise<Pick<AutomaticMessage, 'text' | 'template'>> {
   if (kind === 'pending_payment' && event.paymentLinkId) {
     const link = await getPaymentLink(context, business.id, event.paymentLinkId)
     const values = { amount: formatPrice(business, link.amount, link.currency), url: link.shareUrl }
@@ -43,7 +48,11 @@ async function buildNoticeContent(context: ServerContext, business: BusinessRow,
 }
 
 /** Tells the customer what changed, if it concerns them. `previousEvent` is undefined for a new event. */
-export async function sendEventNotice(transactionContext: ServerContext, previousEvent: AgendaEvent | undefined, event: AgendaEvent): Promise<'queued' | 'unreachable' | 'unneeded'> {
+export async function sendEventNotice(
+  transactionContext: ServerContext,
+  previousEvent: AgendaEvent | undefined,
+  event: AgendaEvent,
+): Promise<'queued' | 'unreachable' | 'unneeded'> {
   const kind = getNoticeKind(previousEvent, event, transactionContext.clock.now())
   if (!kind || !event.customerId) {
     return 'unneeded'

@@ -140,7 +140,15 @@ describe('overlap', () => {
 
   it('is refused by the database itself', async () => {
     const { business } = await createBusiness(server)
-    const row = { businessId: business.id, title: 'Visit', type: 'appointment', status: 'confirmed', startAt: new Date(0), endAt: new Date(1000), createdAt: new Date() }
+    const row = {
+      businessId: business.id,
+      title: 'Visit',
+      type: 'appointment',
+      status: 'confirmed',
+      startAt: new Date(0),
+      endAt: new Date(1000),
+      createdAt: new Date(),
+    }
 
     await expect(server.context.database.insert(events).values([row, row])).rejects.toMatchObject({ cause: { constraint: 'events_no_overlap' } })
   })

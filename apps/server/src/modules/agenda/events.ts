@@ -44,7 +44,11 @@ export async function selectEvents(context: ServerContext, businessId: string, c
     .where(and(eq(events.businessId, businessId), condition))
     .orderBy(...buildSortOrder(START_KEYSET))
     .limit(limit)
-  const reminders = await context.database.select().from(eventReminders).where(inArray(eventReminders.eventId, rows.map(row => row.id))).orderBy(eventReminders.dueAt)
+  const reminders = await context.database
+    .select()
+    .from(eventReminders)
+    .where(inArray(eventReminders.eventId, rows.map(row => row.id)))
+    .orderBy(eventReminders.dueAt)
 
   return rows.map(({ idempotencyKey, updatedAt, ...row }) => ({
     ...row,
@@ -79,7 +83,11 @@ export async function listEvents(context: ServerContext, businessId: string, que
 }
 
 /** Saves `changes` and emits the event. `rowVersion` advances even without them, because an event includes its reminders and payment. */
-export async function publishEvent(context: ServerContext, { businessId, id }: Pick<EventRow, 'businessId' | 'id'>, changes: Partial<EventRow> = {}): Promise<AgendaEvent> {
+export async function publishEvent(
+  context: ServerContext,
+  { businessId, id }: Pick<EventRow, 'businessId' | 'id'>,
+  changes: Partial<EventRow> = {},
+): Promise<AgendaEvent> {
   await context.database.update(events).set({ ...changes, updatedAt: sql`now()` }).where(and(eq(events.businessId, businessId), eq(events.id, id)))
   const event = await getEvent(context, businessId, id)
   emitEvent(context, getBusinessRoom(businessId), 'event.updated', event)

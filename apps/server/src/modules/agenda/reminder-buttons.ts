@@ -30,7 +30,11 @@ export function buildReminderButtons(locale: Locale, reminderId: string): { payl
 }
 
 /** Null unless `replyPayload` is a button of a reminder whose event is still confirmed and has not ended. */
-export async function findReminderResponse(context: ServerContext, businessId: string, replyPayload: string | null | undefined): Promise<ReminderResponse | null> {
+export async function findReminderResponse(
+  context: ServerContext,
+  businessId: string,
+  replyPayload: string | null | undefined,
+): Promise<ReminderResponse | null> {
   const parts = replyPayload && payloadPartsSchema.safeParse(replyPayload.split(':')).data
   if (!parts) {
     return null
@@ -54,7 +58,11 @@ async function isReminderRecipient(context: ServerContext, { businessId, custome
 }
 
 /** Shows the response on the event, and acknowledges a confirmation. Storing the inbound message has locked its sender. */
-export async function saveReminderResponse(transactionContext: ServerContext, conversation: Conversation, { response, reminderId, eventId }: ReminderResponse): Promise<void> {
+export async function saveReminderResponse(
+  transactionContext: ServerContext,
+  conversation: Conversation,
+  { response, reminderId, eventId }: ReminderResponse,
+): Promise<void> {
   const { businessId, customer } = conversation
   const event = await getEvent(transactionContext, businessId, eventId)
   if (!await isReminderRecipient(transactionContext, event, customer) || !event.reminders.some(({ id }) => id === reminderId)) {

@@ -32,7 +32,11 @@ async function buildReminderEmail(context: ServerContext, event: AgendaEvent): P
   }
 }
 
-async function reportUnreachedCustomer(transactionContext: ServerContext, { event, business }: ReminderDetails, failureReason: ReminderFailureReason): Promise<ReminderOutcome> {
+async function reportUnreachedCustomer(
+  transactionContext: ServerContext,
+  { event, business }: ReminderDetails,
+  failureReason: ReminderFailureReason,
+): Promise<ReminderOutcome> {
   await notifyMembers(transactionContext, business.id, {
     key: `unreached:${event.id}`,
     // The topic `agenda` has just used its email throttle for the owner's own reminder.
@@ -45,7 +49,11 @@ async function reportUnreachedCustomer(transactionContext: ServerContext, { even
 }
 
 /** For a reminder that no channel delivered. Without an email address it fails for `failureReason`, and the owner is told. */
-export async function fallBackToEmail(transactionContext: ServerContext, details: ReminderDetails, failureReason: ReminderFailureReason): Promise<ReminderOutcome> {
+export async function fallBackToEmail(
+  transactionContext: ServerContext,
+  details: ReminderDetails,
+  failureReason: ReminderFailureReason,
+): Promise<ReminderOutcome> {
   if (!await buildReminderEmail(transactionContext, details.event)) {
     return reportUnreachedCustomer(transactionContext, details, failureReason)
   }

@@ -52,7 +52,10 @@ async function createRemindedBooking() {
   return {
     ...booking,
     receiveStatus: (status, graphCode) => receiveWebhook(buildStatusWebhook({ channel, id: message.externalId, status, graphCode })),
-    pressButton: response => receiveWebhook(buildMessageWebhook({ channel, sentAt: server.clock.now() }, { type: 'button', button: { text: response, payload: `${response}:${reminder.id}` } })),
+    pressButton: response => receiveWebhook(buildMessageWebhook({ channel, sentAt: server.clock.now() }, {
+      type: 'button',
+      button: { text: response, payload: `${response}:${reminder.id}` },
+    })),
   }
 }
 
@@ -115,7 +118,10 @@ describe('the reminder schedule', () => {
     await patchEvent(owner, event, { startAt: '2027-02-12T16:00:00Z' })
     await runReminders(server, HOUR_BEFORE)
 
-    expect(await listReminders()).toMatchObject([{ dueAt: '2027-02-11T16:00:00.000Z', status: 'scheduled' }, { dueAt: '2027-02-12T15:00:00.000Z', status: 'scheduled' }])
+    expect(await listReminders()).toMatchObject([
+      { dueAt: '2027-02-11T16:00:00.000Z', status: 'scheduled' },
+      { dueAt: '2027-02-12T15:00:00.000Z', status: 'scheduled' },
+    ])
   })
 })
 

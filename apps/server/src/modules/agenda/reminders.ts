@@ -33,7 +33,10 @@ export async function replaceReminders(transactionContext: ServerContext, event:
 }
 
 export async function findReminder(context: ServerContext, businessId: string, reminderId: string): Promise<ReminderRow | undefined> {
-  const [reminder] = await context.database.select().from(eventReminders).where(and(eq(eventReminders.businessId, businessId), eq(eventReminders.id, reminderId)))
+  const [reminder] = await context.database
+    .select()
+    .from(eventReminders)
+    .where(and(eq(eventReminders.businessId, businessId), eq(eventReminders.id, reminderId)))
   return reminder
 }
 

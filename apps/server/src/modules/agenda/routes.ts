@@ -1,7 +1,15 @@
 import { createRoute } from '@hono/zod-openapi'
 import { businessHoursSchema } from '@recado/contracts/business-hours'
 import { idParamsSchema } from '@recado/contracts/common'
-import { availabilityQuerySchema, eventInputSchema, eventPageSchema, eventQuerySchema, eventSchema, eventUpdateSchema, slotPageSchema } from '@recado/contracts/events'
+import {
+  availabilityQuerySchema,
+  eventInputSchema,
+  eventPageSchema,
+  eventQuerySchema,
+  eventSchema,
+  eventUpdateSchema,
+  slotPageSchema,
+} from '@recado/contracts/events'
 import { customers } from '@recado/db/schema'
 
 import { requirePermission } from '../../http/authorization.ts'

@@ -23,6 +23,7 @@ describe('formatForChannel', () => {
   })
 
   it.each(['instagram', 'messenger'])('gives %s plain text', (channelKind) => {
-    expect(formatForChannel('## Precios\n**Corte**: [pagar](https://example.com/a_b_c)', channelKind)).toBe('Precios\n\nCorte: pagar: https://example.com/a_b_c')
+    expect(formatForChannel('## Precios\n**Corte**: [pagar](https://example.com/a_b_c)', channelKind))
+      .toBe('Precios\n\nCorte: pagar: https://example.com/a_b_c')
   })
 })

@@ -55,7 +55,9 @@ export function getCurrencySymbol(business: BusinessRow): string {
 /** A symbol of letters is a mark only for a business that uses it, because "Q10" is a product elsewhere. */
 function isAdjacentToSymbol(prefix: string, suffix: string, symbol: string): boolean {
   const escapedSymbol = RegExp.escape(symbol)
-  return new RegExp(String.raw`(?<!\p{L})${escapedSymbol}\.? ?$`, 'u').test(prefix) || new RegExp(String.raw`^ ?${escapedSymbol}(?!\p{L}|\.? ?\d)`, 'u').test(suffix)
+  const prefixPattern = new RegExp(String.raw`(?<!\p{L})${escapedSymbol}\.? ?$`, 'u')
+  const suffixPattern = new RegExp(String.raw`^ ?${escapedSymbol}(?!\p{L}|\.? ?\d)`, 'u')
+  return prefixPattern.test(prefix) || suffixPattern.test(suffix)
 }
 
 /** The most specific code, name or symbol around a number, so "USD" in "$80 USD". */

@@ -5,7 +5,24 @@ import { findUnsupportedClaims } from './draft-check.ts'
 const BUSINESS = { currency: 'MXN', locale: 'es', country: 'MX' }
 
 describe('findUnsupportedClaims', () => {
-  it.each(['$150', '$ 150', '150$', 'R$ 150', '150 €', '150 pesos', '150 dólares', '150 reais', 'MXN 150', '150 BRL', 'S/ 150', 'S/.150', '150 R$', '150 US$', '150 Bs', '150 M.N'])('reports %s', (amount) => {
+  it.each([
+    '$150',
+    '$ 150',
+    '150$',
+    'R$ 150',
+    '150 €',
+    '150 pesos',
+    '150 dólares',
+    '150 reais',
+    'MXN 150',
+    '150 BRL',
+    'S/ 150',
+    'S/.150',
+    '150 R$',
+    '150 US$',
+    '150 Bs',
+    '150 M.N',
+  ])('reports %s', (amount) => {
     expect(findUnsupportedClaims(`El corte cuesta ${amount}.`, ['Corte $80'], BUSINESS)).toEqual(['150'])
   })
 

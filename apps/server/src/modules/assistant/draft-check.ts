@@ -12,10 +12,12 @@ const SCALE_PATTERN = /(?: ?(?:(?<million>mill[oó]n(?:es)?|milh(?:ão|ões)|mil
 const NUMBER_PATTERN = new RegExp(DIGITS_PATTERN.source + SCALE_PATTERN.source, 'giu')
 const CONTEXT_LENGTH = 30
 
+const MEASURE_UNITS = 'am|pm|h|hs|hrs?|hours?|horas?|min|minutes?|minutos?|days?|dias?|weeks?|semanas?|months?|meses|years?|anos?|ml|mg|g|kg|cm|km'
+const COUNT_UNITS = 'servings|porciones|porcoes|sessions|sesiones|sessoes|people|personas|pessoas|pieces|piezas|pecas|units|unidades|capsul[ae]s'
 // A time, date, code, percentage, duration, measure or count in a source is not a price.
 const NON_PRICE_PREFIX_PATTERN = /(?:\d[:/]|[\p{L}#])$/u
-const NON_PRICE_SUFFIX_PATTERN = /^(?:[:/]\d| ?%| ?(?:am|pm|h|hs|hrs?|hours?|horas?|min|minutes?|minutos?|days?|dias?|weeks?|semanas?|months?|meses|years?|anos?|ml|mg|g|kg|cm|km)\b)/
-const COUNT_SUFFIX_PATTERN = /^ (?:servings|porciones|porcoes|sessions|sesiones|sessoes|people|personas|pessoas|pieces|piezas|pecas|units|unidades|capsul[ae]s)\b/
+const NON_PRICE_SUFFIX_PATTERN = new RegExp(String.raw`^(?:[:/]\d| ?%| ?(?:${MEASURE_UNITS})\b)`)
+const COUNT_SUFFIX_PATTERN = new RegExp(String.raw`^ (?:${COUNT_UNITS})\b`)
 const URL_OR_PHONE_PATTERN = /https?:\/\/\S+|(?:\+|\b(?:tel|tel[eé]fon[eo]|cel|phone|fone|whatsapp)[.: (]+)\d[\d ()-]{6,}\d/giu
 
 interface NumberMention {

@@ -81,7 +81,11 @@ async function draftCheckedReply(context: ServerContext, session: ReplySession, 
 }
 
 /** Decides the response to a dialogue, for the reply job and the Simulator alike. `actions` lists what the tools did. */
-export async function draftReply(context: ServerContext, subject: ReplySubject, dialogue: Dialogue): Promise<{ outcome: ReplyOutcome, actions: AssistantAction[] }> {
+export async function draftReply(
+  context: ServerContext,
+  subject: ReplySubject,
+  dialogue: Dialogue,
+): Promise<{ outcome: ReplyOutcome, actions: AssistantAction[] }> {
   if (dialogue.unansweredMessages.some(message => message.transcriptStatus === 'failed')) {
     const text = translateText(subject.business.locale, 'assistant:unreadableMedia')
     return { outcome: { type: 'fallback', text, flagReason: 'unreadable_media' }, actions: [] }

@@ -1,6 +1,17 @@
 import { listWords } from '@recado/contracts/text'
 
-const REFUND_KEYWORDS = ['refund', 'money back', 'reembolso', 'reembolsar', 'devolución', 'dinero de vuelta', 'estorno', 'estornar', 'devolução', 'dinheiro de volta']
+const REFUND_KEYWORDS = [
+  'refund',
+  'money back',
+  'reembolso',
+  'reembolsar',
+  'devolución',
+  'dinero de vuelta',
+  'estorno',
+  'estornar',
+  'devolução',
+  'dinheiro de volta',
+]
 const POLICY_KEYWORDS = ['policy', 'política', 'políticas']
 
 /** Matches whole words and phrases, ignoring case, accents and punctuation. */

@@ -25,7 +25,9 @@ describe('audio and images', () => {
 
     const conversation = await answerMedia(VOICE_NOTE)
 
-    expect(server.model.completionRequests.map(({ messages }) => messages.at(-1).content)).toEqual(['(audio message: "Is there an online consultation on Thursday?")'])
+    expect(server.model.completionRequests.map(({ messages }) => messages.at(-1).content)).toEqual([
+      '(audio message: "Is there an online consultation on Thursday?")',
+    ])
     expect(conversation.lastMessage.text).toBe('Yes, there is.')
   })
 

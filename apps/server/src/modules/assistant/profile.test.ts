@@ -27,7 +27,14 @@ describe('assistant profile', () => {
     const { owner } = await createBusiness(server)
     await updateAssistantProfile(owner, { canBook: false })
 
-    const { body } = await owner.put('/api/assistant-profile', { name: 'Sol', tone: 'formal', guidelines: '', handoffKeywords: [], collectFields: [], categories: [] })
+    const { body } = await owner.put('/api/assistant-profile', {
+      name: 'Sol',
+      tone: 'formal',
+      guidelines: '',
+      handoffKeywords: [],
+      collectFields: [],
+      categories: [],
+    })
 
     expect(body).toMatchObject({ name: 'Sol', canBook: false, canTakeOrders: true })
   })
@@ -35,7 +42,10 @@ describe('assistant profile', () => {
   it('lists what a new business lacks for booking and for orders', async () => {
     const { owner } = await createBusiness(server)
 
-    expect((await owner.get('/api/assistant-profile/missing-requirements')).body).toEqual({ booking: ['hours', 'service'], orders: ['product', 'paymentProvider'] })
+    expect((await owner.get('/api/assistant-profile/missing-requirements')).body).toEqual({
+      booking: ['hours', 'service'],
+      orders: ['product', 'paymentProvider'],
+    })
   })
 
   it('requires a payment provider for booking a prepaid service', async () => {
@@ -45,7 +55,10 @@ describe('assistant profile', () => {
     expect((await owner.get('/api/assistant-profile/missing-requirements')).body.booking).toEqual(['hours', 'paymentProvider'])
   })
 
-  it.each([[null, ['hours', 'videoLink']], ['https://meet.example.com/sol', ['hours']]])('for an online service with the video link %s requires %j', async (videoLink, expectedRequirements) => {
+  it.each([
+    [null, ['hours', 'videoLink']],
+    ['https://meet.example.com/sol', ['hours']],
+  ])('for an online service with the video link %s requires %j', async (videoLink, expectedRequirements) => {
     const { owner } = await createBusiness(server)
     await createItem(owner, { kind: 'service', durationMin: 30, isOnline: true, videoLink })
 

@@ -50,7 +50,10 @@ describe('reply quota', () => {
 })
 
 describe('monthly reset', () => {
-  it.each([['2026-02-10T05:30:00Z', 120], ['2026-02-10T06:00:00Z', 0]])('follows the time zone of the business: at %s the count is %i', async (time, expectedCount) => {
+  it.each([
+    ['2026-02-10T05:30:00Z', 120],
+    ['2026-02-10T06:00:00Z', 0],
+  ])('follows the time zone of the business: at %s the count is %i', async (time, expectedCount) => {
     server.clock.setTime('2026-01-10T18:00:00Z')
     const { owner } = await createConversationWithUsage(120)
 

@@ -58,7 +58,12 @@ export function addBookingSource(session: ReplySession, event: AgendaEvent): Ref
 export function addOrderSource(session: ReplySession, order: Order): ReferenceSource {
   const { business } = session
   const title = translateText(business.locale, 'orders:heading', { number: order.number })
-  return addSource(session, { kind: 'sales', recordId: order.id, title, text: joinFacts([describeQuote(business, order), translateFact(business, `statuses.${order.status}`)]) })
+  return addSource(session, {
+    kind: 'sales',
+    recordId: order.id,
+    title,
+    text: joinFacts([describeQuote(business, order), translateFact(business, `statuses.${order.status}`)]),
+  })
 }
 
 export function addLinkSource(session: ReplySession, link: PaymentLink): ReferenceSource {

@@ -11,8 +11,9 @@ const TIME_PATTERN = new RegExp(
   + String.raw`(?<halfHour> y media| e meia)?(?: ?(?:(?<morning>${MORNING})|(?<afternoon>${AFTERNOON})))?`,
   'g',
 )
+const MONTH_PREFIXES = 'jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec'
 // What follows the weekday in "jueves 14", "quinta-feira, dia 14" and "thursday, january 14".
-const DAY_OF_MONTH = String.raw`(?:-feira)?[,( ]*(?:(?:dia|the|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*) )?(?<date>\d{1,2}(?:/\d{1,2})?(?!\d))?`
+const DAY_OF_MONTH = String.raw`(?:-feira)?[,( ]*(?:(?:dia|the|(?:${MONTH_PREFIXES})[a-z]*) )?(?<date>\d{1,2}(?:/\d{1,2})?(?!\d))?`
 
 /** The minutes of the day that a match can denote: none if nothing marks it as a time, and two for "a las 4". */
 function listMinutesOfDay({ preposition, hour = '', minute, unit, halfHour, morning, afternoon }: Partial<Record<string, string>>): number[] {

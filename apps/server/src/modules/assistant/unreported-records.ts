@@ -24,7 +24,10 @@ function buildConversationCondition({ businessId, conversationId }: Conversation
 
 /** Call it in the transaction that changes the record, so that the customer is notified even after a crash. */
 export async function addUnreportedRecord(transactionContext: ServerContext, { id, businessId }: ConversationRow, card: RecordCard): Promise<void> {
-  await transactionContext.database.insert(unreportedRecords).values({ businessId, conversationId: id, kind: card.kind, recordId: card.id }).onConflictDoNothing()
+  await transactionContext.database
+    .insert(unreportedRecords)
+    .values({ businessId, conversationId: id, kind: card.kind, recordId: card.id })
+    .onConflictDoNothing()
 }
 
 export async function hasUnreportedRecords(context: ServerContext, job: ConversationJob): Promise<boolean> {
@@ -33,7 +36,10 @@ export async function hasUnreportedRecords(context: ServerContext, job: Conversa
 
 /** Call it in the transaction that stores the message about the records. */
 export async function takeUnreportedRecords(transactionContext: ServerContext, job: ConversationJob): Promise<RecordCard[]> {
-  return transactionContext.database.delete(unreportedRecords).where(buildConversationCondition(job)).returning({ kind: unreportedRecords.kind, id: unreportedRecords.recordId })
+  return transactionContext.database
+    .delete(unreportedRecords)
+    .where(buildConversationCondition(job))
+    .returning({ kind: unreportedRecords.kind, id: unreportedRecords.recordId })
 }
 
 /** Sends the automatic message, with its payment link, of each booking or order that no reply has reported. */
@@ -48,7 +54,13 @@ export async function sendUnreportedRecords(context: ServerContext, job: Convers
       }
       else {
         const summary = await buildOrderSummary(transactionContext, await getOrder(transactionContext, businessId, card.id))
-        await sendAutomaticMessage(transactionContext, businessId, { ...summary, customerId: customer.id, conversationId, cards: [card], clientMessageId: `order:${card.id}` })
+        await sendAutomaticMessage(transactionContext, businessId, {
+          ...summary,
+          customerId: customer.id,
+          conversationId,
+          cards: [card],
+          clientMessageId: `order:${card.id}`,
+        })
       }
     }
   })

@@ -20,7 +20,12 @@ async function listPaidPurchases(context: ServerContext, businessId: string): Pr
     .where(and(eq(planPurchases.businessId, businessId), gt(planPurchases.monthCount, 0)))
     .orderBy(desc(planPurchases.createdAt))
     .limit(MAX_LISTED_PURCHASE_COUNT)
-  return rows.map(({ id, amount, currency, monthCount, createdAt }) => ({ id, amount: multiplyAmount(amount, monthCount), currency, createdAt: createdAt.toISOString() }))
+  return rows.map(({ id, amount, currency, monthCount, createdAt }) => ({
+    id,
+    amount: multiplyAmount(amount, monthCount),
+    currency,
+    createdAt: createdAt.toISOString(),
+  }))
 }
 
 export async function getPlanStatus(context: ServerContext, businessId: string): Promise<PlanStatus> {

@@ -29,7 +29,8 @@ async function runPlanExpiry(...times) {
 function runSetPlan(...commandArguments) {
   const { DATABASE_URL, STORAGE_DIRECTORY, PUBLIC_URL } = server.context.config
   const scriptPath = path.join(import.meta.dirname, '../../commands/set-plan.ts')
-  return promisify(execFile)(process.execPath, [scriptPath, ...commandArguments], { env: { ...server.environment, DATABASE_URL, STORAGE_DIRECTORY, PUBLIC_URL } })
+  const env = { ...server.environment, DATABASE_URL, STORAGE_DIRECTORY, PUBLIC_URL }
+  return promisify(execFile)(process.execPath, [scriptPath, ...commandArguments], { env })
 }
 
 describe('the end of Pro', () => {

@@ -34,7 +34,11 @@ describe('buying Pro', () => {
 
     await buyMonth(owner)
 
-    expect(await getPlan(owner)).toMatchObject({ plan: 'pro', expiresAt: expect.stringMatching(/^2027-06-10/), purchases: [{ amount: '29.00', currency: 'USD' }] })
+    expect(await getPlan(owner)).toMatchObject({
+      plan: 'pro',
+      expiresAt: expect.stringMatching(/^2027-06-10/),
+      purchases: [{ amount: '29.00', currency: 'USD' }],
+    })
   })
 
   it('changes nothing when the owner only returns from the provider', async () => {

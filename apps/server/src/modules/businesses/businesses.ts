@@ -12,7 +12,11 @@ import { runInTransaction } from '../../infrastructure/transactions.ts'
 import { getNextPeriod } from './billing-period.ts'
 import { addMember, serializeMember } from './members.ts'
 
-const getBusinessQuery = definePreparedQuery(database => database.select().from(businesses).where(eq(businesses.id, sql.placeholder('businessId'))).prepare('get_business'))
+const getBusinessQuery = definePreparedQuery(database => database
+  .select()
+  .from(businesses)
+  .where(eq(businesses.id, sql.placeholder('businessId')))
+  .prepare('get_business'))
 
 function serializeBusiness(row: BusinessRow): Business {
   return {

@@ -18,7 +18,15 @@ interface NewMember {
 }
 
 export function serializeMember(row: MemberRow): Member {
-  return { id: row.id, businessId: row.businessId, authSubject: row.authSubject, email: row.email, name: row.name, role: row.role, createdAt: row.createdAt.toISOString() }
+  return {
+    id: row.id,
+    businessId: row.businessId,
+    authSubject: row.authSubject,
+    email: row.email,
+    name: row.name,
+    role: row.role,
+    createdAt: row.createdAt.toISOString(),
+  }
 }
 
 export async function addMember(context: ServerContext, businessId: string, newMember: NewMember): Promise<MemberRow> {

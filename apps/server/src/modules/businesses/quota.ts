@@ -27,7 +27,10 @@ export function hasReplyQuota(business: BusinessRow): boolean {
   return business.aiRepliesUsed < PLAN_LIMITS[business.plan].aiReplyCount
 }
 
-/** Takes one AI reply and returns the updated business, or throws `ReplyQuotaError` at the limit. The conditional update keeps the count exact under concurrency. */
+/**
+ * Takes one AI reply and returns the updated business, or throws `ReplyQuotaError` at the limit.
+ * The conditional update keeps the count exact under concurrency.
+ */
 export async function consumeReplyQuota(context: ServerContext, business: BusinessRow): Promise<BusinessRow> {
   const [updatedBusiness] = await getQuotaUpdateQuery(context.database).execute({ businessId: business.id, limit: PLAN_LIMITS[business.plan].aiReplyCount })
   if (!updatedBusiness) {

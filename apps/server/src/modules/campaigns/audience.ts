@@ -38,7 +38,12 @@ export async function listExclusions(context: ServerContext, businessId: string,
     return {
       reason,
       count: await context.database.$count(customers, condition),
-      customers: await context.database.select(CUSTOMER_SUMMARY_COLUMNS).from(customers).where(condition).orderBy(customers.searchText).limit(EXCLUSION_SAMPLE_SIZE),
+      customers: await context.database
+        .select(CUSTOMER_SUMMARY_COLUMNS)
+        .from(customers)
+        .where(condition)
+        .orderBy(customers.searchText)
+        .limit(EXCLUSION_SAMPLE_SIZE),
     }
   }))
   return exclusions.filter(exclusion => exclusion.count > 0)

@@ -102,8 +102,14 @@ export async function recordMessageOutcome(context: ServerContext, { businessId,
 
 /** Also restarts the sending of a number whose job has exhausted its retries. */
 export async function startDueCampaigns(context: ServerContext): Promise<void> {
-  await context.database.update(campaigns).set({ status: 'sending' }).where(and(eq(campaigns.status, 'scheduled'), lte(campaigns.scheduledAt, context.clock.now())))
-  const jobs = await context.database.selectDistinct({ businessId: campaigns.businessId, channelId: campaigns.channelId }).from(campaigns).where(eq(campaigns.status, 'sending'))
+  await context.database
+    .update(campaigns)
+    .set({ status: 'sending' })
+    .where(and(eq(campaigns.status, 'scheduled'), lte(campaigns.scheduledAt, context.clock.now())))
+  const jobs = await context.database
+    .selectDistinct({ businessId: campaigns.businessId, channelId: campaigns.channelId })
+    .from(campaigns)
+    .where(eq(campaigns.status, 'sending'))
   for (const job of jobs) {
     await enqueueJob(context, CAMPAIGN_SEND_QUEUE, job)
   }

@@ -25,7 +25,12 @@ function getRecipientError(customer: CustomerRow, template: TemplateRow, values:
 }
 
 export async function listQueuedCustomerIds(context: ServerContext, campaignId: string, limit: number): Promise<string[]> {
-  const rows = await context.database.select().from(campaignRecipients).where(buildQueuedCondition(campaignId)).orderBy(campaignRecipients.position).limit(limit)
+  const rows = await context.database
+    .select()
+    .from(campaignRecipients)
+    .where(buildQueuedCondition(campaignId))
+    .orderBy(campaignRecipients.position)
+    .limit(limit)
   return rows.map(row => row.customerId)
 }
 

@@ -47,7 +47,8 @@ export async function insertRecipients(transactionContext: ServerContext, { id, 
 }
 
 export async function listRecipients(context: ServerContext, businessId: string, campaignId: string, query: RecipientQuery): Promise<Page<CampaignRecipient>> {
-  requireRow(await context.database.select({ id: campaigns.id }).from(campaigns).where(buildCampaignIdCondition(businessId, campaignId)), 'Campaign', campaignId)
+  const campaignRows = await context.database.select({ id: campaigns.id }).from(campaigns).where(buildCampaignIdCondition(businessId, campaignId))
+  requireRow(campaignRows, 'Campaign', campaignId)
   const rows = await context.database
     .select({
       position: campaignRecipients.position,

@@ -1,5 +1,12 @@
 import { createRoute } from '@hono/zod-openapi'
-import { campaignInputSchema, campaignPageSchema, campaignPreviewSchema, campaignSchema, recipientPageSchema, recipientQuerySchema } from '@recado/contracts/campaigns'
+import {
+  campaignInputSchema,
+  campaignPageSchema,
+  campaignPreviewSchema,
+  campaignSchema,
+  recipientPageSchema,
+  recipientQuerySchema,
+} from '@recado/contracts/campaigns'
 import { idParamsSchema, pageQuerySchema } from '@recado/contracts/common'
 
 import { requirePermission } from '../../http/authorization.ts'

@@ -28,7 +28,10 @@ describe('creating a campaign', () => {
     expect(body).toMatchObject({
       recipientCount: 3,
       content: { body: 'Hi Ana, we have news for you.' },
-      exclusions: [{ reason: 'opted_out', count: 1, customers: [{ displayName: 'Dora' }] }, { reason: 'no_phone', count: 1, customers: [{ displayName: 'Eva' }] }],
+      exclusions: [
+        { reason: 'opted_out', count: 1, customers: [{ displayName: 'Dora' }] },
+        { reason: 'no_phone', count: 1, customers: [{ displayName: 'Eva' }] },
+      ],
     })
   })
 
@@ -100,7 +103,12 @@ describe('creating a campaign', () => {
     expect((await agent.post('/api/campaigns', buildCampaignFields(template))).status).toBe(403)
   })
 
-  it.each([['get', ''], ['get', '/recipients'], ['post', '/cancel'], ['post', '/resume']])('hides it from another business for %s %s', async (method, pathSuffix) => {
+  it.each([
+    ['get', ''],
+    ['get', '/recipients'],
+    ['post', '/cancel'],
+    ['post', '/resume'],
+  ])('hides it from another business for %s %s', async (method, pathSuffix) => {
     const { owner, template } = await createCampaignBusiness(server)
     const campaign = await createCampaign(owner, template)
     const { owner: otherOwner } = await createBusiness(server)

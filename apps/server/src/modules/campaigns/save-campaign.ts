@@ -55,7 +55,10 @@ export async function previewCampaign(context: ServerContext, businessId: string
 
 async function findRepeatedCampaign(transactionContext: ServerContext, businessId: string, idempotencyKey: string): Promise<Campaign | undefined> {
   await acquireAdvisoryLock(transactionContext, `campaign:${businessId}:${idempotencyKey}`)
-  const [row] = await transactionContext.database.select().from(campaigns).where(and(eq(campaigns.businessId, businessId), eq(campaigns.idempotencyKey, idempotencyKey)))
+  const [row] = await transactionContext.database
+    .select()
+    .from(campaigns)
+    .where(and(eq(campaigns.businessId, businessId), eq(campaigns.idempotencyKey, idempotencyKey)))
   return row && getCampaign(transactionContext, businessId, row.id)
 }
 

@@ -32,7 +32,11 @@ describe('sending a campaign', () => {
   it('fills in each customer\'s first name', async () => {
     const { channel } = await startCampaign()
 
-    expect(await sendCampaigns(channel, 'text')).toEqual(['Hi Ana, we have news for you.', 'Hi Beto, we have news for you.', 'Hi Ximena, we have news for you.'])
+    expect(await sendCampaigns(channel, 'text')).toEqual([
+      'Hi Ana, we have news for you.',
+      'Hi Beto, we have news for you.',
+      'Hi Ximena, we have news for you.',
+    ])
   })
 
   it('uses the fallback for a customer without a name', async () => {

@@ -1,5 +1,13 @@
 import { createRoute } from '@hono/zod-openapi'
-import { itemImageSchema, itemInputSchema, itemPageSchema, itemQuerySchema, itemSchema, itemUpdateSchema, MAX_ITEM_IMAGE_BYTES } from '@recado/contracts/catalog'
+import {
+  itemImageSchema,
+  itemInputSchema,
+  itemPageSchema,
+  itemQuerySchema,
+  itemSchema,
+  itemUpdateSchema,
+  MAX_ITEM_IMAGE_BYTES,
+} from '@recado/contracts/catalog'
 import { idParamsSchema } from '@recado/contracts/common'
 
 import { requirePermission } from '../../http/authorization.ts'

@@ -18,7 +18,13 @@ export async function createItem(context: ServerContext, businessId: string, inp
   const business = await getBusiness(context, businessId)
   const rows = await context.database
     .insert(items)
-    .values({ ...input, ...buildKindColumns(input.kind ?? 'product'), businessId, currency: input.currency ?? business.currency, createdAt: context.clock.now() })
+    .values({
+      ...input,
+      ...buildKindColumns(input.kind ?? 'product'),
+      businessId,
+      currency: input.currency ?? business.currency,
+      createdAt: context.clock.now(),
+    })
     .returning()
   invalidateResource(context, getBusinessRoom(businessId), 'items')
   return serializeItem(getOnlyRow(rows))

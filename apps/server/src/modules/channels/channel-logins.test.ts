@@ -43,7 +43,10 @@ describe('connecting through Meta\'s login', () => {
   it('refuses a code that Meta does not know', async () => {
     const { owner } = await createBusiness(server)
 
-    expect(await owner.post('/api/channel-logins', { kind: 'messenger', code: 'expired' })).toMatchObject({ status: 422, body: { code: 'channel_login_failed' } })
+    expect(await owner.post('/api/channel-logins', { kind: 'messenger', code: 'expired' })).toMatchObject({
+      status: 422,
+      body: { code: 'channel_login_failed' },
+    })
   })
 
   it('hides a login from another business', async () => {

@@ -23,7 +23,11 @@ export async function createChannelLogin(context: ServerContext, businessId: str
   }
   const { id } = getOnlyRow(await context.database
     .insert(channelLogins)
-    .values({ businessId, accountsRef: encryptSecret(config.ENCRYPTION_KEY, JSON.stringify(accounts)), expiresAt: addMinutes(context.clock.now(), LOGIN_TTL_MINUTES) })
+    .values({
+      businessId,
+      accountsRef: encryptSecret(config.ENCRYPTION_KEY, JSON.stringify(accounts)),
+      expiresAt: addMinutes(context.clock.now(), LOGIN_TTL_MINUTES),
+    })
     .returning({ id: channelLogins.id }))
   return { id, accounts: accounts.map(({ externalAccountId, displayName, handle }) => ({ externalAccountId, displayName, handle })) }
 }

@@ -28,7 +28,12 @@ export async function declineAttempt(transactionContext: ServerContext, link: Pa
   }
 }
 
-async function requestCapture(context: ServerContext, link: PaymentLinkRow, checkoutId: string, attempt: JobAttempt): Promise<CaptureResult | PaymentRefusedError> {
+async function requestCapture(
+  context: ServerContext,
+  link: PaymentLinkRow,
+  checkoutId: string,
+  attempt: JobAttempt,
+): Promise<CaptureResult | PaymentRefusedError> {
   try {
     const { adapter } = await getPaymentAccount(context, link.businessId, link.provider)
     return await adapter.captureCheckout(checkoutId)

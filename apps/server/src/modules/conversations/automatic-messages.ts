@@ -55,7 +55,12 @@ async function lockCandidates(transactionContext: ServerContext, businessId: str
 }
 
 /** An open window comes first, then a template in an existing WhatsApp conversation, then a template to the customer's phone. */
-async function chooseTarget(transactionContext: ServerContext, customer: CustomerRow, candidates: ConversationDetails[], template?: AutomaticTemplate): Promise<MessageTarget | null> {
+async function chooseTarget(
+  transactionContext: ServerContext,
+  customer: CustomerRow,
+  candidates: ConversationDetails[],
+  template?: AutomaticTemplate,
+): Promise<MessageTarget | null> {
   const openCandidate = candidates.find(candidate => getSendRestriction(candidate, transactionContext.clock.now()) === null)
   if (openCandidate) {
     return { conversationId: openCandidate.conversation.id }
@@ -97,7 +102,15 @@ export async function sendAutomaticMessage(context: ServerContext, businessId: s
       return { outcome: 'unreachable', reason: restriction ?? 'no_conversation' }
     }
     const { conversationId, template } = target
-    const message = await storeOutboundMessage(fixedClockContext, businessId, conversationId, { author: 'system', text, cards, buttons, receipt, template, clientMessageId })
+    const message = await storeOutboundMessage(fixedClockContext, businessId, conversationId, {
+      author: 'system',
+      text,
+      cards,
+      buttons,
+      receipt,
+      template,
+      clientMessageId,
+    })
     return { outcome: 'queued', message }
   })
 }

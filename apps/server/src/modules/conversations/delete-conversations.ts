@@ -11,11 +11,20 @@ import { DELIVERY_QUEUE, DOWNLOAD_QUEUE, INTERPRETATION_QUEUE, PROFILE_QUEUE, RE
 const CONVERSATION_QUEUES = [DELIVERY_QUEUE, DOWNLOAD_QUEUE, INTERPRETATION_QUEUE, PROFILE_QUEUE, REPLY_QUEUE]
 
 export async function lockCustomerConversations(transactionContext: ServerContext, businessId: string, customerId: string): Promise<ConversationRow[]> {
-  return transactionContext.database.select().from(conversations).where(and(eq(conversations.businessId, businessId), eq(conversations.customerId, customerId))).for('update')
+  return transactionContext.database
+    .select()
+    .from(conversations)
+    .where(and(eq(conversations.businessId, businessId), eq(conversations.customerId, customerId)))
+    .for('update')
 }
 
 /** Deletes conversations with their messages and jobs, and leaves tombstones for the apps. */
-export async function deleteConversations(transactionContext: ServerContext, businessId: string, conversationIds: string[], successorId?: string): Promise<void> {
+export async function deleteConversations(
+  transactionContext: ServerContext,
+  businessId: string,
+  conversationIds: string[],
+  successorId?: string,
+): Promise<void> {
   for (const conversationId of conversationIds) {
     await transactionContext.database.delete(conversations).where(and(eq(conversations.businessId, businessId), eq(conversations.id, conversationId)))
     await transactionContext.database.insert(deletedConversations).values({ id: conversationId, businessId, successorId })

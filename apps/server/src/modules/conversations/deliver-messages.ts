@@ -63,7 +63,12 @@ async function claimMessage(context: ServerContext, messageId: string, attempted
 }
 
 /** Records what a delivery error says about the channel or the customer. */
-export async function applyDeliveryError(context: ServerContext, channel: ChannelRow, errorCode: DeliveryErrorCode | null, message?: MessageRow): Promise<void> {
+export async function applyDeliveryError(
+  context: ServerContext,
+  channel: ChannelRow,
+  errorCode: DeliveryErrorCode | null,
+  message?: MessageRow,
+): Promise<void> {
   if (errorCode === 'channel_unauthorized') {
     await markChannelError(context, channel)
   }

@@ -26,7 +26,11 @@ async function findPendingDownload(context: ServerContext, job: MessageJob): Pro
   return message
 }
 
-async function fetchMedia(context: ServerContext, { businessId, conversationId }: MessageJob, source: NonNullable<MessageRow['mediaSource']>): Promise<MediaRow> {
+async function fetchMedia(
+  context: ServerContext,
+  { businessId, conversationId }: MessageJob,
+  source: NonNullable<MessageRow['mediaSource']>,
+): Promise<MediaRow> {
   const { conversation } = await getConversationDetails(context, businessId, conversationId)
   const channel = await getChannel(context, businessId, conversation.channelId)
   const bytes = await context.integrations.channelAdapters[channel.kind].downloadFile(getChannelAccess(context, channel), source.reference)

@@ -32,7 +32,11 @@ function buildSameContentCondition({ content, sentAt }: EchoEvent): SQL | undefi
 
 async function findEchoedMessage(context: ServerContext, conversationId: string, event: EchoEvent): Promise<MessageRow | undefined> {
   async function findMessage(condition: SQL | undefined): Promise<MessageRow | undefined> {
-    const [message] = await context.database.select().from(messages).where(and(eq(messages.conversationId, conversationId), condition)).orderBy(asc(messages.sequence))
+    const [message] = await context.database
+      .select()
+      .from(messages)
+      .where(and(eq(messages.conversationId, conversationId), condition))
+      .orderBy(asc(messages.sequence))
     return message?.sendAttemptedAt ? message : undefined
   }
 

@@ -18,11 +18,16 @@ export async function importMessage(context: ServerContext, channel: ChannelRow,
     const conversation = await upsertConversation(transactionContext, channel, { customerId, recipientId: contact.recipientId, createdAt })
     if (content.mediaSource) {
       // WhatsApp lists past media as a placeholder first, and sends the file under the same id later.
-      await database.delete(messages).where(and(eq(messages.externalId, externalId), eq(messages.conversationId, conversation.id), eq(messages.type, 'unsupported')))
+      await database
+        .delete(messages)
+        .where(and(eq(messages.externalId, externalId), eq(messages.conversationId, conversation.id), eq(messages.type, 'unsupported')))
     }
     const message = await insertChannelMessage(transactionContext, conversation, channelMessage, { createdAt })
     if (message) {
-      await database.update(conversations).set({ ...buildLastMessageChanges(conversation, message), isListed: true }).where(eq(conversations.id, conversation.id))
+      await database
+        .update(conversations)
+        .set({ ...buildLastMessageChanges(conversation, message), isListed: true })
+        .where(eq(conversations.id, conversation.id))
     }
   })
 }

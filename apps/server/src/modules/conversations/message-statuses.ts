@@ -54,7 +54,9 @@ export async function recordStatusEvent(context: ServerContext, businessId: stri
     if (message) {
       return applyNotice(transactionContext, message, event)
     }
-    await transactionContext.database.insert(unmatchedStatuses).values({ businessId, externalId, status, errorCode, isBillable, createdAt: context.clock.now() })
+    await transactionContext.database
+      .insert(unmatchedStatuses)
+      .values({ businessId, externalId, status, errorCode, isBillable, createdAt: context.clock.now() })
     return undefined
   })
 }
@@ -64,7 +66,11 @@ export async function recordWatermark(context: ServerContext, channel: ChannelRo
     .select({ id: conversations.id })
     .from(customerIdentities)
     .innerJoin(conversations, and(eq(conversations.customerId, customerIdentities.customerId), eq(conversations.channelId, channel.id)))
-    .where(and(eq(customerIdentities.businessId, channel.businessId), eq(customerIdentities.channelKind, channel.kind), eq(customerIdentities.externalId, recipientId)))
+    .where(and(
+      eq(customerIdentities.businessId, channel.businessId),
+      eq(customerIdentities.channelKind, channel.kind),
+      eq(customerIdentities.externalId, recipientId),
+    ))
   const condition = and(
     inArray(messages.conversationId, conversationIds),
     eq(messages.direction, 'out'),

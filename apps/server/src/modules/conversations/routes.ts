@@ -1,6 +1,12 @@
 import { createRoute } from '@hono/zod-openapi'
 import { idParamsSchema, pageQuerySchema } from '@recado/contracts/common'
-import { conversationPageSchema, conversationQuerySchema, conversationSchema, conversationUpdateSchema, inboxSummarySchema } from '@recado/contracts/conversations'
+import {
+  conversationPageSchema,
+  conversationQuerySchema,
+  conversationSchema,
+  conversationUpdateSchema,
+  inboxSummarySchema,
+} from '@recado/contracts/conversations'
 import { messageInputSchema, messagePageSchema, messageParamsSchema, messageSchema } from '@recado/contracts/messages'
 import { templateMessageInputSchema } from '@recado/contracts/templates'
 import { customers } from '@recado/db/schema'
@@ -91,7 +97,9 @@ export function createConversationRoutes(context: ServerContext): Router {
   }), async (c) => {
     const { member } = c.var
     const { id } = c.req.valid('param')
-    return c.json(await sendAgentMessage(context, member, id, c.req.valid('json')).catch(error => rethrowDeletionError(context, member.businessId, id, error)), 201)
+    const message = await sendAgentMessage(context, member, id, c.req.valid('json'))
+      .catch(error => rethrowDeletionError(context, member.businessId, id, error))
+    return c.json(message, 201)
   })
 
   router.openapi(createRoute({

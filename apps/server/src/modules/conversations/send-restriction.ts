@@ -18,6 +18,9 @@ export function assertCanSend(details: ConversationDetails, now: Date, template?
   const restriction = getSendRestriction(details, now, template)
   if (restriction) {
     const { conversation, channel } = details
-    throw new ApiError(restriction, `Conversation ${conversation.id} has channel status ${channel.status} and lastInboundAt ${conversation.lastInboundAt?.toISOString() ?? null}`)
+    throw new ApiError(
+      restriction,
+      `Conversation ${conversation.id} has channel status ${channel.status} and lastInboundAt ${conversation.lastInboundAt?.toISOString() ?? null}`,
+    )
   }
 }

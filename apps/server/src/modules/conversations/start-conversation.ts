@@ -7,10 +7,17 @@ import type { ServerContext } from '../../infrastructure/context.ts'
 import { getOnlyRow } from '../../infrastructure/queries.ts'
 
 /** Returns the id of the customer's conversation on a WhatsApp number. A new one is unlisted until a change of it is published. */
-export async function ensureConversation(transactionContext: ServerContext, { id: customerId, businessId, phone }: CustomerRow, channelId: string): Promise<string> {
+export async function ensureConversation(
+  transactionContext: ServerContext,
+  { id: customerId, businessId, phone }: CustomerRow,
+  channelId: string,
+): Promise<string> {
   const { database, clock } = transactionContext
   if (!phone) {
-    const [conversation] = await database.select().from(conversations).where(and(eq(conversations.customerId, customerId), eq(conversations.channelId, channelId)))
+    const [conversation] = await database
+      .select()
+      .from(conversations)
+      .where(and(eq(conversations.customerId, customerId), eq(conversations.channelId, channelId)))
     if (!conversation) {
       throw new ApiError('customer_without_phone', `Customer ${customerId} has neither a phone nor a conversation on channel ${channelId}`)
     }

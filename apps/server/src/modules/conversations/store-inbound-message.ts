@@ -50,7 +50,10 @@ export async function storeInboundMessage(
   const customerId = await resolveCustomerId(transactionContext, businessId, kind, contact)
   const customer = await recordCustomerContact(transactionContext, customerId, contact, sentAt)
   const previousState = await upsertConversation(transactionContext, channel, { customerId, recipientId: contact.recipientId, createdAt })
-  const message = await insertChannelMessage(transactionContext, previousState, event, { createdAt, needsTranscript: expectsReply && isInterpretable(content.type) })
+  const message = await insertChannelMessage(transactionContext, previousState, event, {
+    createdAt,
+    needsTranscript: expectsReply && isInterpretable(content.type),
+  })
   if (!message) {
     return null
   }

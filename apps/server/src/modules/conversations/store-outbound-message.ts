@@ -88,7 +88,12 @@ export async function storeOutboundMessage(
       .insert(messages)
       .values(contents.map((content, index) => ({
         ...content,
-        ...index === contents.length - 1 && { sources, cards, clientMessageId, details: { ...content.details, buttons, receipt, campaignName: campaign?.name } },
+        ...index === contents.length - 1 && {
+          sources,
+          cards,
+          clientMessageId,
+          details: { ...content.details, buttons, receipt, campaignName: campaign?.name },
+        },
         ...campaign && { campaignId: campaign.id, isSilent: !details.conversation.isListed },
         businessId,
         conversationId,

@@ -16,7 +16,12 @@ async function createSender(templateOverrides) {
   const fixture = await createConnectedBusiness(server)
   const template = await createApprovedTemplate(server, fixture, templateOverrides)
   const customer = await createCustomer(fixture.owner, { displayName: 'Bia Torres', phone: '+55 31 98555-0142' })
-  const sendTemplate = overrides => fixture.owner.post('/api/template-messages', { templateId: template.id, customerId: customer.id, values: { body_1: 'Bia' }, ...overrides })
+  const sendTemplate = overrides => fixture.owner.post('/api/template-messages', {
+    templateId: template.id,
+    customerId: customer.id,
+    values: { body_1: 'Bia' },
+    ...overrides,
+  })
   return { ...fixture, customer, sendTemplate }
 }
 
@@ -37,7 +42,9 @@ describe('sending a template', () => {
 
     await receiveText(server, { channel, from: '553185550142', text: 'Oi' })
 
-    expect(await listConversations(owner)).toMatchObject([{ id: message.conversationId, lastMessage: { text: 'Oi' }, customer: { id: customer.id, phone: '+5531985550142' } }])
+    expect(await listConversations(owner)).toMatchObject([
+      { id: message.conversationId, lastMessage: { text: 'Oi' }, customer: { id: customer.id, phone: '+5531985550142' } },
+    ])
   })
 
   it('adds no ninth digit to a landline', async () => {

@@ -8,7 +8,15 @@ import { createConnectedBusiness } from '../../../test/factories/channels.ts'
 import { listConversations, receiveMedia, receiveText } from '../../../test/factories/conversations.ts'
 import { getStatistics } from '../../../test/factories/crm.ts'
 import { buildImageBytes } from '../../../test/factories/media.ts'
-import { connectPaymentProviders, createLink, createMerchant, deliverPaymentNotifications, getLink, listTransactions, payLink } from '../../../test/factories/payments.ts'
+import {
+  connectPaymentProviders,
+  createLink,
+  createMerchant,
+  deliverPaymentNotifications,
+  getLink,
+  listTransactions,
+  payLink,
+} from '../../../test/factories/payments.ts'
 import { setUpServer } from '../../../test/server-fixture.ts'
 import { listStoredFiles } from '../../../test/stored-files.ts'
 import { countRowsContaining } from '../../../test/table-scan.ts'

@@ -36,7 +36,10 @@ export async function refreshInsight(context: ServerContext, businessId: string,
   const business = await getBusiness(context, businessId)
   const aggregates = await computeAggregates(context, business, periodDays)
   if (!hasEnoughData(aggregates.current)) {
-    throw new ApiError('insufficient_data', `conversationCount ${aggregates.current.conversationCount} is below the minimum of ${MIN_INSIGHT_CONVERSATION_COUNT}`)
+    throw new ApiError(
+      'insufficient_data',
+      `conversationCount ${aggregates.current.conversationCount} is below the minimum of ${MIN_INSIGHT_CONVERSATION_COUNT}`,
+    )
   }
   await consumeRateLimit(context, REFRESHES_PER_BUSINESS, businessId)
 

@@ -30,7 +30,13 @@ describe('merging customers', () => {
   it('keeps the details of both records', async () => {
     const { owner } = await createBusiness(server)
     const customer = await createCustomer(owner, { phone: '+525555550101', tags: ['vip'], data: { City: 'Puebla' } })
-    const duplicate = await createCustomer(owner, { displayName: 'Teo V.', phone: '+525555550102', email: 'teo@example.test', tags: ['optout'], data: { City: 'León' } })
+    const duplicate = await createCustomer(owner, {
+      displayName: 'Teo V.',
+      phone: '+525555550102',
+      email: 'teo@example.test',
+      tags: ['optout'],
+      data: { City: 'León' },
+    })
 
     expect(await requireSuccess(requestMerge(owner, customer, duplicate))).toMatchObject({
       displayName: 'Teo Vidal',

@@ -15,14 +15,26 @@ type ConversationCounts = Pick<Metrics, 'conversationCount' | 'aiResolvedCount'>
 const FIRST_COLUMN_ORDINAL = sql`1`
 
 /** Counts each conversation once per group. `buildGroupIndex` assigns a timestamp to its group. */
-async function countConversations({ database }: ServerContext, period: ReportPeriod, buildGroupIndex: (timestamp: Column) => SQL<number>): Promise<ConversationCounts[]> {
+async function countConversations(
+  { database }: ServerContext,
+  period: ReportPeriod,
+  buildGroupIndex: (timestamp: Column) => SQL<number>,
+): Promise<ConversationCounts[]> {
   const activity = unionAll(
     database
-      .select({ groupIndex: buildGroupIndex(messages.createdAt).as('group_index'), conversationId: messages.conversationId, kind: sql`${messages.author}`.as('kind') })
+      .select({
+        groupIndex: buildGroupIndex(messages.createdAt).as('group_index'),
+        conversationId: messages.conversationId,
+        kind: sql`${messages.author}`.as('kind'),
+      })
       .from(messages)
       .where(and(buildPeriodCondition(messages, period), ne(messages.status, 'failed'))),
     database
-      .select({ groupIndex: buildGroupIndex(escalations.createdAt).as('group_index'), conversationId: escalations.conversationId, kind: sql`'escalation'`.as('kind') })
+      .select({
+        groupIndex: buildGroupIndex(escalations.createdAt).as('group_index'),
+        conversationId: escalations.conversationId,
+        kind: sql`'escalation'`.as('kind'),
+      })
       .from(escalations)
       .where(buildPeriodCondition(escalations, period)),
   ).as('activity')
@@ -38,7 +50,11 @@ async function countConversations({ database }: ServerContext, period: ReportPer
     .as('outcomes')
 
   return database
-    .select({ groupIndex: outcomes.groupIndex, conversationCount: count(), aiResolvedCount: sql`count(*) filter (where ${outcomes.isAiResolved})`.mapWith(Number) })
+    .select({
+      groupIndex: outcomes.groupIndex,
+      conversationCount: count(),
+      aiResolvedCount: sql`count(*) filter (where ${outcomes.isAiResolved})`.mapWith(Number),
+    })
     .from(outcomes)
     .groupBy(FIRST_COLUMN_ORDINAL)
 }

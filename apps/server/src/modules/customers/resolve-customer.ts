@@ -55,7 +55,10 @@ export async function assignPhone(
   { phone, shouldReplace }: { phone: string, shouldReplace: boolean },
 ): Promise<void> {
   const phoneKey = getPhoneKey(phone)
-  const phoneOwners = context.database.select({ id: customers.id }).from(customers).where(and(eq(customers.businessId, businessId), eq(customers.phoneKey, phoneKey)))
+  const phoneOwners = context.database
+    .select({ id: customers.id })
+    .from(customers)
+    .where(and(eq(customers.businessId, businessId), eq(customers.phoneKey, phoneKey)))
   const rows = await context.database
     .update(customers)
     .set({ phone, phoneKey })
@@ -74,7 +77,10 @@ async function enqueueMerges(context: ServerContext, businessId: string, custome
 }
 
 async function listPhoneOwners(context: ServerContext, businessId: string, phone: string): Promise<{ customerId: string }[]> {
-  return context.database.select({ customerId: customers.id }).from(customers).where(and(eq(customers.businessId, businessId), eq(customers.phoneKey, getPhoneKey(phone))))
+  return context.database
+    .select({ customerId: customers.id })
+    .from(customers)
+    .where(and(eq(customers.businessId, businessId), eq(customers.phoneKey, getPhoneKey(phone))))
 }
 
 /** Finds or creates the customer behind a channel contact, and records any id or phone that is new. Among several, the most stable id decides. */
@@ -110,7 +116,12 @@ export async function resolveCustomerId(
 }
 
 /** The profile name fills an empty name only, so it never replaces one that a member has saved. */
-export async function recordCustomerContact(context: ServerContext, customerId: string, { displayName }: ChannelContact, contactedAt: Date): Promise<CustomerWithIdentities> {
+export async function recordCustomerContact(
+  context: ServerContext,
+  customerId: string,
+  { displayName }: ChannelContact,
+  contactedAt: Date,
+): Promise<CustomerWithIdentities> {
   return getOnlyRow(await getContactUpdateQuery(context.database).execute({ customerId, displayName, contactedAt }))
 }
 

@@ -22,7 +22,11 @@ export async function retainOptOut(transactionContext: ServerContext, { business
 }
 
 /** Converts the retained opt-out of each customer's phone back into the tag. Call it in every transaction that writes a `phoneKey`. */
-export async function restoreOptOuts(transactionContext: ServerContext, businessId: string, savedCustomers: Pick<CustomerRow, 'id' | 'phoneKey'>[]): Promise<void> {
+export async function restoreOptOuts(
+  transactionContext: ServerContext,
+  businessId: string,
+  savedCustomers: Pick<CustomerRow, 'id' | 'phoneKey'>[],
+): Promise<void> {
   const candidates = savedCustomers.flatMap(({ id, phoneKey }) => phoneKey ? [{ id, phoneHash: hashPhoneKey(transactionContext, businessId, phoneKey) }] : [])
   if (candidates.length === 0) {
     return

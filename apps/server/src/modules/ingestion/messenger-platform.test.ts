@@ -66,7 +66,10 @@ describe('messenger only', () => {
     await sendText(owner, conversation, 'Uno')
     await server.runJobs()
 
-    await postWebhook(server, buildMessagingWebhook({ channel }, { timestamp: undefined, delivery: { watermark: subMinutes(new Date(), ageMinutes).getTime() } }))
+    await postWebhook(server, buildMessagingWebhook({ channel }, {
+      timestamp: undefined,
+      delivery: { watermark: subMinutes(new Date(), ageMinutes).getTime() },
+    }))
 
     expect((await listMessages(owner, conversation)).at(-1).status).toBe(expectedStatus)
   })
@@ -94,7 +97,11 @@ describe('instagram only', () => {
 
   it.each([
     ['a story reply', { text: '¡Qué lindo!', reply_to: { story: { url: storyUrl } } }, { text: '¡Qué lindo!', details: { origin: 'story_reply' } }],
-    ['a story mention without its media', { attachments: [{ type: 'story_mention', payload: { url: storyUrl } }] }, { mediaStatus: null, details: { originUrl: storyUrl } }],
+    [
+      'a story mention without its media',
+      { attachments: [{ type: 'story_mention', payload: { url: storyUrl } }] },
+      { mediaStatus: null, details: { originUrl: storyUrl } },
+    ],
     ['a placeholder for an unsupported message', { is_unsupported: true }, { type: 'unsupported' }],
   ])('stores %s', async (_description, message, expectedMessage) => {
     const { owner, channel, conversation } = await createConversation(server, { channelKind: 'instagram' })

@@ -10,7 +10,10 @@ import { setUpServer } from '../../../test/server-fixture.ts'
 const server = await setUpServer()
 
 function postEdit(options, originalId, text) {
-  return postWebhook(server, buildMessageWebhook(options, { type: 'edit', edit: { original_message_id: originalId, message: { type: 'text', text: { body: text } } } }))
+  return postWebhook(server, buildMessageWebhook(options, {
+    type: 'edit',
+    edit: { original_message_id: originalId, message: { type: 'text', text: { body: text } } },
+  }))
 }
 
 function postDeletion(channel, originalId) {
@@ -128,7 +131,10 @@ describe('deletions', () => {
 
     await postDeletion(channel, 'wamid.1')
 
-    expect((await listMessages(owner, conversation)).slice(1)).toMatchObject([{ type: 'deleted', text: null }, { quotedMessage: { type: 'deleted', text: null } }])
+    expect((await listMessages(owner, conversation)).slice(1)).toMatchObject([
+      { type: 'deleted', text: null },
+      { quotedMessage: { type: 'deleted', text: null } },
+    ])
   })
 
   it('deletes the downloaded file', async () => {

@@ -42,7 +42,10 @@ export function buildFileCondition({ businessId, fileId }: FileJob): SQL | undef
   return and(eq(knowledgeFiles.businessId, businessId), eq(knowledgeFiles.id, fileId))
 }
 
-export function serializeFile({ id, businessId, fileName, mime, sizeBytes, storageKey, status, errorCode, createdAt }: KnowledgeFileRow, locale: Locale): KnowledgeFile {
+export function serializeFile(
+  { id, businessId, fileName, mime, sizeBytes, storageKey, status, errorCode, createdAt }: KnowledgeFileRow,
+  locale: Locale,
+): KnowledgeFile {
   const error = errorCode && translateText(locale, `knowledge:extractionErrors.${errorCode}`)
   return { id, businessId, fileName, mime, sizeBytes, storageKey, status, error, createdAt: createdAt.toISOString() }
 }
@@ -88,7 +91,16 @@ export async function createFile(context: ServerContext, businessId: string, upl
   const storageKey = getStorageKey({ businessId, fileId: id })
   await context.integrations.storage.put(storageKey, bytes)
   try {
-    return await insertFile(context, { id, businessId, fileName, mime, sizeBytes: bytes.length, storageKey, status: 'processing', createdAt: context.clock.now() })
+    return await insertFile(context, {
+      id,
+      businessId,
+      fileName,
+      mime,
+      sizeBytes: bytes.length,
+      storageKey,
+      status: 'processing',
+      createdAt: context.clock.now(),
+    })
   }
   catch (error) {
     await context.integrations.storage.delete(storageKey)

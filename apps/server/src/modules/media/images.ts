@@ -33,7 +33,11 @@ export async function readImageSize(bytes: Uint8Array): Promise<ImageSize> {
     rejectImage()
   }
   if (width * height > MAX_IMAGE_MEGAPIXELS * 1e6) {
-    throw new ApiError('image_too_large', `${width} x ${height} pixels exceed the limit of ${MAX_IMAGE_MEGAPIXELS} megapixels`, { maxMegapixels: MAX_IMAGE_MEGAPIXELS })
+    throw new ApiError(
+      'image_too_large',
+      `${width} x ${height} pixels exceed the limit of ${MAX_IMAGE_MEGAPIXELS} megapixels`,
+      { maxMegapixels: MAX_IMAGE_MEGAPIXELS },
+    )
   }
   return { width, height }
 }

@@ -1,6 +1,17 @@
 import { registerAacEncoder } from '@mediabunny/aac-encoder'
 import type { InputAudioTrack } from 'mediabunny'
-import { ALL_FORMATS, AudioSample, AudioSampleSink, AudioSampleSource, BufferSource, BufferTarget, EncodedPacketSink, Input, Mp4OutputFormat, Output } from 'mediabunny'
+import {
+  ALL_FORMATS,
+  AudioSample,
+  AudioSampleSink,
+  AudioSampleSource,
+  BufferSource,
+  BufferTarget,
+  EncodedPacketSink,
+  Input,
+  Mp4OutputFormat,
+  Output,
+} from 'mediabunny'
 import { OpusDecoder } from 'opus-decoder'
 
 const SAMPLE_RATE = 24_000

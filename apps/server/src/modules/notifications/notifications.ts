@@ -47,7 +47,12 @@ async function queueContent(context: ServerContext, businessId: string, audience
  * Queues a push for each member, or each owner. It joins the caller's transaction.
  * It replaces an unsent push that has the same key, as the phone would on receiving both.
  */
-export async function notifyMembers(context: ServerContext, businessId: string, notification: Notification, audience: NotificationAudience = 'members'): Promise<void> {
+export async function notifyMembers(
+  context: ServerContext,
+  businessId: string,
+  notification: Notification,
+  audience: NotificationAudience = 'members',
+): Promise<void> {
   await queueContent(context, businessId, audience, { type: 'push', notification })
 }
 

@@ -67,7 +67,12 @@ export async function createOrder(context: ServerContext, businessId: string, ne
   const draft = { ...await quoteOrder(context, businessId, newOrder.lines), businessId, customerId, idempotencyKey }
   if (provider) {
     const newLink = { customerId, provider, amount: draft.total, description: summarizeOrderLines(draft.lines), idempotencyKey: `order:${idempotencyKey}` }
-    await createPaymentLink(context, businessId, newLink, (transactionContext, link) => storeOrder(transactionContext, { ...draft, paymentLinkId: link.id }, attachOrder))
+    await createPaymentLink(
+      context,
+      businessId,
+      newLink,
+      (transactionContext, link) => storeOrder(transactionContext, { ...draft, paymentLinkId: link.id }, attachOrder),
+    )
   }
   else {
     await storeOrder(context, draft, attachOrder)

@@ -6,7 +6,10 @@ import type { CustomerMerge } from '../customers/queues.ts'
 import { cancelOpenLink } from './update-link.ts'
 
 export async function reassignPaymentLinks(transactionContext: ServerContext, { businessId, customerId, duplicateId }: CustomerMerge): Promise<void> {
-  await transactionContext.database.update(paymentLinks).set({ customerId }).where(and(eq(paymentLinks.businessId, businessId), eq(paymentLinks.customerId, duplicateId)))
+  await transactionContext.database
+    .update(paymentLinks)
+    .set({ customerId })
+    .where(and(eq(paymentLinks.businessId, businessId), eq(paymentLinks.customerId, duplicateId)))
 }
 
 /** Without `customerId`, cancels the open links of every customer. Their orders and events are unchanged. */

@@ -27,7 +27,13 @@ export async function sendToPayer(context: ServerContext, member: MemberRow, mes
     throw new ApiError('not_found', `Conversation ${conversationId} does not belong to customer ${customerId}`)
   }
   if (details && !getSendRestriction(details, context.clock.now())) {
-    await storeOutboundMessage(context, member.businessId, details.conversation.id, { text, cards, author: 'agent', authorName: member.name, memberId: member.id })
+    await storeOutboundMessage(context, member.businessId, details.conversation.id, {
+      text,
+      cards,
+      author: 'agent',
+      authorName: member.name,
+      memberId: member.id,
+    })
     return
   }
   const result = await sendAutomaticMessage(context, member.businessId, { ...message, clientMessageId: randomUUID() })

@@ -77,7 +77,11 @@ export async function findLinkByToken(context: ServerContext, token: string): Pr
   return link
 }
 
-export async function findLinkByIdempotencyKey(context: ServerContext, businessId: string, idempotencyKey: string | undefined): Promise<LinkDetails | undefined> {
+export async function findLinkByIdempotencyKey(
+  context: ServerContext,
+  businessId: string,
+  idempotencyKey: string | undefined,
+): Promise<LinkDetails | undefined> {
   if (!idempotencyKey) {
     return undefined
   }

@@ -1,7 +1,19 @@
 import { createRoute } from '@hono/zod-openapi'
 import { idParamsSchema } from '@recado/contracts/common'
-import { paymentCredentialsSchema, paymentProviderKindSchema, paymentProviderPageSchema, paymentProviderStatusSchema } from '@recado/contracts/payment-providers'
-import { paymentLinkInputSchema, paymentLinkPageSchema, paymentLinkQuerySchema, paymentLinkSchema, transactionPageSchema, transactionQuerySchema } from '@recado/contracts/payments'
+import {
+  paymentCredentialsSchema,
+  paymentProviderKindSchema,
+  paymentProviderPageSchema,
+  paymentProviderStatusSchema,
+} from '@recado/contracts/payment-providers'
+import {
+  paymentLinkInputSchema,
+  paymentLinkPageSchema,
+  paymentLinkQuerySchema,
+  paymentLinkSchema,
+  transactionPageSchema,
+  transactionQuerySchema,
+} from '@recado/contracts/payments'
 import { customers, paymentLinks } from '@recado/db/schema'
 import { z } from 'zod'
 

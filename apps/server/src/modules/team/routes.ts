@@ -1,7 +1,14 @@
 import { createRoute } from '@hono/zod-openapi'
 import { accountSchema } from '@recado/contracts/businesses'
 import { idParamsSchema } from '@recado/contracts/common'
-import { invitationAcceptanceSchema, invitationInputSchema, invitationPageSchema, invitationSchema, memberPageSchema, receivedInvitationSchema } from '@recado/contracts/team'
+import {
+  invitationAcceptanceSchema,
+  invitationInputSchema,
+  invitationPageSchema,
+  invitationSchema,
+  memberPageSchema,
+  receivedInvitationSchema,
+} from '@recado/contracts/team'
 
 import { requirePermission } from '../../http/authorization.ts'
 import type { Router } from '../../http/router.ts'

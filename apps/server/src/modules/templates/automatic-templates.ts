@@ -69,7 +69,11 @@ function truncateLongestValue(content: TemplateContent, values: TemplateValues):
 }
 
 /** The filled template by the id of each channel that can send it. One in the business's current language is preferred. */
-export async function fillAutomaticTemplates(context: ServerContext, businessId: string, { kind, values }: AutomaticTemplate): Promise<Map<string, FilledTemplate>> {
+export async function fillAutomaticTemplates(
+  context: ServerContext,
+  businessId: string,
+  { kind, values }: AutomaticTemplate,
+): Promise<Map<string, FilledTemplate>> {
   const business = await getBusiness(context, businessId)
   const rows = await context.database
     .select(getTableColumns(templates))
@@ -77,7 +81,8 @@ export async function fillAutomaticTemplates(context: ServerContext, businessId:
     .innerJoin(channels, eq(channels.id, templates.channelId))
     .where(and(eq(templates.businessId, businessId), eq(templates.name, AUTOMATIC_TEMPLATE_NAMES[kind]), SENDABLE_CONDITION))
     .orderBy(asc(channels.createdAt), desc(eq(templates.language, getTemplateLanguage(business.locale))))
-  const bodyValues = Object.fromEntries(Object.entries({ ...values, business: business.name }).map(([name, value]) => [`body_${name}`, collapseWhitespace(value)]))
+  const valuesByName = { ...values, business: business.name }
+  const bodyValues = Object.fromEntries(Object.entries(valuesByName).map(([name, value]) => [`body_${name}`, collapseWhitespace(value)]))
 
   const templateByChannelId = new Map<string, FilledTemplate>()
   for (const row of rows) {

@@ -1,6 +1,13 @@
 import { getAttachmentRefusal } from '@recado/contracts/channel-limits'
 import type { FilledTemplate, HeaderType, TemplateContent, TemplateValues } from '@recado/contracts/template-content'
-import { collapseWhitespace, isMediaHeader, listTemplateVariables, MAX_TEMPLATE_BODY_LENGTH, MAX_TEMPLATE_LINE_LENGTH, renderTemplate } from '@recado/contracts/template-content'
+import {
+  collapseWhitespace,
+  isMediaHeader,
+  listTemplateVariables,
+  MAX_TEMPLATE_BODY_LENGTH,
+  MAX_TEMPLATE_LINE_LENGTH,
+  renderTemplate,
+} from '@recado/contracts/template-content'
 import type { MediaRow, TemplateRow } from '@recado/db/schema'
 
 import { ApiError } from '../../http/errors.ts'
@@ -37,7 +44,12 @@ export function fillTemplate({ id, name, language, content }: TemplateRow, value
 }
 
 /** The file for an image, video or document header, and undefined for any other header. */
-export async function getHeaderMedia(context: ServerContext, businessId: string, headerType: HeaderType, mediaKey?: string | null): Promise<MediaRow | undefined> {
+export async function getHeaderMedia(
+  context: ServerContext,
+  businessId: string,
+  headerType: HeaderType,
+  mediaKey?: string | null,
+): Promise<MediaRow | undefined> {
   if (!isMediaHeader(headerType)) {
     return undefined
   }

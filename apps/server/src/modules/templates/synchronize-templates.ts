@@ -30,7 +30,9 @@ async function importTemplates(context: ServerContext, channel: ChannelRow): Pro
       })
   }
   const externalIds = providerTemplates.map(template => template.externalId)
-  await context.database.delete(templates).where(and(eq(templates.channelId, channel.id), notInArray(templates.externalId, externalIds), lt(templates.updatedAt, requestedAt)))
+  await context.database
+    .delete(templates)
+    .where(and(eq(templates.channelId, channel.id), notInArray(templates.externalId, externalIds), lt(templates.updatedAt, requestedAt)))
   invalidateResource(context, getBusinessRoom(channel.businessId), 'templates')
 }
 
@@ -71,7 +73,11 @@ export async function enqueueTemplateSyncJobs(context: ServerContext): Promise<v
 }
 
 /** Applies the result of a review. Any other change, and a template that is not stored, needs a synchronization. */
-export async function recordTemplateEvent(context: ServerContext, { id: channelId, businessId }: ChannelRow, { externalId, review }: TemplateEvent): Promise<void> {
+export async function recordTemplateEvent(
+  context: ServerContext,
+  { id: channelId, businessId }: ChannelRow,
+  { externalId, review }: TemplateEvent,
+): Promise<void> {
   const updatedRows = review && await context.database
     .update(templates)
     .set({ ...review, updatedAt: context.clock.now() })

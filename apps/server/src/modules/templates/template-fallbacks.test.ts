@@ -25,7 +25,9 @@ describe('sales messages after the window has closed', () => {
     await server.runJobs('deliver-messages')
 
     const { shareUrl } = await getLink(owner, { id: order.paymentLinkId })
-    expect(server.meta.listSentMessages(channel)).toMatchObject([{ text: expect.stringContaining(shareUrl), body: { template: { name: 'recado_payment_link' } } }])
+    expect(server.meta.listSentMessages(channel)).toMatchObject([
+      { text: expect.stringContaining(shareUrl), body: { template: { name: 'recado_payment_link' } } },
+    ])
   })
 
   it('sends an order without a link as the order template', async () => {
@@ -34,7 +36,9 @@ describe('sales messages after the window has closed', () => {
     await createOrder(owner, conversation.customer, await createItem(owner), { conversationId: conversation.id })
     await server.runJobs('deliver-messages')
 
-    expect(server.meta.listSentMessages(channel)).toMatchObject([{ text: expect.stringContaining('1 × Green tea'), body: { template: { name: 'recado_order' } } }])
+    expect(server.meta.listSentMessages(channel)).toMatchObject([
+      { text: expect.stringContaining('1 × Green tea'), body: { template: { name: 'recado_order' } } },
+    ])
   })
 
   it('sends a receipt as the receipt template', async () => {
@@ -43,6 +47,8 @@ describe('sales messages after the window has closed', () => {
     await payLink(server, await createLink(owner, conversation.customer))
     await server.runJobs('deliver-messages')
 
-    expect(server.meta.listSentMessages(channel)).toMatchObject([{ text: expect.stringContaining('Consultation'), body: { template: { name: 'recado_receipt' } } }])
+    expect(server.meta.listSentMessages(channel)).toMatchObject([
+      { text: expect.stringContaining('Consultation'), body: { template: { name: 'recado_receipt' } } },
+    ])
   })
 })

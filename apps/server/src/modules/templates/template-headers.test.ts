@@ -11,7 +11,13 @@ const server = await setUpServer()
 
 describe.each([
   { headerType: 'video', format: 'VIDEO', bytes: await buildVideoBytes(), fileName: 'tour.mp4', expectedFile: { id: expect.any(String) } },
-  { headerType: 'document', format: 'DOCUMENT', bytes: '%PDF-1.4\n%%EOF', fileName: 'menu.pdf', expectedFile: { id: expect.any(String), filename: 'menu.pdf' } },
+  {
+    headerType: 'document',
+    format: 'DOCUMENT',
+    bytes: '%PDF-1.4\n%%EOF',
+    fileName: 'menu.pdf',
+    expectedFile: { id: expect.any(String), filename: 'menu.pdf' },
+  },
 ])('a template with a $headerType header', ({ headerType, format, bytes, fileName, expectedFile }) => {
   async function createHeaderTemplate() {
     const { owner, channel, conversation } = await createConversation(server)
@@ -30,7 +36,12 @@ describe.each([
   it('is sent with a typed header parameter', async () => {
     const { owner, channel, conversation, template } = await createHeaderTemplate()
 
-    await owner.post('/api/template-messages', { templateId: template.id, customerId: conversation.customerId, mediaKey: template.mediaKey, values: { body_1: 'Bia' } })
+    await owner.post('/api/template-messages', {
+      templateId: template.id,
+      customerId: conversation.customerId,
+      mediaKey: template.mediaKey,
+      values: { body_1: 'Bia' },
+    })
     await server.runJobs('deliver-messages')
 
     const [{ body }] = server.meta.listSentMessages(channel)

@@ -12,7 +12,16 @@ const server = await setUpServer()
 
 function addGraphTemplate({ businessAccountId }, overrides) {
   const components = [{ type: 'BODY', text: 'Hola {{nombre}}, ven el {{dia}}.' }]
-  server.meta.state.templates.push({ id: generateGraphId(), businessAccountId, name: 'promo', language: 'es', category: 'MARKETING', status: 'APPROVED', components, ...overrides })
+  server.meta.state.templates.push({
+    id: generateGraphId(),
+    businessAccountId,
+    name: 'promo',
+    language: 'es',
+    category: 'MARKETING',
+    status: 'APPROVED',
+    components,
+    ...overrides,
+  })
 }
 
 describe('creating a template', () => {
@@ -69,9 +78,15 @@ describe('template webhooks', () => {
     const fixture = await createConnectedBusiness(server)
     await fixture.owner.post('/api/templates', TEMPLATE_FIELDS)
 
-    await reviewTemplate(server, fixture, 'follow_up', { event: 'REJECTED', reason: 'INVALID_FORMAT', rejection_info: { reason: 'Too vague.', recommendation: 'Add detail.' } })
+    await reviewTemplate(server, fixture, 'follow_up', {
+      event: 'REJECTED',
+      reason: 'INVALID_FORMAT',
+      rejection_info: { reason: 'Too vague.', recommendation: 'Add detail.' },
+    })
 
-    expect(await listTemplates(fixture.owner)).toMatchObject([{ approval: 'rejected', rejectionReason: 'INVALID_FORMAT', reviewNote: 'Too vague.\nAdd detail.' }])
+    expect(await listTemplates(fixture.owner)).toMatchObject([
+      { approval: 'rejected', rejectionReason: 'INVALID_FORMAT', reviewNote: 'Too vague.\nAdd detail.' },
+    ])
   })
 
   it('removes a paused template from the sendable ones', async () => {
@@ -104,9 +119,8 @@ describe('synchronizing templates', () => {
 
     await server.runJobs()
 
-    expect(listAccountTemplates(server.meta.state, channel)).toMatchObject(
-      ['recado_reminder', 'recado_booking_update', 'recado_payment_link', 'recado_receipt', 'recado_order', 'recado_answer'].map(name => ({ name, language, category: 'UTILITY' })),
-    )
+    const expectedNames = ['recado_reminder', 'recado_booking_update', 'recado_payment_link', 'recado_receipt', 'recado_order', 'recado_answer']
+    expect(listAccountTemplates(server.meta.state, channel)).toMatchObject(expectedNames.map(name => ({ name, language, category: 'UTILITY' })))
   })
 
   it('reads every page', async () => {

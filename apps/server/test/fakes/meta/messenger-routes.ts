@@ -51,7 +51,15 @@ export function createMessengerRoutes(state: GraphState): Hono<GraphEnvironment>
       return c.json(buildGraphError(100), 400)
     }
     const { responseId, webhookId } = generateMessageIds(account)
-    recordSentMessage(state, { id: webhookId, account, recipientId: body.recipient.id, text: text ?? null, fileId: attachment?.payload.attachment_id, buttons, body })
+    recordSentMessage(state, {
+      id: webhookId,
+      account,
+      recipientId: body.recipient.id,
+      text: text ?? null,
+      fileId: attachment?.payload.attachment_id,
+      buttons,
+      body,
+    })
     return c.json({ recipient_id: body.recipient.id, message_id: responseId })
   })
 

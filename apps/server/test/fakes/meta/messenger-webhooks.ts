@@ -11,7 +11,8 @@ function buildEnvelope(channel: WebhookChannel, entryFields: object): { object: 
 /** An event from the customer. `fields` holds `message`, `read`, `reaction` or the like. */
 export function buildMessagingWebhook(options: MessageOptions, fields: object, listName = 'messaging'): { object: string, entry: object[] } {
   const { channel, from = DEFAULT_SCOPED_ID, sentAt = new Date() } = options
-  return buildEnvelope(channel, { [listName]: [{ sender: { id: from }, recipient: { id: channel.externalAccountId }, timestamp: sentAt.getTime(), ...fields }] })
+  const item = { sender: { id: from }, recipient: { id: channel.externalAccountId }, timestamp: sentAt.getTime(), ...fields }
+  return buildEnvelope(channel, { [listName]: [item] })
 }
 
 export function buildDirectMessageWebhook(options: MessageOptions, message: object): object {
@@ -20,5 +21,8 @@ export function buildDirectMessageWebhook(options: MessageOptions, message: obje
 
 /** `options.from` is the customer, who is the recipient of an echo. */
 export function buildEchoWebhook({ channel, from = DEFAULT_SCOPED_ID, id = `m_${randomUUID()}`, sentAt }: MessageOptions, message: object): object {
-  return buildMessagingWebhook({ channel, from: channel.externalAccountId, sentAt }, { recipient: { id: from }, message: { mid: id, is_echo: true, ...message } })
+  return buildMessagingWebhook({ channel, from: channel.externalAccountId, sentAt }, {
+    recipient: { id: from },
+    message: { mid: id, is_echo: true, ...message },
+  })
 }

@@ -12,7 +12,13 @@ export interface TemplateReview {
 export async function postTemplateReview(server: { url: string }, template: GraphTemplate, review: TemplateReview): Promise<void> {
   template.status = review.event
   template.rejected_reason = review.reason
-  const value = { message_template_id: Number(template.id), message_template_name: template.name, message_template_language: template.language, reason: 'NONE', ...review }
+  const value = {
+    message_template_id: Number(template.id),
+    message_template_name: template.name,
+    message_template_language: template.language,
+    reason: 'NONE',
+    ...review,
+  }
   const entry = { id: template.businessAccountId, changes: [{ field: 'message_template_status_update', value }] }
   await postWebhook(server, { object: 'whatsapp_business_account', entry: [entry] })
 }

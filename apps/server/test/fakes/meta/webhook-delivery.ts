@@ -19,6 +19,10 @@ export function signWebhook(payload: object | string, appSecret = OPERATOR_META_
   return { body, headers: { 'Content-Type': 'application/json', 'X-Hub-Signature-256': signature } }
 }
 
-export async function postWebhook(server: { url: string }, payload: object | string, { path = '/webhooks/meta', appSecret }: DeliveryOptions = {}): Promise<Response> {
+export async function postWebhook(
+  server: { url: string },
+  payload: object | string,
+  { path = '/webhooks/meta', appSecret }: DeliveryOptions = {},
+): Promise<Response> {
   return fetch(server.url + path, { method: 'POST', ...signWebhook(payload, appSecret) })
 }

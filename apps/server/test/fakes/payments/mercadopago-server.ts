@@ -84,7 +84,9 @@ export async function startFakeMercadoPagoServer(): Promise<FakePaymentProvider>
     },
     settlePayment: (preferenceId, outcome) => updateLatestPayment(preferenceId, () => STATUS_BY_OUTCOME[outcome]),
     reversePayment(preferenceId, kind, amount) {
-      updateLatestPayment(preferenceId, payment => kind === 'refund' ? buildRefundChanges(payment, amount) : { status: 'charged_back', status_detail: 'settled' })
+      updateLatestPayment(preferenceId, payment => kind === 'refund'
+        ? buildRefundChanges(payment, amount)
+        : { status: 'charged_back', status_detail: 'settled' })
     },
     resetState() {
       server.resetState()

@@ -24,14 +24,19 @@ async function searchItems(context: ServerContext, businessId: string, query: st
   return [...itemById.values()].slice(0, MAX_ITEM_SOURCE_COUNT)
 }
 
+function describeItem(session: ReplySession, item: Item): object {
+  return { ...addItemSource(session, item), stock: item.stock, durationMin: item.durationMin, hasImage: item.imageKeys.length > 0 }
+}
+
 export function createSearchCatalogTool(context: ServerContext, session: ReplySession): ResponderTool {
   return defineTool(context, session, {
     name: 'searchCatalog',
-    description: `Find products and services with their current price and stock. It matches words in the language ${session.business.locale}. An empty query lists the first items.`,
+    description: 'Find products and services with their current price and stock. '
+      + `It matches words in the language ${session.business.locale}. An empty query lists the first items.`,
     inputSchema: z.object({ query: z.string().max(100) }),
     async execute({ query }) {
       const items = await searchItems(context, session.business.id, query)
-      return { items: items.map(item => ({ ...addItemSource(session, item), stock: item.stock, durationMin: item.durationMin, hasImage: item.imageKeys.length > 0 })) }
+      return { items: items.map(item => describeItem(session, item)) }
     },
   })
 }

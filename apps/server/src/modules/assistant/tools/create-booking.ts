@@ -24,7 +24,9 @@ import { assertUnpaidLimit, finishRecordChange, getTurnIdempotencyKey, requireAg
 
 /** The booking that this turn has already created, or else the customer's own booking at `startAt`. */
 async function findExistingBooking(context: ServerContext, session: ReplySession, startAt: string): Promise<AgendaEvent | undefined> {
-  const [turnBooking] = session.details ? await selectEvents(context, session.business.id, eq(events.idempotencyKey, getTurnIdempotencyKey(session.details))) : []
+  const [turnBooking] = session.details
+    ? await selectEvents(context, session.business.id, eq(events.idempotencyKey, getTurnIdempotencyKey(session.details)))
+    : []
   const openBookings = await listOpenBookings(context, session)
   return turnBooking ?? openBookings.find(booking => booking.startAt === startAt)
 }
@@ -59,7 +61,11 @@ async function bookService(context: ServerContext, session: ReplySession, itemId
   const account = prepayAmount ? await getPaymentAccount(context, business.id) : null
   await assertSlotOffered(context, business.id, { type, startAt: new Date(startAt), endAt: addMinutes(startAt, durationMin) })
   await assertUnpaidLimit(context, session, { additionalCount: 1 })
-  const summary = translateText(business.locale, 'assistant:summaries.booking', { title, time: formatEventTime(business, startAt), price: formatPrice(business, price) })
+  const summary = translateText(business.locale, 'assistant:summaries.booking', {
+    title,
+    time: formatEventTime(business, startAt),
+    price: formatPrice(business, price),
+  })
   requireAgreement(session, { startAt, amount: price }, summary)
 
   if (!details) {

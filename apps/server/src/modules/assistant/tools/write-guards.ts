@@ -22,7 +22,10 @@ export function requireAgreement(session: ReplySession, terms: Terms, summary: s
   const { proposalText, business } = session
   if (!proposalText.includes(summary) && !containsTerms(proposalText, terms, business)) {
     session.pendingSummary = summary
-    throw new ApiError('forbidden', 'Nothing was done, because the customer has not seen a summary. They will receive one now. Repeat the call after they agree')
+    throw new ApiError(
+      'forbidden',
+      'Nothing was done, because the customer has not seen a summary. They will receive one now. Repeat the call after they agree',
+    )
   }
   session.pendingSummary = null
 }

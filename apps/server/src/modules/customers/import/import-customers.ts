@@ -25,7 +25,12 @@ interface ImportRequest {
 }
 
 /** An existing customer keeps their values and tags: the file only fills what is empty and adds tags. */
-async function upsertCustomers(context: ServerContext, businessId: string, rows: (typeof customers.$inferInsert)[], conflictColumns: PgColumn[]): Promise<void> {
+async function upsertCustomers(
+  context: ServerContext,
+  businessId: string,
+  rows: (typeof customers.$inferInsert)[],
+  conflictColumns: PgColumn[],
+): Promise<void> {
   for (let offset = 0; offset < rows.length; offset += BATCH_ROW_COUNT) {
     const savedCustomers = await context.database.insert(customers).values(rows.slice(offset, offset + BATCH_ROW_COUNT)).onConflictDoUpdate({
       target: conflictColumns,
@@ -70,7 +75,8 @@ async function importContacts(context: ServerContext, businessId: string, contac
 
 export async function importCustomers(context: ServerContext, businessId: string, request: ImportRequest): Promise<ImportResult> {
   const { country } = await getBusiness(context, businessId)
-  const file = await runProcessTask<ParseRequest, ParseResult>(context, PARSE_FILE_TASK, { bytes: request.bytes, defaultCountry: country }).catch((error: unknown) => {
+  const parseRequest = { bytes: request.bytes, defaultCountry: country }
+  const file = await runProcessTask<ParseRequest, ParseResult>(context, PARSE_FILE_TASK, parseRequest).catch((error: unknown) => {
     throw error instanceof TaskLimitError ? new ApiError('import_unpacked_too_large', error.message) : error
   })
   if ('failure' in file) {

@@ -16,7 +16,10 @@ describe('reading a CSV file', () => {
     ['a title and empty rows', 'Clientes, janeiro\n\nNOMBRE;TELÉFONO\n;\nInês Prado;(21) 98555-0142\n\n'],
     ['separate name columns', 'First Name,Last Name,Phone 1 - Label,Phone 1 - Value\nInês,Prado,Mobile,021 98555 0142'],
     ['a landline before the mobile', 'Cliente\tTelefone fixo\tNº de celular\nInês Prado\t2135550100\t21985550142'],
-    ['several values in a Google Contacts cell', 'Name,Phone 1 - Value,E-mail 1 - Value\nInês Prado,21985550142 ::: 21985550143,a@example.test ::: b@example.test'],
+    [
+      'several values in a Google Contacts cell',
+      'Name,Phone 1 - Value,E-mail 1 - Value\nInês Prado,21985550142 ::: 21985550143,a@example.test ::: b@example.test',
+    ],
     ['a country code column', 'Name,Country code,Phone\nInês Prado,55,21985550142'],
     ['a number saved with decimals', 'name,phone\nInês Prado,21985550142.0'],
   ])('reads %s', async (_description, content) => {
@@ -65,7 +68,10 @@ describe('reading an XLSX file', () => {
 
 describe('reading a vCard file', () => {
   it.each([
-    ['an iPhone', ['VERSION:3.0', 'N:Prado;Inês;;;', 'FN:Inês Prado', 'TEL;type=HOME:2135550100', 'item1.TEL;type=CELL;type=VOICE;type=pref:\u202A+55 21 98555-0142\u202C']],
+    [
+      'an iPhone',
+      ['VERSION:3.0', 'N:Prado;Inês;;;', 'FN:Inês Prado', 'TEL;type=HOME:2135550100', 'item1.TEL;type=CELL;type=VOICE;type=pref:\u202A+55 21 98555-0142\u202C'],
+    ],
     ['an Android phone', [
       'VERSION:2.1',
       'FN;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:=49=6E=C3=AA=73=20=',

@@ -5,6 +5,11 @@ import { ApiError } from '../../../http/errors.ts'
 import type { ContactFile, ContactRecord } from './contact-file.ts'
 import { assertRowCount } from './contact-file.ts'
 
+/** Removes custom labels, and prefixes each unnamed parameter with `TYPE=`. */
+function convertParameters(nameWithParameters: string): string {
+  return nameWithParameters.replaceAll(/;X-CUSTOM\([^)]*\)/g, '').replaceAll(/;(?=[^;=]+(?:;|$))/g, ';TYPE=')
+}
+
 /**
  * Android exports vCard 2.1, which ical.js cannot parse. That version continues a quoted-printable
  * value after a trailing "=", and writes `TEL;CELL` for `TEL;TYPE=CELL`.
@@ -15,7 +20,7 @@ function convertToVersion3(cardText: string): string {
     .replaceAll(/\n[ \t]/g, '')
     .split('\n')
     .filter(line => /^(?:\w+\.)?(?:FN|N|ORG|TEL|EMAIL)[;:]/i.test(line))
-    .map(line => line.replace(/^[^:]*/, nameWithParameters => nameWithParameters.replaceAll(/;X-CUSTOM\([^)]*\)/g, '').replaceAll(/;(?=[^;=]+(?:;|$))/g, ';TYPE=')))
+    .map(line => line.replace(/^[^:]*/, convertParameters))
   return ['BEGIN:VCARD', 'VERSION:3.0', ...lines, 'END:VCARD'].join('\n')
 }
 

@@ -51,7 +51,12 @@ describe('the layout of a PDF', () => {
   })
 
   it('keeps columns of prose apart', async () => {
-    expect(await extractPositionedTexts([['We open', 40, 700], ['daily.', 40, 680], ['Parking', 300, 700], ['is free.', 300, 680]])).toBe('We open\ndaily.\nParking\nis free.')
+    expect(await extractPositionedTexts([
+      ['We open', 40, 700],
+      ['daily.', 40, 680],
+      ['Parking', 300, 700],
+      ['is free.', 300, 680],
+    ])).toBe('We open\ndaily.\nParking\nis free.')
   })
 
   it('reads text pages and scanned pages in order', async () => {
