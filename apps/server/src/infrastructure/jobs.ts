@@ -1,6 +1,8 @@
 import { hash } from 'node:crypto'
 
+import { sql } from 'drizzle-orm'
 import type { Db, QueueOptions } from 'pg-boss'
+import { fromDrizzle } from 'pg-boss'
 import type { z } from 'zod'
 
 import type { ServerContext } from './context.ts'
@@ -68,8 +70,8 @@ export function defineRecurringWorker(
   return { queueName, isSingleton: true, concurrency: 1, cronExpression, handleJob }
 }
 
-/** Prepares pg-boss's statements, which take longer to plan than to run. A queue has at most two of them. */
-function createJobDatabase({ database }: ServerContext): Db {
+/** Prepares pg-boss's insert statement of each queue, which takes longer to plan than to run. */
+function createPreparingDatabase({ database }: ServerContext): Db {
   return { executeSql: (text, values) => database.$client.query({ name: hash('sha256', text, 'base64url'), text, values }) }
 }
 
@@ -80,11 +82,12 @@ export async function enqueueJob<Payload extends JobPayload>(
   payload: Payload,
   { delayMs = 0 }: { delayMs?: number } = {},
 ): Promise<void> {
-  const options = { db: createJobDatabase(context), startAfter: delayMs / 1000, group: { id: payload.businessId } }
+  const options = { startAfter: delayMs / 1000, group: { id: payload.businessId } }
   if (queue.getSingletonKey) {
-    await context.jobQueue.upsert(queue.name, payload, { ...options, singletonKey: queue.getSingletonKey(payload) })
+    // A prepared upsert would keep its plan for an empty queue, which takes quadratic time in a backlog.
+    await context.jobQueue.upsert(queue.name, payload, { ...options, db: fromDrizzle(context.database, sql), singletonKey: queue.getSingletonKey(payload) })
   }
   else {
-    await context.jobQueue.send(queue.name, payload, options)
+    await context.jobQueue.send(queue.name, payload, { ...options, db: createPreparingDatabase(context) })
   }
 }
