@@ -296,7 +296,7 @@ CREATE TABLE "customer_identities" (
 	"channel_kind" text NOT NULL,
 	"external_id" text NOT NULL,
 	"customer_id" uuid NOT NULL,
-	CONSTRAINT "customer_identities_key" PRIMARY KEY("business_id","channel_kind","external_id")
+	CONSTRAINT "customer_identities_key" PRIMARY KEY("external_id","business_id","channel_kind")
 );
 --> statement-breakpoint
 CREATE TABLE "customers" (

@@ -1,7 +1,7 @@
 import type { Server } from 'socket.io'
 
 const BATCH_EVENT_NAME = 'event-batch'
-const BATCH_DELAY_MS = 5
+const BATCH_DELAY_MS = 20
 // Leaves room for the adapter's envelope in the 8,000 bytes of one NOTIFY.
 const MAX_BATCH_BYTES = 7500
 

@@ -36,7 +36,7 @@ export const customerIdentities = pgTable('customer_identities', {
   externalId: text().notNull(),
   customerId: uuid().notNull().references(() => customers.id, { onDelete: 'cascade' }),
 }, table => [
-  primaryKey({ name: 'customer_identities_key', columns: [table.businessId, table.channelKind, table.externalId] }),
+  primaryKey({ name: 'customer_identities_key', columns: [table.externalId, table.businessId, table.channelKind] }),
   index('customer_identities_customer').on(table.customerId),
 ])
 

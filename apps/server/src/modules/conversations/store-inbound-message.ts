@@ -8,7 +8,7 @@ import type { ServerContext } from '../../infrastructure/context.ts'
 import { definePreparedQuery, getOnlyRow } from '../../infrastructure/queries.ts'
 import { emitEvent, getBusinessRoom } from '../../infrastructure/realtime.ts'
 import type { InboundMessageEvent } from '../../integrations/meta/channel-events.ts'
-import { recordCustomerContact, resolveCustomerId } from '../customers/resolve-customer.ts'
+import { recordCustomerContact } from '../customers/record-contact.ts'
 import { buildLastMessageChanges, chooseMessageTime, insertChannelMessage, isInterpretable, upsertConversation } from './channel-messages.ts'
 import { notifyAboutMessage } from './chat-notifications.ts'
 import { serializeConversation } from './conversation-serialization.ts'
@@ -47,9 +47,8 @@ export async function storeInboundMessage(
   const sentAt = min([event.sentAt, receivedAt])
   const createdAt = chooseMessageTime(sentAt, receivedAt)
 
-  const customerId = await resolveCustomerId(transactionContext, businessId, kind, contact)
-  const customer = await recordCustomerContact(transactionContext, customerId, contact, sentAt)
-  const previousState = await upsertConversation(transactionContext, channel, { customerId, recipientId: contact.recipientId, createdAt })
+  const customer = await recordCustomerContact(transactionContext, channel, contact, sentAt)
+  const previousState = await upsertConversation(transactionContext, channel, { customerId: customer.id, recipientId: contact.recipientId, createdAt })
   const message = await insertChannelMessage(transactionContext, previousState, event, {
     createdAt,
     needsTranscript: expectsReply && isInterpretable(content.type),

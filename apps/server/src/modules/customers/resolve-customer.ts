@@ -8,32 +8,21 @@ import { enqueueJob } from '../../infrastructure/jobs.ts'
 import { definePreparedQuery, getOnlyRow } from '../../infrastructure/queries.ts'
 import { acquireAdvisoryLock } from '../../infrastructure/transactions.ts'
 import type { ChannelContact } from '../../integrations/meta/channel-events.ts'
-import type { CustomerWithIdentities } from './customer-serialization.ts'
-import { CUSTOMER_COLUMNS } from './customer-serialization.ts'
 import { CUSTOMER_MERGE_QUEUE } from './queues.ts'
 import { restoreOptOuts } from './retained-opt-outs.ts'
+
+export const IDENTITY_CONDITION = and(
+  eq(customerIdentities.businessId, sql.placeholder('businessId')),
+  eq(customerIdentities.channelKind, sql.placeholder('channelKind')),
+  sql`${customerIdentities.externalId} = any(${sql.placeholder('externalIds')})`,
+)
 
 const getIdentitiesQuery = definePreparedQuery(database => database
   .select({ customerId: customerIdentities.customerId })
   .from(customerIdentities)
-  .where(and(
-    eq(customerIdentities.businessId, sql.placeholder('businessId')),
-    eq(customerIdentities.channelKind, sql.placeholder('channelKind')),
-    sql`${customerIdentities.externalId} = any(${sql.placeholder('externalIds')})`,
-  ))
+  .where(IDENTITY_CONDITION)
   .orderBy(sql`array_position(${sql.placeholder('externalIds')}, ${customerIdentities.externalId})`)
   .prepare('find_customer_identities'))
-
-const getContactUpdateQuery = definePreparedQuery(database => database
-  .update(customers)
-  .set({
-    lastContactAt: sql`greatest(${customers.lastContactAt}, ${sql.placeholder('contactedAt')})`,
-    displayName: sql`coalesce(nullif(${customers.displayName}, ''), ${sql.placeholder('displayName')}, '')`,
-  })
-  // After a concurrent erasure no row matches, so the webhook fails and its retry creates a new customer.
-  .where(and(eq(customers.id, sql.placeholder('customerId')), isNull(customers.erasedAt)))
-  .returning(CUSTOMER_COLUMNS)
-  .prepare('record_customer_contact'))
 
 /** Returns the existing customer when one has another written form of the contact's phone. */
 async function upsertCustomer(context: ServerContext, businessId: string, { displayName, phone }: ChannelContact): Promise<string> {
@@ -113,18 +102,4 @@ export async function resolveCustomerId(
     await enqueueMerges(transactionContext, businessId, customerId, await listPhoneOwners(transactionContext, businessId, contact.phone))
   }
   return customerId
-}
-
-/** The profile name fills an empty name only, so it never replaces one that a member has saved. */
-export async function recordCustomerContact(
-  context: ServerContext,
-  customerId: string,
-  { displayName }: ChannelContact,
-  contactedAt: Date,
-): Promise<CustomerWithIdentities> {
-  return getOnlyRow(await getContactUpdateQuery(context.database).execute({ customerId, displayName, contactedAt }))
-}
-
-export async function fillCustomerName(context: ServerContext, customerId: string, displayName: string): Promise<void> {
-  await context.database.update(customers).set({ displayName }).where(and(eq(customers.id, customerId), eq(customers.displayName, '')))
 }
