@@ -1,10 +1,10 @@
 import type { Campaign } from '@recado/contracts/campaigns'
 import type { QueryKey } from '@tanstack/react-query'
 
+import { invalidateCache } from '@/lib/cache-invalidation'
 import { patchQueries, patchRow } from '@/lib/cache-patches'
 import type { PagedData } from '@/lib/paged-data'
 import { upsertPagedItem } from '@/lib/paged-data'
-import { invalidateCache } from '@/lib/cache-invalidation'
 
 export const CAMPAIGN_LIST_KEY = ['campaigns', 'list']
 

@@ -3,8 +3,8 @@ import { itemImageSchema, itemSchema, MAX_ITEM_IMAGE_BYTES } from '@recado/contr
 import { z } from 'zod'
 
 import { requestApi } from '@/lib/api-client'
-import { pickPhoto } from '@/lib/file-pickers'
 import { invalidateCache } from '@/lib/cache-invalidation'
+import { pickPhoto } from '@/lib/file-pickers'
 import { queryClient } from '@/lib/query-client'
 import type { UploadFile } from '@/lib/use-upload-file'
 

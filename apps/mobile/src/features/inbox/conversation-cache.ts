@@ -2,10 +2,10 @@ import type { Conversation, ConversationFilters } from '@recado/contracts/conver
 import type { QueryKey } from '@tanstack/react-query'
 import { partialMatchKey } from '@tanstack/react-query'
 
+import { invalidateCache } from '@/lib/cache-invalidation'
 import { patchQueries, patchRow } from '@/lib/cache-patches'
 import type { PagedData } from '@/lib/paged-data'
 import { listPagedItems, upsertPagedItem } from '@/lib/paged-data'
-import { invalidateCache } from '@/lib/cache-invalidation'
 import { queryClient } from '@/lib/query-client'
 
 import { compareConversations, matchesFilters } from './conversation-filters'

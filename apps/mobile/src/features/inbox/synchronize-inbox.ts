@@ -6,8 +6,8 @@ import { min } from 'date-fns/min'
 import { subSeconds } from 'date-fns/subSeconds'
 
 import { requestApi } from '@/lib/api-client'
-import { patchQueries } from '@/lib/cache-patches'
 import { invalidateCache } from '@/lib/cache-invalidation'
+import { patchQueries } from '@/lib/cache-patches'
 import { queryClient } from '@/lib/query-client'
 
 import { applyConversation, CONVERSATION_LIST_KEY } from './conversation-cache'

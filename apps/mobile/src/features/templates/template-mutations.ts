@@ -9,8 +9,8 @@ import { z } from 'zod'
 
 import { applyMessage } from '@/features/chat/message-cache'
 import { requestApi } from '@/lib/api-client'
-import { pickDocument, pickPhoto } from '@/lib/file-pickers'
 import { invalidateCache } from '@/lib/cache-invalidation'
+import { pickDocument, pickPhoto } from '@/lib/file-pickers'
 import type { UploadFile } from '@/lib/use-upload-file'
 
 const HEADER_MIME_TYPES = { video: ['video/mp4'], document: ['application/pdf'] }
