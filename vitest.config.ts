@@ -23,7 +23,7 @@ export default defineConfig({
     // A test server opens up to 15 connections, and PostgreSQL allows 100 by default.
     maxWorkers: 3,
     projects: [
-      { test: { ...SERVER_OPTIONS, name: 'server', include: ['apps/server/src/**/*.test.ts', 'apps/server/test/isolation/*.test.ts'] } },
+      { test: { ...SERVER_OPTIONS, name: 'server', include: ['apps/server/{src,bench}/**/*.test.ts', 'apps/server/test/isolation/*.test.ts'] } },
       { test: { ...FAULT_OPTIONS, name: 'faults', include: ['apps/server/test/faults/*.test.ts'] } },
       { test: { ...SERVER_OPTIONS, name: 'scenarios', include: ['apps/server/test/scenarios/*.test.ts'] } },
       { test: { ...SERVER_OPTIONS, name: 'deployment', include: ['apps/server/test/deployment/*.test.ts'], fileParallelism: false } },
