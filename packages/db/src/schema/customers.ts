@@ -36,6 +36,7 @@ export const customerIdentities = pgTable('customer_identities', {
   externalId: text().notNull(),
   customerId: uuid().notNull().references(() => customers.id, { onDelete: 'cascade' }),
 }, table => [
+  // Every lookup has `externalId`, which is the most selective column.
   primaryKey({ name: 'customer_identities_key', columns: [table.externalId, table.businessId, table.channelKind] }),
   index('customer_identities_customer').on(table.customerId),
 ])
