@@ -240,6 +240,18 @@ describe('the composer', () => {
     await expectSentMessages(channel, [{ body: { type: 'audio' } }])
   })
 
+  it('asks before Back discards a recording', async () => {
+    const { owner } = await server.runFactory('createConversation')
+    const { services } = await renderApp(server, { user: owner })
+    await pressButton(/Lucía Ferrer/)
+    await pressButton('Record a voice message')
+
+    await pressButton('Back')
+    await screen.findByRole('heading', { name: 'Inbox' })
+
+    expect(services.requestConfirmation).toHaveBeenCalledWith(expect.objectContaining({ title: 'Discard this recording?' }))
+  })
+
   it('shows a tip when the microphone is refused', async () => {
     await openChat()
     Audio.requestRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false })

@@ -1,6 +1,5 @@
-import { router, usePreventRemove } from 'expo-router'
+import { router } from 'expo-router'
 import type { PropsWithChildren, ReactNode } from 'react'
-import { useEffect, useState } from 'react'
 import type { FieldValues, UseFormReturn } from 'react-hook-form'
 import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -9,8 +8,8 @@ import { Screen } from '@/components/common/Screen'
 import { StackHeader } from '@/components/common/ScreenHeader'
 import { Banner } from '@/components/ui/Banner'
 import { ScrollContent } from '@/components/ui/ScrollContent'
-import { useDeviceServices } from '@/device/device-services'
 import { useIsOffline } from '@/lib/connectivity'
+import { useDiscardGuard } from '@/lib/use-discard-guard'
 
 import { SubmitButton } from './SubmitButton'
 
@@ -30,25 +29,13 @@ export function EditorScreen<Input extends FieldValues, Output, Result>(
   { title, form, submitLabel, isSubmitDisabled, onSubmit, onSaved, children }: PropsWithChildren<EditorScreenProps<Input, Output, Result>>,
 ): ReactNode {
   const { t } = useTranslation()
-  const { requestConfirmation } = useDeviceServices()
   const isOffline = useIsOffline()
   const { isDirty, errors } = useFormState({ control: form.control })
-  const [pendingExit, setPendingExit] = useState<{ navigate: () => void }>()
-
-  usePreventRemove(isDirty && !pendingExit, async ({ repeat }) => {
-    if (await requestConfirmation({ title: t('discard.title'), message: t('discard.message'), confirmLabel: t('discard.confirm'), isDestructive: true })) {
-      setPendingExit({ navigate: repeat })
-    }
-  })
-
-  // The navigation waits for the render that turns the removal guard off.
-  useEffect(() => {
-    pendingExit?.navigate()
-  }, [pendingExit])
+  const { isLeaving, leaveScreen } = useDiscardGuard(isDirty, { title: t('discard.title'), message: t('discard.message') })
 
   async function saveValues(values: Output): Promise<void> {
     const result = await onSubmit(values)
-    setPendingExit({ navigate: () => onSaved ? onSaved(result) : router.back() })
+    leaveScreen(() => onSaved ? onSaved(result) : router.back())
   }
 
   return (
@@ -56,7 +43,7 @@ export function EditorScreen<Input extends FieldValues, Output, Result>(
       <ScrollContent>
         {children}
         {Object.keys(errors).length > 0 && <Banner tone="danger" message={t('validation.summary')} />}
-        <SubmitButton form={form} label={submitLabel ?? t('save')} isDisabled={isSubmitDisabled || isOffline || pendingExit !== undefined} onSubmit={saveValues} />
+        <SubmitButton form={form} label={submitLabel ?? t('save')} isDisabled={isSubmitDisabled || isOffline || isLeaving} onSubmit={saveValues} />
       </ScrollContent>
     </Screen>
   )

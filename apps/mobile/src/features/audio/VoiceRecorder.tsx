@@ -13,6 +13,7 @@ import { StatusLabel } from '@/components/ui/StatusLabel'
 import { Text } from '@/components/ui/Text'
 import type { LocalFile } from '@/device/device-services'
 import { showTip } from '@/lib/feedback'
+import { useDiscardGuard } from '@/lib/use-discard-guard'
 import { SPACING } from '@/theme/tokens'
 
 import { PLAYBACK_MODE, RECORDING_MODE } from './audio-modes'
@@ -40,6 +41,7 @@ export function VoiceRecorder({ onRecorded, onClose }: VoiceRecorderProps): Reac
   const { durationMillis } = useAudioRecorderState(recorder)
   // The screen lock would pause the recorder.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true })
+  useDiscardGuard(true, { title: t('discardTitle'), message: t('discardMessage') })
 
   function reportFailure(): void {
     showTip(t('recordingFailed'))
