@@ -22,7 +22,7 @@ async function getChannelStatus(owner) {
 }
 
 describe('a revoked token', () => {
-  it.each(['whatsapp', 'instagram', 'messenger'])('sets a %s channel to error on the next send', async (channelKind) => {
+  it.each(['whatsapp', 'instagram', 'messenger'])('sets the %s channel to error on the next send', async (channelKind) => {
     const { owner, channel } = await createConversation(server, { channelKind })
     revokeToken(channel)
 

@@ -12,6 +12,8 @@ import { DOWNLOAD_QUEUE } from './queues.ts'
 
 const LIVE_MESSAGE_MAX_AGE_MS = 5000
 
+type LockedConversation = Pick<ConversationRow, 'id' | 'businessId' | 'lastMessage' | 'lastMessageAt' | 'lastInboundSequence'>
+
 const getConversationUpsertQuery = definePreparedQuery(database => database
   .insert(conversations)
   .values({
@@ -31,7 +33,13 @@ const getConversationUpsertQuery = definePreparedQuery(database => database
       updatedAt: sql`${conversations.updatedAt}`,
     },
   })
-  .returning()
+  .returning({
+    id: conversations.id,
+    businessId: conversations.businessId,
+    lastMessage: conversations.lastMessage,
+    lastMessageAt: conversations.lastMessageAt,
+    lastInboundSequence: conversations.lastInboundSequence,
+  })
   .prepare('upsert_conversation'))
 
 const getMessageInsertQuery = definePreparedQuery(database => database
@@ -75,14 +83,14 @@ export async function upsertConversation(
   transactionContext: ServerContext,
   channel: ChannelRow,
   values: Pick<ConversationRow, 'customerId' | 'recipientId' | 'createdAt'>,
-): Promise<ConversationRow> {
+): Promise<LockedConversation> {
   return getOnlyRow(await getConversationUpsertQuery(transactionContext.database).execute({ ...values, businessId: channel.businessId, channelId: channel.id }))
 }
 
 /** Inserts a message from a webhook and queues the download of its file. Returns null for one that is already stored. */
 export async function insertChannelMessage(
   transactionContext: ServerContext,
-  { id: conversationId, businessId }: ConversationRow,
+  { id: conversationId, businessId }: LockedConversation,
   { externalId, direction, content }: ChannelMessage,
   { createdAt, needsTranscript = false }: { createdAt: Date, needsTranscript?: boolean },
 ): Promise<MessageRow | null> {
@@ -110,7 +118,7 @@ export async function insertChannelMessage(
 }
 
 /** A message that arrives late leaves a newer one as the conversation's last. */
-export function buildLastMessageChanges(conversation: ConversationRow, message: MessageRow): { lastMessage: MessagePreview | null, lastMessageAt: Date } {
+export function buildLastMessageChanges(conversation: LockedConversation, message: MessageRow): { lastMessage: MessagePreview | null, lastMessageAt: Date } {
   const { lastMessage, lastMessageAt } = conversation
   return message.createdAt < lastMessageAt ? { lastMessage, lastMessageAt } : { lastMessage: buildMessagePreview(message), lastMessageAt: message.createdAt }
 }

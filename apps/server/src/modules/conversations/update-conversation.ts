@@ -19,7 +19,7 @@ export function buildModeChanges(mode: ConversationMode): ConversationChanges {
   return { mode, handoffReason: mode === 'human' ? 'takeover' : null, flagReason: null }
 }
 
-export function buildAnsweredChanges(conversation: ConversationRow): ConversationChanges {
+export function buildAnsweredChanges(conversation: Pick<ConversationRow, 'lastInboundSequence'>): ConversationChanges {
   return { answeredSequence: conversation.lastInboundSequence, unansweredSince: null }
 }
 
