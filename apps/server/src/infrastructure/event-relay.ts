@@ -12,7 +12,7 @@ export interface RealtimeEvent {
 }
 
 interface EventRelay {
-  emit: (event: RealtimeEvent) => void
+  emitEvent: (event: RealtimeEvent) => void
   /** Publishes the waiting events now, so that they precede the next adapter operation. */
   publishBatch: () => void
 }
@@ -41,7 +41,7 @@ export function createEventRelay(io: Server): EventRelay {
     batchTimer = undefined
   }
 
-  function emit(event: RealtimeEvent): void {
+  function emitEvent(event: RealtimeEvent): void {
     emitLocally(event)
     const eventBytes = Buffer.byteLength(JSON.stringify(event))
     if (batchBytes + eventBytes > MAX_BATCH_BYTES) {
@@ -53,5 +53,5 @@ export function createEventRelay(io: Server): EventRelay {
   }
 
   io.on(BATCH_EVENT_NAME, (events: RealtimeEvent[]) => events.forEach(emitLocally))
-  return { emit, publishBatch }
+  return { emitEvent, publishBatch }
 }

@@ -74,7 +74,7 @@ export function createSocketServer(databaseUrl: string, logger: Logger): SocketS
   return {
     io,
     realtime: {
-      emit: relay.emit,
+      emit: relay.emitEvent,
       disconnectRoom(room) {
         // The adapter disconnects local sockets only after it has published, and they would receive events until then.
         io.local.in(room).disconnectSockets(true)

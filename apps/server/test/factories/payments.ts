@@ -17,6 +17,12 @@ import { createCustomer } from './customers.ts'
 /** A link whose checkout exists on the fake provider. */
 export type TestLink = PaymentLink & { externalId: string }
 
+interface Merchant {
+  owner: TestUser
+  business: Business
+  customer: Customer
+}
+
 /** Connects every provider that can charge the business currency. */
 export async function connectPaymentProviders(server: TestServer, owner: ApiClient): Promise<void> {
   const { business } = await requireSuccess(owner.get('/api/me'))
@@ -26,7 +32,7 @@ export async function connectPaymentProviders(server: TestServer, owner: ApiClie
 }
 
 /** A business with connected payment providers and one customer, who has no conversation. */
-export async function createMerchant(server: TestServer, options?: BusinessOptions): Promise<{ owner: TestUser, business: Business, customer: Customer }> {
+export async function createMerchant(server: TestServer, options?: BusinessOptions): Promise<Merchant> {
   const { owner, business } = await createBusiness(server, options)
   await connectPaymentProviders(server, owner)
   return { owner, business, customer: await createCustomer(owner) }
@@ -86,4 +92,22 @@ export async function payLink(server: TestServer, link: TestLink, outcome: Attem
 export async function expireLinks(server: TestServer): Promise<void> {
   server.clock.advanceTime({ hours: 24, minutes: 1 })
   await server.runRecurringJob('expire-payment-links')
+}
+
+/** A link for 50 MXN. */
+export async function createOpenLink(server: TestServer, provider: PaymentLink['provider']): Promise<Merchant & { link: TestLink }> {
+  const merchant = await createMerchant(server)
+  return { ...merchant, link: await createLink(merchant.owner, merchant.customer, { provider }) }
+}
+
+/** Completes the payment at the provider. Returns the notifications so far, of which only PayPal's approval was delivered. */
+export async function payWithoutNotifying(server: TestServer, link: TestLink): Promise<FakeNotification[]> {
+  const fake = server[link.provider]
+  fake.payCheckout(link.externalId, 'paid')
+  const notifications = fake.takeNotifications()
+  if (link.provider === 'paypal' && notifications[0]) {
+    await deliverNotification(server, notifications[0])
+    await server.runJobs('capture-payment')
+  }
+  return [...notifications, ...fake.takeNotifications()]
 }

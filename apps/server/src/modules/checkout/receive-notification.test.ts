@@ -8,38 +8,22 @@ import {
   connectPaymentProviders,
   createLink,
   createMerchant,
+  createOpenLink,
   deliverNotification,
   deliverPaymentNotifications,
   expireLinks,
   getLink,
   listTransactions,
   payLink,
+  payWithoutNotifying,
 } from '../../../test/factories/payments.ts'
 import { setUpServer } from '../../../test/server-fixture.ts'
 import { connectSocket } from '../../../test/socket-client.ts'
 
 const server = await setUpServer()
 
-/** A link for 50 MXN. */
-async function createOpenLink(provider) {
-  const merchant = await createMerchant(server)
-  return { ...merchant, link: await createLink(merchant.owner, merchant.customer, { provider }) }
-}
-
-/** Completes the payment at the provider. Returns the notifications so far, of which only PayPal's approval was delivered. */
-async function payWithoutNotifying(link) {
-  const fake = server[link.provider]
-  fake.payCheckout(link.externalId, 'paid')
-  const notifications = fake.takeNotifications()
-  if (link.provider === 'paypal') {
-    await deliverNotification(server, notifications[0])
-    await server.runJobs('capture-payment')
-  }
-  return [...notifications, ...fake.takeNotifications()]
-}
-
 async function payWithWrongSignature(link) {
-  const notification = (await payWithoutNotifying(link)).at(-1)
+  const notification = (await payWithoutNotifying(server, link)).at(-1)
   const headers = { ...notification.headers, 'PayPal-Transmission-Sig': 'wrong', 'X-Signature': 'ts=1,v1=wrong' }
   return deliverNotification(server, { ...notification, headers })
 }
@@ -50,13 +34,9 @@ async function expireLinksDuringOutage(provider) {
   outage.end()
 }
 
-function countCaptures(link) {
-  return server.paypal.requests.filter(request => request.path.endsWith(`${link.externalId}/capture`)).length
-}
-
 describe.each(['paypal', 'mercadopago'])('notifications from %s', (provider) => {
   it('marks the link paid and emits it', async () => {
-    const { owner, link } = await createOpenLink(provider)
+    const { owner, link } = await createOpenLink(server, provider)
     const socket = await connectSocket(server, owner)
 
     await payLink(server, link)
@@ -76,7 +56,7 @@ describe.each(['paypal', 'mercadopago'])('notifications from %s', (provider) => 
   })
 
   it('refuses a notification with a wrong signature', async () => {
-    const { owner, link } = await createOpenLink(provider)
+    const { owner, link } = await createOpenLink(server, provider)
 
     const response = await payWithWrongSignature(link)
 
@@ -85,7 +65,7 @@ describe.each(['paypal', 'mercadopago'])('notifications from %s', (provider) => 
   })
 
   it('reports a wrong signature in the provider status', async () => {
-    const { owner, link } = await createOpenLink(provider)
+    const { owner, link } = await createOpenLink(server, provider)
 
     await payWithWrongSignature(link)
 
@@ -96,7 +76,7 @@ describe.each(['paypal', 'mercadopago'])('notifications from %s', (provider) => 
     [{ amount: '5.00' }, 'amount_mismatch'],
     [{ currency: 'USD' }, 'currency_mismatch'],
   ])('flags a payment with %j and leaves the link unpaid', async (overrides, flagReason) => {
-    const { owner, link } = await createOpenLink(provider)
+    const { owner, link } = await createOpenLink(server, provider)
 
     await payLink(server, link, 'paid', overrides)
 
@@ -108,7 +88,7 @@ describe.each(['paypal', 'mercadopago'])('notifications from %s', (provider) => 
     ['pending', { status: 'created', isProcessing: true }],
     ['failed', { status: 'failed', failureReason: 'declined' }],
   ])('counts no money for a %s attempt', async (outcome, expectedLink) => {
-    const { owner, customer, link } = await createOpenLink(provider)
+    const { owner, customer, link } = await createOpenLink(server, provider)
 
     await payLink(server, link, outcome)
 
@@ -117,7 +97,7 @@ describe.each(['paypal', 'mercadopago'])('notifications from %s', (provider) => 
   })
 
   it('delays expiry for a payment that is under review', async () => {
-    const { owner, link } = await createOpenLink(provider)
+    const { owner, link } = await createOpenLink(server, provider)
     await payLink(server, link, 'pending')
     await expireLinks(server)
 
@@ -128,8 +108,8 @@ describe.each(['paypal', 'mercadopago'])('notifications from %s', (provider) => 
   })
 
   it('marks a link paid instead of expired when its notification was lost', async () => {
-    const { owner, link } = await createOpenLink(provider)
-    await payWithoutNotifying(link)
+    const { owner, link } = await createOpenLink(server, provider)
+    await payWithoutNotifying(server, link)
 
     await expireLinks(server)
 
@@ -137,8 +117,8 @@ describe.each(['paypal', 'mercadopago'])('notifications from %s', (provider) => 
   })
 
   it('counts a reconciled payment once when its notification arrives after all', async () => {
-    const { owner, customer, link } = await createOpenLink(provider)
-    const notifications = await payWithoutNotifying(link)
+    const { owner, customer, link } = await createOpenLink(server, provider)
+    const notifications = await payWithoutNotifying(server, link)
     await expireLinks(server)
 
     await deliverNotification(server, notifications.at(-1))
@@ -147,7 +127,7 @@ describe.each(['paypal', 'mercadopago'])('notifications from %s', (provider) => 
   })
 
   it.each([[0, 'created'], [1, 'expired']])('leaves a link that is overdue by %i h during an outage in status %s', async (hours, expectedStatus) => {
-    const { owner, link } = await createOpenLink(provider)
+    const { owner, link } = await createOpenLink(server, provider)
     server.clock.advanceTime({ hours })
 
     await expireLinksDuringOutage(provider)
@@ -156,8 +136,8 @@ describe.each(['paypal', 'mercadopago'])('notifications from %s', (provider) => 
   })
 
   it('records and flags a payment that is reported after expiry', async () => {
-    const { owner, customer, link } = await createOpenLink(provider)
-    const notifications = await payWithoutNotifying(link)
+    const { owner, customer, link } = await createOpenLink(server, provider)
+    const notifications = await payWithoutNotifying(server, link)
     server.clock.advanceTime({ hours: 1 })
     await expireLinksDuringOutage(provider)
 
@@ -168,7 +148,7 @@ describe.each(['paypal', 'mercadopago'])('notifications from %s', (provider) => 
   })
 
   it('records a refund and a chargeback of the remainder as negative transactions', async () => {
-    const { owner, customer, link } = await createOpenLink(provider)
+    const { owner, customer, link } = await createOpenLink(server, provider)
     await payLink(server, link)
 
     server[provider].reversePayment(link.externalId, 'refund', '20.00')
@@ -190,7 +170,7 @@ describe.each(['paypal', 'mercadopago'])('notifications from %s', (provider) => 
     await fc.assert(fc.asyncProperty(deliveryOrders, async (indexes) => {
       const { owner, customer } = await createMerchant(server)
       const link = await createLink(owner, customer, { provider })
-      const notifications = await payWithoutNotifying(link)
+      const notifications = await payWithoutNotifying(server, link)
       server[provider].reversePayment(link.externalId, 'refund', '10.10')
       server[provider].reversePayment(link.externalId, 'refund', '10.10')
       notifications.push(...server[provider].takeNotifications())
@@ -204,137 +184,4 @@ describe.each(['paypal', 'mercadopago'])('notifications from %s', (provider) => 
       expect(await getLink(owner, link)).toMatchObject({ status: 'paid', refundedAmount: '20.20', flagReason: null })
     }), { seed: 5, numRuns: 15 })
   }, 60_000)
-})
-
-describe('capturing a PayPal order', () => {
-  it('captures once for a repeated approval', async () => {
-    const { link } = await createOpenLink('paypal')
-    const [approval] = await payWithoutNotifying(link)
-
-    await deliverNotification(server, approval)
-    await server.runJobs('capture-payment')
-
-    expect(countCaptures(link)).toBe(1)
-  })
-
-  it('leaves the link unpaid until the capture notification arrives', async () => {
-    const { owner, link } = await createOpenLink('paypal')
-
-    await payWithoutNotifying(link)
-
-    expect((await getLink(owner, link)).status).toBe('created')
-  })
-
-  it('does not capture after the link\'s expiry time, even before the expiry job runs', async () => {
-    const { link } = await createOpenLink('paypal')
-    server.clock.advanceTime({ hours: 25 })
-
-    await payLink(server, link)
-
-    expect(countCaptures(link)).toBe(0)
-  })
-
-  it('does not capture a link that was cancelled after the approval', async () => {
-    const { owner, link } = await createOpenLink('paypal')
-    server.paypal.payCheckout(link.externalId, 'paid')
-    await deliverNotification(server, server.paypal.takeNotifications()[0])
-
-    await owner.post(`/api/payment-links/${link.id}/cancel`)
-    await server.runJobs('capture-payment')
-
-    expect(countCaptures(link)).toBe(0)
-  })
-
-  it('charges once when the response to the capture is lost', async () => {
-    const { owner, customer, link } = await createOpenLink('paypal')
-    server.paypal.dropNextResponse('/capture')
-
-    await payLink(server, link)
-
-    expect((await getCustomer(owner, customer)).totalPaid).toBe('50.00')
-  })
-
-  it('ignores an order that names the link but was created elsewhere', async () => {
-    const { owner, link } = await createOpenLink('paypal')
-    server.paypal.checkouts.push({ ...server.paypal.checkouts.at(-1), id: 'OTHER' })
-
-    await payLink(server, { ...link, externalId: 'OTHER' })
-
-    expect(await getLink(owner, link)).toMatchObject({ status: 'created', isProcessing: false })
-  })
-
-  it('asks for redelivery when the signature cannot be verified now', async () => {
-    const { link } = await createOpenLink('paypal')
-    const notifications = await payWithoutNotifying(link)
-    server.paypal.overrideNextResponse('/verify-webhook-signature', 500, {})
-
-    expect((await deliverNotification(server, notifications.at(-1))).status).toBe(503)
-  })
-})
-
-describe('payments on a Mercado Pago preference', () => {
-  it('records and flags a second payment', async () => {
-    const { owner, customer, link } = await createOpenLink('mercadopago')
-
-    await payLink(server, link)
-    await payLink(server, link)
-
-    expect((await getLink(owner, link)).flagReason).toBe('duplicate_payment')
-    expect((await getCustomer(owner, customer)).totalPaid).toBe('100.00')
-  })
-
-  it('charges and records exactly the COP amount that the link shows', async () => {
-    const { owner, customer } = await createMerchant(server, { currency: 'COP' })
-    const link = await createLink(owner, customer, { amount: '45000' })
-
-    await payLink(server, link)
-
-    expect(server.mercadopago.checkouts.at(-1).amount).toBe('45000')
-    expect(await getLink(owner, link)).toMatchObject({ status: 'paid', amount: '45000.00', receivedAmount: '45000.00' })
-  })
-
-  it('keeps a dismissed flag dismissed when its notification is repeated', async () => {
-    const { owner, link } = await createOpenLink('mercadopago')
-    const [notification] = await payLink(server, link, 'paid', { amount: '5' })
-    await owner.delete(`/api/payment-links/${link.id}/flag`)
-
-    await deliverNotification(server, notification)
-
-    expect((await getLink(owner, link)).flagReason).toBeNull()
-  })
-
-  it('notifies the owner of a flagged payment', async () => {
-    const { owner, link } = await createOpenLink('mercadopago')
-
-    await payLink(server, link, 'paid', { amount: '5' })
-    await server.runJobs('send-notification')
-
-    expect(server.smtp.emails.at(-1)).toMatchObject({ to: owner.email, subject: 'Review a payment: Consultation, $50.00' })
-  })
-
-  it('marks the link paid when two cards add up to its amount', async () => {
-    const { owner, link } = await createOpenLink('mercadopago')
-
-    await payLink(server, link, 'paid', { amount: '20' })
-    await payLink(server, link, 'paid', { amount: '30' })
-
-    expect(await getLink(owner, link)).toMatchObject({ status: 'paid', flagReason: null })
-  })
-
-  it('expires the link when the provider reports that its payment expired', async () => {
-    const { owner, link } = await createOpenLink('mercadopago')
-
-    await payLink(server, link, 'expired')
-
-    expect((await getLink(owner, link)).status).toBe('expired')
-  })
-
-  it('expires the preference of a cancelled link', async () => {
-    const { owner, link } = await createOpenLink('mercadopago')
-
-    await owner.post(`/api/payment-links/${link.id}/cancel`)
-    await server.runJobs('close-checkouts')
-
-    expect(server.mercadopago.checkouts.at(-1)).toMatchObject({ id: link.externalId, isExpired: true })
-  })
 })
