@@ -3,7 +3,7 @@ import type { Customer, CustomerQuery } from '@recado/contracts/customers'
 import type { CustomerRow } from '@recado/db/schema'
 import { customers } from '@recado/db/schema'
 import type { SQL } from 'drizzle-orm'
-import { and, arrayContains, eq, inArray, isNull } from 'drizzle-orm'
+import { and, arrayContains, eq, isNull, sql } from 'drizzle-orm'
 
 import { ApiError } from '../../http/errors.ts'
 import type { Keyset } from '../../http/pagination.ts'
@@ -70,6 +70,8 @@ export async function listCustomers(context: ServerContext, businessId: string, 
     ))
     .orderBy(...buildSortOrder(NAME_KEYSET))
     .limit(query.limit + 1)
-  const rows = await context.database.select(CUSTOMER_COLUMNS).from(customers).where(inArray(customers.id, pageIds)).orderBy(...buildSortOrder(NAME_KEYSET))
+  // With `in`, the planner scans the whole table for a page of an export.
+  const pageCondition = sql`${customers.id} = any(array${pageIds})`
+  const rows = await context.database.select(CUSTOMER_COLUMNS).from(customers).where(pageCondition).orderBy(...buildSortOrder(NAME_KEYSET))
   return buildPage(NAME_KEYSET, rows, query.limit, serializeCustomer)
 }
