@@ -11,6 +11,15 @@ export const SCENES = [
       await page.getByText(t('auth:codeTitle')).waitFor()
     },
   },
+  {
+    name: 'sign-in-email',
+    email: null,
+    async prepareScene({ page, api, server }) {
+      await api.post('/api/auth/codes', { email: 'ana@example.test' })
+      await page.goto(`${server.url}/dev/mail`)
+      await page.setContent(await page.locator('iframe').first().getAttribute('srcdoc'))
+    },
+  },
   { name: 'setup', email: 'new@example.test' },
   { name: 'setup-country', email: 'new@example.test', prepareScene: ({ t, pressButton }) => pressButton(t('business:country')) },
 ]

@@ -29,6 +29,13 @@ export const SCENES = [
   { name: 'chat-window-closed', prepareScene: ({ pressButton }) => pressButton(/Teo Vidal/) },
   { name: 'chat-message-types', prepareScene: openVariedChat },
   {
+    name: 'chat-customer',
+    async prepareScene({ page, pressButton }) {
+      await pressButton(/Lucía Ferrer/)
+      await page.getByRole('heading', { name: 'Lucía Ferrer' }).click()
+    },
+  },
+  {
     name: 'chat-attach',
     async prepareScene({ t, pressButton }) {
       await pressButton(/Lucía Ferrer/)

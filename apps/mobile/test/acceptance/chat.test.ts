@@ -195,6 +195,6 @@ describe('the status and category', () => {
     await pressButton('Set category')
     await pressButton('Billing')
 
-    expect(await screen.findByText(/^Billing · 2\d h left$/)).toBeOnTheScreen()
+    expect(await screen.findByRole('button', { name: /Billing\s+· 2\d h left$/ })).toBeOnTheScreen()
   })
 })

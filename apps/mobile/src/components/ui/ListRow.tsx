@@ -12,7 +12,7 @@ import { Touchable } from './Touchable'
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: 48, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   labels: { flex: 1, gap: 2 },
-  value: { maxWidth: '50%', textAlign: 'right' },
+  value: { maxWidth: '60%', textAlign: 'right' },
 })
 
 interface ListRowProps {

@@ -14,6 +14,7 @@ const useStyles = createThemedStyles(colors => ({
   placeholder: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md, padding: SPACING.xxl },
   iconFrame: { padding: SPACING.lg, borderRadius: RADIUS.full, backgroundColor: colors.controlBackground },
   text: { textAlign: 'center' },
+  action: { marginTop: SPACING.sm },
 }))
 
 interface PlaceholderProps {
@@ -31,7 +32,7 @@ export function Placeholder({ icon, title, description, action }: PlaceholderPro
       <View style={styles.iconFrame}><Icon icon={icon} size={24} color="textSecondary" /></View>
       <Text font="semibold" style={styles.text}>{title}</Text>
       {description !== undefined && <Text color="textSecondary" style={styles.text}>{description}</Text>}
-      {action && <Button {...action} />}
+      {action && <View style={styles.action}><Button {...action} /></View>}
     </View>
   )
 }

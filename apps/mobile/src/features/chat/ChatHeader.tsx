@@ -15,10 +15,16 @@ import { useNow } from '@/lib/use-now'
 import { createThemedStyles } from '@/theme/theme'
 import { MAX_FONT_SCALES, SPACING } from '@/theme/tokens'
 
+const SUBTITLE_PROPS = { size: 'secondary', color: 'textSecondary', numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALES.header } as const
+
 const useStyles = createThemedStyles(colors => ({
   header: { paddingBottom: SPACING.xs, borderBottomWidth: 1, borderBottomColor: colors.separator },
   customer: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   labels: { flex: 1 },
+  subtitle: { flexDirection: 'row' },
+  // On a narrow screen the category is truncated, and the remaining time is not.
+  category: { flexShrink: 1 },
+  window: { flexShrink: 0, maxWidth: '100%' },
 }))
 
 interface ChatHeaderProps {
@@ -44,7 +50,10 @@ export function ChatHeader({ conversation, isUpdating, onChangeMode, onOpenCusto
           <Avatar name={conversation.customer.displayName} channelKind={conversation.channel.kind} />
           <View style={styles.labels}>
             <Text role="heading" font="semibold" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALES.header}>{getCustomerName(conversation.customer)}</Text>
-            <Text size="secondary" color="textSecondary" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALES.header}>{[conversation.category, windowLabel].filter(Boolean).join(' · ')}</Text>
+            <View style={styles.subtitle}>
+              {conversation.category !== null && <Text {...SUBTITLE_PROPS} style={styles.category}>{conversation.category}</Text>}
+              <Text {...SUBTITLE_PROPS} style={styles.window}>{conversation.category === null ? windowLabel : `\u00A0· ${windowLabel}`}</Text>
+            </View>
           </View>
         </Touchable>
       </StackHeader>
