@@ -19,5 +19,11 @@ function createProject(platform) {
   }
 }
 
-// The first test of a file also transforms the routes.
-module.exports = { testTimeout: 180_000, maxWorkers: 3, projects: ['ios', 'android'].map(createProject) }
+module.exports = {
+  // The first test of a file also transforms the routes.
+  testTimeout: 180_000,
+  maxWorkers: 3,
+  // A worker that has loaded the app many times needs more than the default 500 ms to exit.
+  workerGracefulExitTimeout: 5000,
+  projects: ['ios', 'android'].map(createProject),
+}
